@@ -1,2 +1,5 @@
 export * from './exercise';
+export * from './plan';
+export * from './records';
 export * from './vocabulary';
+export * from './workout';
