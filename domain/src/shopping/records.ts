@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { daysBetween } from '../dates';
+import { AISLES, FOOD_UNITS, MEALS } from '../meals/vocabulary';
+import {
+  boundedList,
+  boundedNumber,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  optionalText,
+  requiredText,
+} from '../primitives';
+
+export const MAX_LIST_DAYS = 28;
+const MAX_LIST_LINES = 600;
+
+const amountSchema = z.number('number').nonnegative('number');
+
+export const listRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'endsBeforeStart' })
+  .refine(({ from, to }) => !(daysBetween(from, to) >= MAX_LIST_DAYS), {
+    path: ['to'],
+    error: `tooManyDays:${MAX_LIST_DAYS}`,
+  });
+export type ListRange = z.infer<typeof listRangeSchema>;
+
+const lineUseSchema = z.object({ date: dateSchema, meal: z.enum(MEALS), recipeId: idSchema });
+export type LineUse = z.infer<typeof lineUseSchema>;
+
+const listLineSchema = z.object({
+  name: requiredText(60),
+  /** The sum of the scaled quantities. */
+  qty: amountSchema,
+  unit: z.enum(FOOD_UNITS),
+  aisle: z.enum(AISLES),
+  /** The amount to show: `qty`, or the whole number to buy of a food sold by count. */
+  buyQty: amountSchema,
+  staple: z.boolean(),
+  /** Raw meat or fish that is needed more than two days into the range. */
+  freezeOrBuyLater: z.boolean(),
+  /** The meals that need it, each on the day that it is cooked. */
+  uses: boundedList(lineUseSchema, MAX_LIST_DAYS * MEALS.length),
+});
+export type ListLine = z.infer<typeof listLineSchema>;
+
+/** Generated lines only. Ticks and manual items are records of their own, so edits can't collide. */
+export const shoppingListSchema = listRangeSchema.safeExtend({
+  /** The plan of the range's first week. */
+  mealPlanId: idSchema.nullable(),
+  generatedAt: instantSchema,
+  items: boundedList(listLineSchema, MAX_LIST_LINES),
+});
+export type ShoppingList = z.infer<typeof shoppingListSchema>;
+
+/** Its id is a UUID. It stays on every list until it is ticked off. */
+export const manualItemSchema = z.object({
+  /** Kept as typed: "5 spice powder" is a name, not an amount. */
+  name: requiredText(80),
+  qty: boundedNumber(0.01, 100_000).nullable(),
+  unit: optionalText(20),
+  aisle: z.enum(AISLES),
+});
+export type ManualItem = z.infer<typeof manualItemSchema>;
+
+/** Its id is the row's `tickId`. */
+export const shoppingTickSchema = z.object({
+  listId: idSchema.nullable(),
+  checked: z.boolean(),
+  /** What the line asked for when it was ticked, which tells how much extra it has gained since. */
+  qty: amountSchema.nullable(),
+});
+export type ShoppingTick = z.infer<typeof shoppingTickSchema>;
+
+export const shoppingRecordSchemas = {
+  shoppingList: shoppingListSchema,
+  manualItem: manualItemSchema,
+  shoppingTick: shoppingTickSchema,
+};
