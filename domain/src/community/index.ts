@@ -1,0 +1,3 @@
+export * from './paging';
+export * from './post';
+export * from './support';
