@@ -15,5 +15,6 @@ export * from './staff';
 export * from './sync/clock';
 export * from './sync/protocol';
 export * from './sync/records';
+export * from './teasers';
 export * from './training';
 export * from './units';

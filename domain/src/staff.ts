@@ -4,8 +4,6 @@ import { supportMessageSchema } from './community/support';
 import { emailSchema, entitlementSchema, userSchema } from './member/account';
 import { boundedInteger, idSchema, instantSchema } from './primitives';
 
-export const PUBLISHED_PLAN_COUNT = 2;
-
 /** One piece of content as staff see it. Members only ever get `published`. */
 export interface StaffEntry<Item> {
   id: string;
