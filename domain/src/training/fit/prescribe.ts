@@ -1,0 +1,74 @@
+import { clamp } from '../../numbers';
+import type { Exercise } from '../exercise';
+import { loadKindOf } from '../library';
+import type { PlanWeek } from '../plan';
+import type { Level } from '../vocabulary';
+import { MAX_REPS, type WorkoutBlock } from '../workout';
+import type { FittedBlock } from './fittedWorkout';
+
+const BEGINNER_REPS = { min: 8, max: 12 } as const;
+const BEGINNER_MAX_SETS = 3;
+const BEGINNER_WORK_SHARE = 0.75;
+const LIGHTER_SET_SHARE = 0.6;
+const DEFAULT_RANGE_WIDTH = 2;
+const DEFAULT_HOLD_SEC = 30;
+const SHORTEST_WORK_SEC = 15;
+const UNLOADED_MIN_REPS = 8;
+const UNLOADED_MAX_REST_SEC = 90;
+
+export type Dose = Pick<FittedBlock, 'sets' | 'reps' | 'repsMax' | 'workSec' | 'restSec'>;
+
+function shareOfWork(workSec: number, share: number): number {
+  return Math.min(workSec, Math.max(SHORTEST_WORK_SEC, Math.round((workSec * share) / 5) * 5));
+}
+
+/** Settles a block's either-or fields. A main set with one rep count gets a range to climb. */
+export function writtenDose({ kind, sets, reps, repsMax, workSec, restSec }: WorkoutBlock): Dose {
+  if (workSec !== null || reps === null) {
+    return { sets, reps: null, repsMax: null, workSec: workSec ?? DEFAULT_HOLD_SEC, restSec };
+  }
+  const top = repsMax ?? reps + (kind === 'main' ? DEFAULT_RANGE_WIDTH : 0);
+  return { sets, reps, repsMax: clamp(top, reps, MAX_REPS), workSec: null, restSec };
+}
+
+/** Carries a dose from the exercise that it was written for over to another. */
+export function doseForExercise(dose: Dose, from: Exercise | undefined, to: Exercise): Dose {
+  if (dose.workSec !== null) {
+    const sharesTimeBetweenSides = to.perSide && from?.perSide === false;
+    return sharesTimeBetweenSides ? { ...dose, workSec: shareOfWork(dose.workSec, 0.5) } : dose;
+  }
+  if (to.timed) return { ...dose, reps: null, repsMax: null, workSec: DEFAULT_HOLD_SEC };
+
+  // A heavy set of five means little without the weight, unless the move is that hard itself.
+  const losesLoad = from !== undefined && loadKindOf(from) !== null && loadKindOf(to) === null;
+  if (!losesLoad || to.equipment.includes('pullupBar')) return dose;
+  const restSec = Math.min(dose.restSec, UNLOADED_MAX_REST_SEC);
+  if (to.difficulty === 'advanced' || (dose.reps ?? 0) > UNLOADED_MIN_REPS) {
+    return { ...dose, restSec };
+  }
+  return { ...dose, reps: UNLOADED_MIN_REPS, repsMax: BEGINNER_REPS.max, restSec };
+}
+
+/** Beginners do a set fewer, keep to 8–12 reps, and trade a quarter of timed work for rest. */
+export function doseForLevel(dose: Dose, level: Level): Dose {
+  if (level !== 'beginner') return dose;
+  const fewerSets = dose.sets > 2 ? dose.sets - 1 : dose.sets;
+  if (dose.workSec !== null) {
+    const workSec = shareOfWork(dose.workSec, BEGINNER_WORK_SHARE);
+    const restSec = dose.restSec === 0 ? 0 : dose.restSec + Math.min(15, dose.workSec - workSec);
+    return { ...dose, sets: fewerSets, workSec, restSec };
+  }
+  const reps = clamp(dose.reps ?? 0, BEGINNER_REPS.min, BEGINNER_REPS.max - DEFAULT_RANGE_WIDTH);
+  const repsMax = clamp(dose.repsMax ?? 0, reps + DEFAULT_RANGE_WIDTH, BEGINNER_REPS.max);
+  const restSec = Math.min(dose.restSec, 120);
+  return { ...dose, sets: Math.min(fewerSets, BEGINNER_MAX_SETS), reps, repsMax, restSec };
+}
+
+export function doseForWeek(dose: Dose, week: PlanWeek | undefined): Dose {
+  if (!week) return dose;
+  return {
+    ...dose,
+    sets: week.lighter ? Math.max(1, Math.round(dose.sets * LIGHTER_SET_SHARE)) : dose.sets,
+    workSec: dose.workSec === null ? null : dose.workSec + week.extraWorkSec,
+  };
+}

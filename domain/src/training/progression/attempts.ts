@@ -1,0 +1,53 @@
+import type { CalendarDate } from '../../primitives';
+import { exerciseSessions, type ExerciseSession, type TrainingHistory } from './history';
+
+const RECENT_ATTEMPTS = 6;
+
+/** The working sets of one session of a counted exercise: those at its heaviest weight. */
+export interface Attempt {
+  date: CalendarDate;
+  completedAt: string;
+  rpe: number;
+  weightKg: number;
+  reps: number[];
+  fewestReps: number;
+  targetReps: number | undefined;
+  targetRepsMax: number | undefined;
+  missed: boolean;
+}
+
+function attemptOf({ date, completedAt, rpe, sets }: ExerciseSession): Attempt | null {
+  const counted = sets.filter((set) => set.reps > 0);
+  if (counted.length === 0) return null;
+  const weightKg = Math.max(...counted.map((set) => set.weightKg ?? 0));
+  const working = counted.filter((set) => (set.weightKg ?? 0) === weightKg);
+  const reps = working.map((set) => set.reps);
+  const fewestReps = Math.min(...reps);
+  const { targetReps, targetRepsMax } = working.find((set) => set.targetReps !== undefined) ?? {};
+  const missed = fewestReps < (targetReps ?? 0);
+  return { date, completedAt, rpe, weightKg, reps, fewestReps, targetReps, targetRepsMax, missed };
+}
+
+/**
+ * The latest attempts that show what the member can do, newest first. A lighter week shows
+ * nothing, and neither does falling short in a shortened workout, unless there is nothing else.
+ */
+export function recentAttempts(history: TrainingHistory, exerciseId: string): Attempt[] {
+  const sessions = exerciseSessions(history, exerciseId);
+  const telling: Attempt[] = [];
+  let excused: Attempt | null = null;
+  for (let index = sessions.length - 1; index >= 0 && telling.length < RECENT_ATTEMPTS; index--) {
+    const session = sessions[index];
+    const attempt = session && attemptOf(session);
+    if (!attempt) continue;
+    if (session.lighter || (session.shortened && attempt.missed)) excused ??= attempt;
+    else telling.push(attempt);
+  }
+  return telling.length === 0 && excused ? [{ ...excused, missed: false }] : telling;
+}
+
+/** A miss at a weight that was already lowered starts a new count. */
+export function missedTwice([latest, previous]: readonly Attempt[]): boolean {
+  if (!latest || !previous) return false;
+  return latest.missed && previous.missed && latest.weightKg >= previous.weightKg;
+}
