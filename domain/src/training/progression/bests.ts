@@ -1,0 +1,116 @@
+import { roundTo } from '../../numbers';
+import type { CalendarDate } from '../../primitives';
+import type { LogEntry, SessionLog } from '../records';
+import {
+  compareByCompletion,
+  exerciseSessions,
+  wasPerformed,
+  type ExerciseSession,
+  type TrainingHistory,
+} from './history';
+
+/** What a best is measured in: kilograms, reps or seconds. */
+export type BestMeasure = 'weight' | 'reps' | 'time';
+
+export interface DatedSet extends LogEntry {
+  date: CalendarDate;
+}
+
+export interface ExerciseBests {
+  heaviest: DatedSet | null;
+  mostReps: DatedSet | null;
+  longest: DatedSet | null;
+  estimatedMaxKg: number | null;
+}
+
+export interface NewBest {
+  exerciseId: string;
+  /** `reps` on a set with a weight means more reps at the best weight. */
+  measure: BestMeasure;
+  set: LogEntry;
+  previous: LogEntry;
+}
+
+/** Epley's estimate of the most that could be lifted once. */
+export function estimatedMaxKg(weightKg: number, reps: number): number {
+  return reps <= 1 ? weightKg : weightKg * (1 + reps / 30);
+}
+
+const MEASURES: Record<BestMeasure, (set: LogEntry) => number> = {
+  // Rounded so that 44.09 lb doesn't beat 20 kg.
+  weight: (set) => roundTo(set.weightKg ?? 0, 1),
+  reps: (set) => set.reps,
+  time: (set) => set.workSec ?? 0,
+};
+const MEASURES_IN_ORDER = ['weight', 'reps', 'time'] as const;
+
+/** The measure by which `set` beats `other`, or null if it doesn't. */
+function winningMeasure(set: LogEntry, other: LogEntry): BestMeasure | null {
+  const differing = MEASURES_IN_ORDER.find((name) => MEASURES[name](set) !== MEASURES[name](other));
+  return differing && MEASURES[differing](set) > MEASURES[differing](other) ? differing : null;
+}
+
+/** The heaviest set, then the one with most reps, then the longest. The earliest wins a tie. */
+export function bestSetOf<Entry extends LogEntry>(sets: readonly Entry[]): Entry | null {
+  return sets.reduce<Entry | null>(
+    (best, set) => (!best || winningMeasure(set, best) ? set : best),
+    null,
+  );
+}
+
+function datedSets(sessions: readonly ExerciseSession[]): DatedSet[] {
+  return sessions.flatMap(({ date, sets }) => sets.map((set) => ({ ...set, date })));
+}
+
+function highest(sets: readonly DatedSet[], measure: BestMeasure): DatedSet | null {
+  const valueOf = MEASURES[measure];
+  const top = sets.reduce((most, set) => Math.max(most, valueOf(set)), 0);
+  return top > 0 ? bestSetOf(sets.filter((set) => valueOf(set) === top)) : null;
+}
+
+export function exerciseBests(history: TrainingHistory, exerciseId: string): ExerciseBests {
+  const sets = datedSets(exerciseSessions(history, exerciseId));
+  const estimate = sets
+    .filter((set) => set.reps > 0)
+    .reduce((most, set) => Math.max(most, estimatedMaxKg(set.weightKg ?? 0, set.reps)), 0);
+  return {
+    heaviest: highest(sets, 'weight'),
+    mostReps: highest(sets, 'reps'),
+    longest: highest(sets, 'time'),
+    estimatedMaxKg: estimate > 0 ? roundTo(estimate, 1) : null,
+  };
+}
+
+/** One point a session for a chart, oldest first, in the first measure that the logs hold. */
+export function exerciseTrend(
+  history: TrainingHistory,
+  exerciseId: string,
+): { measure: BestMeasure; points: { date: CalendarDate; value: number }[] } {
+  const sessions = exerciseSessions(history, exerciseId);
+  const trends = MEASURES_IN_ORDER.map((measure) => {
+    const valueOf = measure === 'weight' ? (set: LogEntry) => set.weightKg ?? 0 : MEASURES[measure];
+    const points = sessions
+      .map(({ date, sets }) => ({ date, value: Math.max(...sets.map(valueOf)) }))
+      .filter(({ value }) => value > 0);
+    return { measure, points };
+  });
+  return trends.find(({ points }) => points.length > 0) ?? { measure: 'reps', points: [] };
+}
+
+/** What a log, saved or not, does better than every earlier one. A first attempt is no best. */
+export function newBestsIn(
+  log: Pick<SessionLog, 'date' | 'completedAt' | 'entries'>,
+  history: TrainingHistory,
+): NewBest[] {
+  const performed = log.entries.filter(wasPerformed);
+  return [...new Set(performed.map((entry) => entry.exerciseId))].flatMap((exerciseId) => {
+    const set = bestSetOf(performed.filter((entry) => entry.exerciseId === exerciseId));
+    const earlierSets = exerciseSessions(history, exerciseId)
+      .filter((session) => compareByCompletion(session, log) < 0)
+      .flatMap((session) => session.sets);
+    // Counted and timed sets of one exercise can't be compared.
+    const previous = bestSetOf(earlierSets.filter((other) => !other.reps === !set?.reps));
+    const measure = set && previous && winningMeasure(set, previous);
+    return measure ? [{ exerciseId, measure, set, previous }] : [];
+  });
+}

@@ -1,0 +1,100 @@
+import { clamp } from '../../numbers';
+import type { Advice, RepRange } from './advice';
+import { missedTwice, type Attempt } from './attempts';
+import { estimatedMaxKg } from './bests';
+import { nearestLoad, nextLoadDown, nextLoadUp, type Rack } from './loadSteps';
+
+const EASY_RPE = 6;
+const HARD_RPE = 9;
+const RISE = { least: 0.02, whenEasy: 0.05, most: 0.1 } as const;
+const STEP_BACK_SHARE = 0.9;
+/** How far past the top of the range reps may go while the next weight is out of reach. */
+const EXTRA_REPS = 5;
+const MOST_BODYWEIGHT_REPS = 20;
+
+/** The newest attempt, then the earlier ones. */
+export type Attempts = readonly [Attempt, ...Attempt[]];
+
+/** About `share` of `kg`, and at least one real step lighter where one exists. */
+export function lighterLoad(kg: number, share: number, rack: Rack): number {
+  return Math.min(nearestLoad(kg * share, rack), nextLoadDown(kg, rack));
+}
+
+function heavierLoad({ weightKg, rpe }: Attempt, rack: Rack): number {
+  const wanted = weightKg * (1 + (rpe <= EASY_RPE ? RISE.whenEasy : RISE.least));
+  let load = nextLoadUp(weightKg, rack);
+  while (load < wanted) {
+    const next = nextLoadUp(load, rack);
+    if (next === load || next > weightKg * (1 + RISE.most)) break;
+    load = next;
+  }
+  return load;
+}
+
+function moreReps({ reps, rpe }: Attempt, bottom: number, ceiling: number): number[] {
+  return reps.map((done) =>
+    clamp(done + (rpe <= EASY_RPE ? 2 : 1), bottom, Math.max(done, ceiling)),
+  );
+}
+
+/** A 9 is repeated once before moving on. A 10 is repeated until it feels easier. */
+function needsRepeating([latest, previous]: Attempts): boolean {
+  if (latest.rpe !== HARD_RPE) return latest.rpe > HARD_RPE;
+  return previous?.weightKg !== latest.weightKg || previous.fewestReps < latest.fewestReps;
+}
+
+function repeatAdvice(attempts: Attempts, { bottom }: RepRange): Omit<Advice, 'weightKg'> | null {
+  const [latest] = attempts;
+  if (latest.missed) return { reason: 'repeatAfterMiss', reps: [bottom] };
+  return needsRepeating(attempts) ? { reason: 'repeatAfterHardEffort', reps: latest.reps } : null;
+}
+
+/** Reps climb through the range, then the weight rises and the reps start again. */
+export function nextLoadedAttempt(attempts: Attempts, range: RepRange, rack: Rack): Advice {
+  const [latest] = attempts;
+  const { weightKg, fewestReps } = latest;
+  const { bottom, top } = range;
+  if (missedTwice(attempts)) {
+    // A weight that is far too heavy needs more than the usual step back.
+    const manageable = estimatedMaxKg(1, fewestReps) / estimatedMaxKg(1, bottom);
+    const lowered = lighterLoad(weightKg, Math.min(STEP_BACK_SHARE, manageable), rack);
+    const reps = lowered < weightKg ? bottom : fewestReps;
+    return { reason: 'lowerAfterMisses', weightKg: lowered, reps: [reps] };
+  }
+  const repeat = repeatAdvice(attempts, range);
+  if (repeat) return { ...repeat, weightKg };
+  if (fewestReps < top) return { reason: 'addReps', weightKg, reps: moreReps(latest, bottom, top) };
+
+  const heavier = heavierLoad(latest, rack);
+  const isBigJump = heavier > weightKg * (1 + RISE.most) + 0.001;
+  const isWithinReach =
+    fewestReps >= top + EXTRA_REPS ||
+    (fewestReps > top && estimatedMaxKg(weightKg, fewestReps) >= estimatedMaxKg(heavier, bottom));
+  if (isBigJump && !isWithinReach) {
+    return { reason: 'repsBeforeWeight', weightKg, reps: moreReps(latest, top, top + EXTRA_REPS) };
+  }
+  return { reason: 'addWeight', weightKg: heavier, reps: [bottom] };
+}
+
+/** With no weight to add, reps climb until the band or the variation changes. */
+export function nextUnloadedAttempt(
+  attempts: Attempts,
+  range: RepRange,
+  usesBand: boolean,
+): Advice {
+  const [latest] = attempts;
+  const weightKg = latest.weightKg || null;
+  if (missedTwice(attempts)) {
+    return { reason: 'lowerAfterMisses', weightKg, reps: [latest.fewestReps] };
+  }
+  const repeat = repeatAdvice(attempts, range);
+  if (repeat) return { ...repeat, weightKg };
+
+  const ceiling = usesBand ? range.top + EXTRA_REPS : Math.max(range.top, MOST_BODYWEIGHT_REPS);
+  if (latest.fewestReps < ceiling) {
+    return { reason: 'addReps', weightKg, reps: moreReps(latest, range.bottom, ceiling) };
+  }
+  return usesBand
+    ? { reason: 'strongerBand', weightKg, reps: [range.bottom] }
+    : { reason: 'outgrown', weightKg, reps: latest.reps };
+}
