@@ -12,6 +12,7 @@ export * from './numbers';
 export * from './primitives';
 export * from './signIn';
 export * from './staff';
+export * from './shopping';
 export * from './sync/clock';
 export * from './sync/protocol';
 export * from './sync/records';

@@ -1,5 +1,6 @@
 import type { ContentByKind } from '../catalogue';
 import type { Food } from './food';
+import { foodNameKey } from './foodNames';
 import { hasSoundLink, slotAt } from './leftovers';
 import { WEEK_PLACES, type CoachWeek, type SlotPlace } from './mealPlan';
 import { indexById, unknownFoodIds, type Recipe } from './recipe';
@@ -24,9 +25,10 @@ const MAX_MACRO_GRAMS = 105;
 
 function foodProblems(food: Food, { foods }: PublishedMealContent): string[] {
   const problems: string[] = [];
-  const name = food.name.toLowerCase();
-  if (foods.some((other) => other.id !== food.id && other.name.toLowerCase() === name)) {
-    problems.push(`The food table already has "${name}". Use that food, so that lists merge.`);
+  const key = foodNameKey(food.name);
+  const twin = foods.find(({ id, name }) => id !== food.id && foodNameKey(name) === key);
+  if (twin) {
+    problems.push(`The food table already has "${twin.name}". Use that food, so that lists merge.`);
   }
   const earlier = foods.find(({ id }) => id === food.id);
   if (earlier && earlier.unit !== food.unit) {

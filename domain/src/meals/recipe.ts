@@ -27,7 +27,7 @@ export const DIET_TAGS = [
 ] as const;
 export type DietTag = (typeof DIET_TAGS)[number];
 
-const KCAL_PER_GRAM = { protein: 4, fat: 9 } as const;
+export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 } as const;
 const HIGH_PROTEIN_ENERGY_SHARE = 0.25;
 
 const ingredientSourceSchema = z.object({

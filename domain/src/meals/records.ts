@@ -23,7 +23,6 @@ export const SWAP_REASONS = [
   'diet',
   'dislike',
   'unavailable',
-  'leftovers',
   'protein',
   'calories',
   'balance',

@@ -1,0 +1,169 @@
+import type { Listed } from '../../catalogue';
+import { isSafeRecipe, recipeConflict, type Eater } from '../eater';
+import { cookedInBatches } from '../leftovers';
+import { foodsToBuy, type MealLibrary } from '../library';
+import { WEEK_DAYS, type MealSlot } from '../mealPlan';
+import { MAX_KEEPS_DAYS, proteinEnergyShare, type Recipe } from '../recipe';
+import { slotsOfDay } from '../totals';
+import type { Meal } from '../vocabulary';
+import { digestOf } from './digest';
+import { excess } from './nutritionCost';
+
+export interface Candidate {
+  recipe: Listed<Recipe>;
+  foodsToBuy: readonly string[];
+  /** The food that gives most of its protein. */
+  mainFoodId: string | null;
+}
+
+interface Schedule {
+  slots: readonly MealSlot[];
+  /** How often it is cooked on each day, from Monday. */
+  cookings: readonly number[];
+}
+
+export interface DishOption extends Candidate {
+  schedule: Schedule;
+  /** What choosing it costs whatever the rest of the week holds. */
+  ownCost: number;
+}
+
+/** The slots that share a recipe. They are swapped together, which keeps the list short. */
+export interface Dish {
+  /** How often it is eaten on each day, from Monday. */
+  plates: readonly number[];
+  /** The recipe that it came with, while that may stay. */
+  original: DishOption | null;
+  options: readonly DishOption[];
+}
+
+/** Whom the dishes are for and what they may be made from. */
+export interface Kitchen {
+  library: MealLibrary;
+  eater: Eater;
+  safe: readonly Candidate[];
+  /** Tips close calls, so that each week leans to other recipes. */
+  seed: string;
+}
+
+export const TYPICAL_KCAL: Record<Meal, number> = {
+  breakfast: 400,
+  lunch: 500,
+  dinner: 600,
+  snack: 200,
+};
+
+const COST = {
+  swap: 1.5,
+  swappedSlot: 0.75,
+  otherCuisine: 0.3,
+  otherSize: 3,
+  lessProtein: 6,
+  mainCookedAgain: 8,
+  luck: 1.5,
+} as const;
+
+/** The recipes that each meal takes, with the cost of borrowing from another meal. */
+export const MEAL_BORROWING: Record<Meal, Partial<Record<Meal, number>>> = {
+  breakfast: { breakfast: 0 },
+  lunch: { lunch: 0, dinner: 0.5 },
+  dinner: { dinner: 0, lunch: 4 },
+  snack: { snack: 0 },
+};
+
+function mainFoodOf(recipe: Recipe, library: MealLibrary): string | null {
+  let main = { foodId: null as string | null, protein: 0 };
+  for (const { foodId, qty } of recipe.ingredients) {
+    const food = library.foods.get(foodId);
+    const protein = food ? qty * food.gramsPerUnit * food.per100g.proteinG : 0;
+    if (protein > main.protein) main = { foodId, protein };
+  }
+  return main.foodId;
+}
+
+function toCandidate(recipe: Listed<Recipe>, library: MealLibrary): Candidate {
+  return {
+    recipe,
+    foodsToBuy: foodsToBuy(recipe, library),
+    mainFoodId: mainFoodOf(recipe, library),
+  };
+}
+
+export function kitchenFor(eater: Eater, library: MealLibrary, seed: string): Kitchen {
+  const safe = library.offered.filter((recipe) => isSafeRecipe(recipe, eater));
+  return { library, eater, seed, safe: safe.map((recipe) => toCandidate(recipe, library)) };
+}
+
+function countByDay(slots: readonly MealSlot[]): number[] {
+  return WEEK_DAYS.map((day) => slotsOfDay(slots, day).length);
+}
+
+function scheduleOf(slots: readonly MealSlot[]): Schedule {
+  return { slots, cookings: countByDay(slots.filter(({ leftoverOf }) => !leftoverOf)) };
+}
+
+function cookingCount({ slots }: Schedule): number {
+  return slots.filter(({ leftoverOf }) => !leftoverOf).length;
+}
+
+/** Safe recipes for a meal. A disliked one is a last resort, where the slot would stay empty. */
+function candidatesFor(meal: Meal, { safe, eater }: Kitchen): Candidate[] {
+  const forMeal = safe.filter(({ recipe }) => recipe.mealType in MEAL_BORROWING[meal]);
+  const liked = forMeal.filter(({ recipe }) => !recipeConflict(recipe, eater));
+  return liked.length > 0 ? liked : forMeal;
+}
+
+function unlikenessCost(recipe: Recipe, replaced: Recipe | undefined, meal: Meal): number {
+  const sizeRatio = Math.max(1, recipe.kcal) / (replaced?.kcal || TYPICAL_KCAL[meal]);
+  const proteinShare = replaced ? proteinEnergyShare(replaced) : 0;
+  return (
+    (MEAL_BORROWING[meal][recipe.mealType] ?? 0) +
+    (recipe.cuisine === replaced?.cuisine ? 0 : COST.otherCuisine) +
+    COST.otherSize * Math.abs(Math.log(sizeRatio)) +
+    COST.lessProtein * excess(proteinShare, proteinEnergyShare(recipe))
+  );
+}
+
+function replacementsFor(slots: readonly MealSlot[], kitchen: Kitchen): DishOption[] {
+  const [first] = slots;
+  if (!first) return [];
+  const meal = slots.some((slot) => slot.meal === 'dinner') ? 'dinner' : first.meal;
+  const replaced = kitchen.library.recipes.get(first.recipeId);
+  const planned = scheduleOf(slots);
+  const schedules = Array.from({ length: MAX_KEEPS_DAYS + 1 }, (_, keepsDays) =>
+    scheduleOf(cookedInBatches(slots, keepsDays)),
+  );
+  const againCost = meal === 'dinner' ? COST.mainCookedAgain : 0;
+
+  return candidatesFor(meal, kitchen)
+    .filter(({ recipe }) => recipe.id !== replaced?.id)
+    .map(({ recipe, foodsToBuy, mainFoodId }) => {
+      const schedule = schedules[recipe.keepsDays] ?? planned;
+      const ownCost =
+        COST.swap +
+        COST.swappedSlot * slots.length +
+        unlikenessCost(recipe, replaced, meal) +
+        againCost * excess(cookingCount(schedule), cookingCount(planned)) +
+        (COST.luck * (digestOf(recipe.id + kitchen.seed) % 101)) / 100;
+      return { recipe, foodsToBuy, mainFoodId, schedule, ownCost };
+    });
+}
+
+/** `keep` holds the recipe, `prefer` keeps it unless a swap pays, and `replace` drops it. */
+export type DishFreedom = 'keep' | 'prefer' | 'replace';
+
+export function dishOf(slots: readonly MealSlot[], freedom: DishFreedom, kitchen: Kitchen): Dish {
+  const recipe = slots[0] && kitchen.library.recipes.get(slots[0].recipeId);
+  const replacements = freedom === 'keep' ? [] : replacementsFor(slots, kitchen);
+  const isLastResort =
+    recipe && replacements.length === 0 && !recipe.withdrawn && isSafeRecipe(recipe, kitchen.eater);
+  const original =
+    recipe && (freedom !== 'replace' || isLastResort)
+      ? { ...toCandidate(recipe, kitchen.library), schedule: scheduleOf(slots), ownCost: 0 }
+      : null;
+  return {
+    plates: countByDay(slots),
+    original,
+    options: original ? [original, ...replacements] : replacements,
+  };
+}

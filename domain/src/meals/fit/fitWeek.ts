@@ -1,0 +1,115 @@
+import { fittingTargets, isSafeRecipe, recipeConflict, type Eater } from '../eater';
+import {
+  groupSlots,
+  inWeekOrder,
+  isSamePlace,
+  placeOf,
+  relinkLeftovers,
+  slotAt,
+} from '../leftovers';
+import type { MealLibrary } from '../library';
+import type { CoachWeek, MealSlot } from '../mealPlan';
+import type { FittedWeek, SlotChange, SwapReason } from '../records';
+import { digestOf } from './digest';
+import { dishOf, kitchenFor } from './dishes';
+import { fitDishes } from './fitDishes';
+
+function reasonToReplace(recipeId: string, eater: Eater, library: MealLibrary): SwapReason | null {
+  const recipe = library.recipes.get(recipeId);
+  if (!recipe) return 'unavailable';
+  return recipeConflict(recipe, eater)?.reason ?? (recipe.withdrawn ? 'unavailable' : null);
+}
+
+function changesBetween(
+  before: readonly MealSlot[],
+  after: readonly MealSlot[],
+  reasonFor: (recipeId: string) => SwapReason | null | undefined,
+): SlotChange[] {
+  return before.flatMap((slot) => {
+    const toRecipeId = slotAt(after, slot)?.recipeId ?? null;
+    const reason = toRecipeId !== slot.recipeId && reasonFor(slot.recipeId);
+    return reason ? [{ ...placeOf(slot), fromRecipeId: slot.recipeId, toRecipeId, reason }] : [];
+  });
+}
+
+function forHousehold(slots: readonly MealSlot[], eater: Eater, library: MealLibrary): MealSlot[] {
+  const keepsPortions = fittingTargets(eater) !== null;
+  const served = slots.map((slot) => ({
+    ...slot,
+    servings: eater.householdSize,
+    portion: keepsPortions ? slot.portion : 1,
+  }));
+  return relinkLeftovers(served, library);
+}
+
+/** Changes whenever the coach's week, or anything about the member that fitting reads, changes. */
+export function fittingDigest(week: CoachWeek, eater: Eater): string {
+  const targets = fittingTargets(eater);
+  const facts = [
+    inWeekOrder(week.slots).map(({ recipeId }) => recipeId),
+    eater.dietPref,
+    [...eater.allergens].sort(),
+    [...eater.dislikedFoodIds].sort(),
+    targets?.kcal,
+    targets?.proteinG,
+  ];
+  return digestOf(JSON.stringify(facts)).toString(36);
+}
+
+/**
+ * The coach's week for one member: recipes that don't suit are replaced, as few others as meet the
+ * targets are swapped, and the member's own plates are sized. The same input gives the same week.
+ */
+export function fitWeek(week: CoachWeek, eater: Eater, library: MealLibrary): FittedWeek {
+  const planned = forHousehold(week.slots, eater, library);
+  const kitchen = kitchenFor(eater, library, week.id);
+  const whenSuited = fittingTargets(eater) ? 'prefer' : 'keep';
+  const dishes = [...groupSlots(planned, ({ recipeId }) => recipeId)].map(([recipeId, slots]) =>
+    dishOf(slots, reasonToReplace(recipeId, eater, library) ? 'replace' : whenSuited, kitchen),
+  );
+  const { slots, purposes } = fitDishes({ dishes, pinned: [], planned }, kitchen);
+  const changes = changesBetween(
+    planned,
+    slots,
+    (recipeId) => reasonToReplace(recipeId, eater, library) ?? purposes.get(recipeId),
+  );
+  return { coachWeekId: week.id, slots, changes, fittedTo: fittingDigest(week, eater) };
+}
+
+/** A later change at the same place takes over, and still tells what the coach had planned. */
+function mergeChanges(earlier: readonly SlotChange[], later: readonly SlotChange[]): SlotChange[] {
+  const untouched = earlier.filter((change) => !later.some((next) => isSamePlace(next, change)));
+  const replaced = later.map((change) => ({
+    ...change,
+    fromRecipeId: (earlier.find((first) => isSamePlace(first, change)) ?? change).fromRecipeId,
+  }));
+  return inWeekOrder([...untouched, ...replaced]).filter(
+    ({ fromRecipeId, toRecipeId }) => fromRecipeId !== toRecipeId,
+  );
+}
+
+/**
+ * A week that was shopped for keeps its recipes and portions, except where they have stopped being
+ * safe. Its servings follow the household, and its portions return to 1 if fitting is switched off.
+ */
+export function recheckFittedWeek(
+  fitted: FittedWeek,
+  eater: Eater,
+  library: MealLibrary,
+): FittedWeek {
+  const planned = forHousehold(fitted.slots, eater, library);
+  const isSafe = ({ recipeId }: MealSlot): boolean => {
+    const recipe = library.recipes.get(recipeId);
+    return recipe !== undefined && isSafeRecipe(recipe, eater);
+  };
+  const unsafe = planned.filter((slot) => !isSafe(slot));
+  if (unsafe.length === 0) return { ...fitted, slots: planned };
+
+  const kitchen = kitchenFor(eater, library, fitted.coachWeekId);
+  const dishes = [...groupSlots(unsafe, ({ recipeId }) => recipeId).values()].map((slots) =>
+    dishOf(slots, 'replace', kitchen),
+  );
+  const { slots } = fitDishes({ dishes, pinned: planned.filter(isSafe), planned }, kitchen);
+  const changes = changesBetween(unsafe, slots, (id) => reasonToReplace(id, eater, library));
+  return { ...fitted, slots, changes: mergeChanges(fitted.changes, changes) };
+}

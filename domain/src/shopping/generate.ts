@@ -1,0 +1,116 @@
+import { datesInRange, daysBetween, weekStartOf } from '../dates';
+import type { FittedWeek } from '../meals/records';
+import { resolveWeek, type MealState, type ResolvedWeek } from '../meals/resolveWeek';
+import type { WithId } from '../sync/records';
+import { cookingsInRange, listLines } from './lines';
+import { lineKey } from './merge';
+import type { ListLine, ListRange, ShoppingList } from './records';
+
+type Lists = readonly WithId<ShoppingList>[];
+
+/** The list to show: the one generated last. */
+export function currentList(lists: Lists): WithId<ShoppingList> | null {
+  return newestFirst(lists)[0] ?? null;
+}
+
+function newestFirst(lists: Lists): WithId<ShoppingList>[] {
+  return [...lists].sort(
+    (first, second) =>
+      Date.parse(second.generatedAt) - Date.parse(first.generatedAt) ||
+      (first.id < second.id ? -1 : 1),
+  );
+}
+
+function dayCount({ from, to }: ListRange): number {
+  return daysBetween(from, to) + 1;
+}
+
+/** Two ranges are one shop when they share over half of the shorter one. */
+function isSameShop(first: ListRange, second: ListRange): boolean {
+  const from = first.from > second.from ? first.from : second.from;
+  const to = first.to < second.to ? first.to : second.to;
+  return dayCount({ from, to }) * 2 > Math.min(dayCount(first), dayCount(second));
+}
+
+/**
+ * Ticks hang on a list's id. So the same shop keeps its id, next week's starts unticked, and two
+ * devices that make the same list offline agree on one.
+ */
+function listIdFor(range: ListRange, lists: Lists): string {
+  const sameShop = newestFirst(lists).find((list) => isSameShop(list, range));
+  return sameShop?.id ?? `${range.from}_${range.to}`;
+}
+
+/** `locked` opens the paywall. `missing` means that the catalogue has yet to load those recipes. */
+export interface ListRefusal {
+  status: 'locked' | 'missing';
+  recipeIds: string[];
+}
+
+function linesFor(
+  range: ListRange,
+  state: MealState,
+): ListRefusal | { status: 'ready'; weeks: ResolvedWeek[]; items: ListLine[] } {
+  const { recipes } = state.library;
+  const weekStarts = new Set(datesInRange(range.from, range.to).map(weekStartOf));
+  const weeks = [...weekStarts].map((weekStart) => resolveWeek(weekStart, state));
+  const cookings = cookingsInRange(weeks, range);
+  const recipeIds = [...new Set(cookings.map(({ slot }) => slot.recipeId))];
+
+  const missing = recipeIds.filter((id) => !recipes.has(id));
+  if (missing.length > 0 || recipes.size === 0) return { status: 'missing', recipeIds: missing };
+  const locked = recipeIds.filter((id) => recipes.get(id)?.locked);
+  if (locked.length > 0) return { status: 'locked', recipeIds: locked };
+  return { status: 'ready', weeks, items: listLines(cookings, range.from, state.library) };
+}
+
+export interface GeneratedList {
+  status: 'ready';
+  /** Save as the `shoppingList` record. */
+  list: { id: string; data: ShoppingList };
+  /** Save each as a `fittedWeek` record, which holds the coach's week as it was shopped for. */
+  fittedWeeks: { id: string; data: FittedWeek }[];
+}
+
+/**
+ * Makes or remakes the list for a range that `listRangeSchema` accepts, each date from its own
+ * week's plan. It writes no tick or manual item, so those survive. On a refusal, save nothing.
+ */
+export function generateShoppingList(
+  { from, to }: ListRange,
+  state: MealState,
+  { lists, now }: { lists: Lists; now: Date | number | string },
+): GeneratedList | ListRefusal {
+  const result = linesFor({ from, to }, state);
+  if (result.status !== 'ready') return result;
+
+  // Later than every earlier list even on a phone whose clock is behind, so that this one shows.
+  const latest = Date.parse(currentList(lists)?.generatedAt ?? '') || 0;
+  const generatedAt = new Date(Math.max(new Date(now).getTime(), latest + 1)).toISOString();
+  const mealPlanId = result.weeks[0]?.mealPlanId ?? null;
+  return {
+    status: 'ready',
+    list: {
+      id: listIdFor({ from, to }, lists),
+      data: { mealPlanId, from, to, generatedAt, items: result.items },
+    },
+    fittedWeeks: result.weeks.flatMap(({ weekStart, fitted }) =>
+      fitted ? [{ id: weekStart, data: fitted }] : [],
+    ),
+  };
+}
+
+function summaryOf(items: readonly ListLine[]): string {
+  return items
+    .map((line) => {
+      const uses = line.uses.map(({ date, meal, recipeId }) => `${date} ${meal} ${recipeId}`);
+      return `${lineKey(line)} ${line.qty} ${uses.join()}`;
+    })
+    .join('\n');
+}
+
+/** Whether regenerating would give other lines. False while it couldn't be regenerated. */
+export function hasPlanChanged(list: ShoppingList, state: MealState): boolean {
+  const result = linesFor(list, state);
+  return result.status === 'ready' && summaryOf(result.items) !== summaryOf(list.items);
+}

@@ -1,0 +1,4 @@
+export * from './checklist';
+export * from './generate';
+export * from './merge';
+export * from './records';

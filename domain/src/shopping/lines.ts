@@ -1,0 +1,94 @@
+import { addDays, daysBetween } from '../dates';
+import type { MealLibrary } from '../meals/library';
+import type { MealSlot } from '../meals/mealPlan';
+import type { Ingredient } from '../meals/recipe';
+import { scaleQuantity, servingsEaten } from '../meals/scaling';
+import { COUNTED_UNITS, type FoodUnit } from '../meals/vocabulary';
+import { sumOf, withoutFloatNoise } from '../numbers';
+import type { CalendarDate } from '../primitives';
+import { lineKey, mergeIngredients } from './merge';
+import type { LineUse, ListLine, ListRange } from './records';
+
+const RAW_FOOD_KEEPS_DAYS = 2;
+
+export interface PlannedWeek {
+  weekStart: CalendarDate;
+  slots: readonly MealSlot[];
+}
+
+/** A slot with the meal at which it is cooked, which for leftovers is an earlier one. */
+export interface Cooking {
+  slot: MealSlot;
+  use: LineUse;
+}
+
+export function cookingsInRange(weeks: readonly PlannedWeek[], range: ListRange): Cooking[] {
+  return weeks
+    .flatMap(({ weekStart, slots }) =>
+      slots.map((slot) => {
+        const { day, meal } = slot.leftoverOf ?? slot;
+        return { slot, use: { date: addDays(weekStart, day - 1), meal, recipeId: slot.recipeId } };
+      }),
+    )
+    .filter(({ use }) => use.date >= range.from && use.date <= range.to);
+}
+
+interface Need extends Ingredient {
+  unroundedQty: number;
+  use: LineUse;
+}
+
+function needsOf({ slot, use }: Cooking, library: MealLibrary): Need[] {
+  const recipe = library.recipes.get(slot.recipeId);
+  if (!recipe) return [];
+  const servings = servingsEaten(slot);
+  return recipe.ingredients.map((ingredient) => ({
+    ...ingredient,
+    qty: scaleQuantity(ingredient.qty, servings, recipe.baseServings),
+    unroundedQty: (ingredient.qty * servings) / recipe.baseServings,
+    use,
+  }));
+}
+
+function amountToBuy(qty: number, unit: FoodUnit, needs: readonly Need[]): number {
+  if (COUNTED_UNITS.some((counted) => counted === unit)) {
+    return Math.ceil(withoutFloatNoise(sumOf(needs, ({ unroundedQty }) => unroundedQty)));
+  }
+  return unit === 'g' || unit === 'ml' ? Math.ceil(qty) : qty;
+}
+
+function distinctUses(needs: readonly Need[]): LineUse[] {
+  return [...new Map(needs.map(({ use }) => [`${use.date} ${use.meal}`, use])).values()];
+}
+
+/** The merged lines that `cookings` need, in name order, for a shop on `shoppingDay`. */
+export function listLines(
+  cookings: readonly Cooking[],
+  shoppingDay: CalendarDate,
+  library: MealLibrary,
+): ListLine[] {
+  const needs = cookings.flatMap((cooking) => needsOf(cooking, library));
+  const needsByLine = new Map<string, Need[]>();
+  for (const need of needs) {
+    const key = lineKey(need);
+    needsByLine.set(key, [...(needsByLine.get(key) ?? []), need]);
+  }
+  return mergeIngredients(needs)
+    .map(({ foodId, name, qty, unit, aisle }) => {
+      const lineNeeds = needsByLine.get(lineKey({ name, unit })) ?? [];
+      const uses = distinctUses(lineNeeds);
+      const food = library.foods.get(foodId);
+      const isLate = uses.some(({ date }) => daysBetween(shoppingDay, date) > RAW_FOOD_KEEPS_DAYS);
+      return {
+        name,
+        qty,
+        unit,
+        aisle,
+        buyQty: amountToBuy(qty, unit, lineNeeds),
+        staple: food?.staple ?? false,
+        freezeOrBuyLater: food?.keeps === 'raw' && isLate,
+        uses,
+      };
+    })
+    .sort((first, second) => (first.name < second.name ? -1 : 1));
+}
