@@ -41,7 +41,7 @@ function isNamedIn(steps: string, food: Food): boolean {
 
 /** The lowest safe temperature in °C, for a food that has one. */
 function safeTemperature(food: Food): number {
-  if (food.keeps !== 'raw') return 0;
+  if (food.keeps !== 'raw' || food.id.startsWith('cooked-')) return 0;
   if (POULTRY.test(food.id)) return 74;
   if (MINCE.test(food.id)) return 71;
   // Shellfish are judged by eye: opaque, or open.
