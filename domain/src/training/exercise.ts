@@ -20,6 +20,8 @@ export const exerciseSchema = z.object({
   helperMuscles: boundedList(z.enum(MUSCLES), 6),
   /** Everything it needs; empty for bodyweight. */
   equipment: boundedList(z.enum(EQUIPMENT), 3),
+  /** Set where the equipment only supports the body (a dip station) or helps to lift it. */
+  resistance: z.enum(['bodyweight', 'assisted']).optional(),
   perSide: z.boolean(),
   /** Held or repeated for a time rather than counted. */
   timed: z.boolean(),

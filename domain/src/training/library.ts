@@ -66,10 +66,11 @@ export type LoadKind = (typeof LOAD_KINDS)[number];
 export function loadKindOf(exercise: Exercise): LoadKind | null {
   const isCardioMachine =
     exercise.pattern === 'conditioning' && exercise.equipment[0] === 'machine';
-  if (isCardioMachine) return null;
+  if (isCardioMachine || exercise.resistance) return null;
   return LOAD_KINDS.find((kind) => exercise.equipment.includes(kind)) ?? null;
 }
 
 export function isBodyweight(exercise: Exercise): boolean {
+  if (exercise.resistance) return exercise.resistance === 'bodyweight';
   return exercise.equipment.every((kind) => kind === 'bench' || kind === 'pullupBar');
 }

@@ -34,7 +34,7 @@ function fitBlock(block: WorkoutBlock, choice: ExerciseChoice, options: FitOptio
     baseExerciseId,
     change,
     ...(block.kind === 'main'
-      ? doseForLevel(doseForWeek(dose, options.week), options.setup.level)
+      ? doseForWeek(doseForLevel(dose, options.setup.level), options.week)
       : dose),
   };
 }

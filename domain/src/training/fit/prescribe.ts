@@ -13,7 +13,9 @@ const LIGHTER_SET_SHARE = 0.6;
 const DEFAULT_RANGE_WIDTH = 2;
 const DEFAULT_HOLD_SEC = 30;
 const SHORTEST_WORK_SEC = 15;
-const UNLOADED_MIN_REPS = 8;
+const PULL_UP_RANGE = { reps: 4, repsMax: 8 } as const;
+const HARD_MOVE_RANGE = { reps: 6, repsMax: 8 } as const;
+const UNLOADED_RANGE = { reps: 8, repsMax: 12 } as const;
 const UNLOADED_MAX_REST_SEC = 90;
 
 export type Dose = Pick<FittedBlock, 'sets' | 'reps' | 'repsMax' | 'workSec' | 'restSec'>;
@@ -31,6 +33,20 @@ export function writtenDose({ kind, sets, reps, repsMax, workSec, restSec }: Wor
   return { sets, reps, repsMax: clamp(top, reps, MAX_REPS), workSec: null, restSec };
 }
 
+/** Sets of five suit a barbell. They are too few for most stand-ins, and ten pull-ups too many. */
+function repsForStandIn(dose: Dose, exercise: Exercise): Dose {
+  const reps = dose.reps ?? 0;
+  const loadKind = loadKindOf(exercise);
+  if (loadKind === 'barbell') return dose;
+  if (loadKind) return reps < HARD_MOVE_RANGE.reps ? { ...dose, ...HARD_MOVE_RANGE } : dose;
+  if (exercise.pattern === 'verticalPull' && exercise.equipment.includes('pullupBar')) {
+    return { ...dose, ...PULL_UP_RANGE };
+  }
+  const range = exercise.difficulty === 'advanced' ? HARD_MOVE_RANGE : UNLOADED_RANGE;
+  const restSec = Math.min(dose.restSec, UNLOADED_MAX_REST_SEC);
+  return reps <= range.reps ? { ...dose, ...range, restSec } : { ...dose, restSec };
+}
+
 /** Carries a dose from the exercise that it was written for over to another. */
 export function doseForExercise(dose: Dose, from: Exercise | undefined, to: Exercise): Dose {
   if (dose.workSec !== null) {
@@ -39,14 +55,7 @@ export function doseForExercise(dose: Dose, from: Exercise | undefined, to: Exer
   }
   if (to.timed) return { ...dose, reps: null, repsMax: null, workSec: DEFAULT_HOLD_SEC };
 
-  // A heavy set of five means little without the weight, unless the move is that hard itself.
-  const losesLoad = from !== undefined && loadKindOf(from) !== null && loadKindOf(to) === null;
-  if (!losesLoad || to.equipment.includes('pullupBar')) return dose;
-  const restSec = Math.min(dose.restSec, UNLOADED_MAX_REST_SEC);
-  if (to.difficulty === 'advanced' || (dose.reps ?? 0) > UNLOADED_MIN_REPS) {
-    return { ...dose, restSec };
-  }
-  return { ...dose, reps: UNLOADED_MIN_REPS, repsMax: BEGINNER_REPS.max, restSec };
+  return to.id === from?.id ? dose : repsForStandIn(dose, to);
 }
 
 /** Beginners do a set fewer, keep to 8–12 reps, and trade a quarter of timed work for rest. */

@@ -18,6 +18,8 @@ export type SuggestionReason =
   | 'repsBeforeWeight'
   /** You reached the top of the range: use a stronger band, or shorten this one. */
   | 'strongerBand'
+  /** You reached the top of the range: take less help from the band or the machine. */
+  | 'lessAssistance'
   /** This has become easy: slow it down, swap to a harder move or raise your level. */
   | 'outgrown'
   /** Last time fell short of the range, so try the same again. */

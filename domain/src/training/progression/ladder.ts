@@ -20,12 +20,10 @@ function prefersHarder(
   harder: Exercise,
   history: TrainingHistory,
 ): boolean | null {
-  const [onEasier] = recentAttempts(history, easier.id);
+  const mastery = recentAttempts(history, easier.id).find(showsMastery);
   const onHarder = recentAttempts(history, harder.id);
-  const hasMastered = onEasier !== undefined && showsMastery(onEasier);
-  if (!onHarder[0]) return hasMastered ? true : null;
-  if (!missedTwice(onHarder)) return hasMastered || !onHarder[0].missed ? true : null;
-  return hasMastered && compareByCompletion(onEasier, onHarder[0]) > 0;
+  if (!onHarder[0] || !missedTwice(onHarder)) return mastery ? true : null;
+  return mastery !== undefined && compareByCompletion(mastery, onHarder[0]) > 0;
 }
 
 /**

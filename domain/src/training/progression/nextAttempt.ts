@@ -1,5 +1,6 @@
 import { clamp } from '../../numbers';
-import type { Advice, RepRange } from './advice';
+import type { Exercise } from '../exercise';
+import type { Advice, RepRange, SuggestionReason } from './advice';
 import { missedTwice, type Attempt } from './attempts';
 import { estimatedMaxKg } from './bests';
 import { nearestLoad, nextLoadDown, nextLoadUp, type Rack } from './loadSteps';
@@ -76,11 +77,17 @@ export function nextLoadedAttempt(attempts: Attempts, range: RepRange, rack: Rac
   return { reason: 'addWeight', weightKg: heavier, reps: [bottom] };
 }
 
-/** With no weight to add, reps climb until the band or the variation changes. */
+/** What replaces more reps, where the resistance can be changed but isn't logged. */
+function resistanceChange(exercise: Exercise | undefined): SuggestionReason | null {
+  if (exercise?.resistance === 'assisted') return 'lessAssistance';
+  return exercise?.equipment.includes('band') ? 'strongerBand' : null;
+}
+
+/** With no weight to add, reps climb until the band, the help or the variation changes. */
 export function nextUnloadedAttempt(
   attempts: Attempts,
   range: RepRange,
-  usesBand: boolean,
+  exercise: Exercise | undefined,
 ): Advice {
   const [latest] = attempts;
   const weightKg = latest.weightKg || null;
@@ -90,11 +97,10 @@ export function nextUnloadedAttempt(
   const repeat = repeatAdvice(attempts, range);
   if (repeat) return { ...repeat, weightKg };
 
-  const ceiling = usesBand ? range.top + EXTRA_REPS : Math.max(range.top, MOST_BODYWEIGHT_REPS);
+  const change = resistanceChange(exercise);
+  const ceiling = change ? range.top + EXTRA_REPS : Math.max(range.top, MOST_BODYWEIGHT_REPS);
   if (latest.fewestReps < ceiling) {
     return { reason: 'addReps', weightKg, reps: moreReps(latest, range.bottom, ceiling) };
   }
-  return usesBand
-    ? { reason: 'strongerBand', weightKg, reps: [range.bottom] }
-    : { reason: 'outgrown', weightKg, reps: latest.reps };
+  return { reason: change ?? 'outgrown', weightKg, reps: change ? [range.bottom] : latest.reps };
 }

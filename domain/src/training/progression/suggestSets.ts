@@ -18,6 +18,11 @@ const STALE_DAYS = 70;
 const LIGHTER_WEEK_SHARE = 0.85;
 const SAME_RANGE_WITHIN_DAYS = 21;
 const NEW_RANGE_MARGIN = 0.97;
+const RAMP_UP_FROM_KG = 40;
+const RAMP_UP = [
+  { share: 0.5, reps: 5 },
+  { share: 0.75, reps: 3 },
+];
 
 export interface SetTarget {
   /** 0 for a timed set. */
@@ -30,6 +35,8 @@ export interface BlockSuggestion {
   /** One for each set of the block. */
   sets: SetTarget[];
   reason: SuggestionReason;
+  /** Lighter sets to do before the first set of a heavy barbell lift. They aren't logged. */
+  rampUp: SetTarget[];
   /** The weights on offer, for a stepper; null when the block logs no weight. */
   rack: Rack | null;
   lastTime: ExerciseSession | null;
@@ -115,8 +122,8 @@ function countedAdvice(
     const reps = Math.max(fewer, Math.min(range.bottom, latest.fewestReps));
     return { reason: easeOff.reason, weightKg: null, reps: [reps] };
   }
-  const usesBand = inputs.library.byId.get(block.exerciseId)?.equipment.includes('band') ?? false;
-  return nextUnloadedAttempt([latest, ...earlier], range, usesBand);
+  const exercise = inputs.library.byId.get(block.exerciseId);
+  return nextUnloadedAttempt([latest, ...earlier], range, exercise);
 }
 
 function writtenAdvice(
@@ -127,6 +134,14 @@ function writtenAdvice(
   const lastTimed = bestSetOf(last?.sets.filter((set) => set.reps === 0) ?? []);
   const weightKg = rack && lastTimed?.weightKg ? inOwnUnits(lastTimed.weightKg, rack) : null;
   return { reason: 'asWritten', weightKg, reps: [block.reps ?? 0] };
+}
+
+function rampUpTo(weightKg: number | null, rack: Rack | null): SetTarget[] {
+  if (rack?.kind !== 'barbell' || weightKg === null || weightKg < RAMP_UP_FROM_KG) return [];
+  return RAMP_UP.map(({ share, reps }) => ({
+    reps,
+    weightKg: nearestLoad(weightKg * share, rack),
+  }));
 }
 
 /** The weight and reps for each set of a block, from the member's own logs. */
@@ -149,7 +164,7 @@ export function suggestSets(
     reps: Math.min(MAX_REPS, reps[index] ?? reps.at(-1) ?? 0),
     weightKg,
   }));
-  return { sets, reason, rack, lastTime };
+  return { sets, reason, rampUp: rampUpTo(weightKg, rack), rack, lastTime };
 }
 
 /** One suggestion for each block, in the same order. */

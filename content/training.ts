@@ -1,0 +1,2 @@
+export { loadPlans } from './plans/loadPlans';
+export { loadWorkouts } from './workouts/loadWorkouts';
