@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { postSchema, REPORT_REASONS } from './community/post';
 import { supportMessageSchema } from './community/support';
+import { recipeSourceSchema } from './meals/recipe';
 import { emailSchema, entitlementSchema, userSchema } from './member/account';
-import { boundedInteger, idSchema, instantSchema } from './primitives';
+import { boundedInteger, idSchema, instantSchema, mediaKeySchema } from './primitives';
 
 /** One piece of content as staff see it. Members only ever get `published`. */
 export interface StaffEntry<Item> {
@@ -23,6 +24,12 @@ export function staffEntrySchema<Item>(item: z.ZodType<Item>): z.ZodType<StaffEn
     updatedAt: instantSchema,
   });
 }
+
+/** A recipe's figures, tags and allergens come from the food table, so a draft needs none. */
+export const recipeDraftSchema = recipeSourceSchema.extend({
+  imageKey: mediaKeySchema.nullable().default(null),
+});
+export type RecipeDraft = z.infer<typeof recipeDraftSchema>;
 
 export const publishRequestSchema = z.object({
   /** For a new plan: which of the two published plans it takes the place of. */

@@ -1,0 +1,77 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
+import pg from 'pg';
+import type { Config } from '../config';
+import { groupCommits, type Commit } from './groupCommit';
+import type { Queries, Tables } from './schema';
+
+export const SQLITE_FILE = 'app.sqlite';
+
+const STATEMENTS_KEPT = 500;
+const CONNECT_TIMEOUT_MS = 5000;
+
+export interface Database {
+  engine: 'sqlite' | 'postgres';
+  db: Queries;
+  /** For frequent small writes. */
+  commit: Commit;
+  /** Clears copies of deleted rows out of the database's own log, where it allows that. */
+  scrub(): Promise<void>;
+}
+
+// Kysely prepares each statement anew, which costs more than running most of them.
+function reusingStatements(sqlite: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+    prepare(text) {
+      if (statements.size > STATEMENTS_KEPT) statements.clear();
+      const statement = statements.get(text) ?? sqlite.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
+
+function openSqlite(dataDir: string): Database {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const sqlite = new Sqlite(path.join(dataDir, SQLITE_FILE));
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
+  const dialect = new SqliteDialect({ database: reusingStatements(sqlite) });
+  const db = new Kysely<Tables>({ dialect });
+  const scrub = async (): Promise<void> => {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  };
+  return { engine: 'sqlite', db, commit: groupCommits(db), scrub };
+}
+
+function openPostgres(connectionString: string): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A dropped connection fails its query and is replaced. Unheard, the event would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return {
+    engine: 'postgres',
+    db,
+    // PostgreSQL groups commits by itself.
+    commit: (work) => db.transaction().execute(work),
+    scrub: async () => undefined,
+  };
+}
+
+export function openDatabase(config: Pick<Config, 'databaseUrl' | 'dataDir'>): Database {
+  return config.databaseUrl ? openPostgres(config.databaseUrl) : openSqlite(config.dataDir);
+}

@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import {
+  CONTENT_KINDS,
+  contentSchemas,
+  idSchema,
+  publishRequestSchema,
+  recipeDraftSchema,
+  staffEntrySchema,
+  type ContentKind,
+  type RecipeDraft,
+} from '#domain';
+import { refusedField } from '../errors';
+import { NO_CONTENT, sendJson, sendNoContent, type Api } from '../http/api';
+import type { Context } from '../services/context';
+import {
+  completeRecipe,
+  discardDraft,
+  readEntries,
+  saveDraft,
+  type ContentItem,
+} from '../services/drafts';
+import { publishItem, withdrawItem } from '../services/publishing';
+
+const config = { access: 'staff' } as const;
+const params = z.object({ id: idSchema });
+
+function routesFor(kind: ContentKind, api: Api, context: Context): void {
+  const url = `/staff/content/${kind}`;
+  const entry = staffEntrySchema<ContentItem>(contentSchemas[kind]);
+  const response = { 200: entry };
+  const draftSchema: z.ZodType<ContentItem | RecipeDraft> =
+    kind === 'recipes' ? recipeDraftSchema : contentSchemas[kind];
+
+  api.get(
+    url,
+    {
+      config,
+      schema: {
+        summary: `All ${kind}, with their drafts`,
+        response: { 200: z.object({ items: z.array(entry) }) },
+      },
+    },
+    async (_request, reply) =>
+      sendJson(reply, JSON.stringify({ items: await readEntries(context.db, kind) })),
+  );
+
+  api.put(
+    `${url}/:id`,
+    { config, schema: { summary: 'Save a draft', params, body: draftSchema, response } },
+    async ({ params: { id }, body }) => {
+      if (body.id !== id) throw refusedField('id', 'invalidId', 'The id differs from the URL.');
+      const item = 'baseServings' in body ? await completeRecipe(context, body) : body;
+      return saveDraft(context, kind, item);
+    },
+  );
+
+  api.delete(
+    `${url}/:id/draft`,
+    { config, schema: { summary: 'Discard the draft', params, response: NO_CONTENT } },
+    async (request, reply) => {
+      await discardDraft(context, kind, request.params.id);
+      return sendNoContent(reply);
+    },
+  );
+
+  api.post(
+    `${url}/:id/publish`,
+    {
+      config,
+      schema: {
+        summary: 'Check and publish the draft, or offer a withdrawn item again',
+        params,
+        body: publishRequestSchema.nullish(),
+        response,
+      },
+    },
+    (request) => publishItem(context, kind, request.params.id, request.body?.replaces),
+  );
+
+  api.post(
+    `${url}/:id/withdraw`,
+    { config, schema: { summary: 'Stop offering the item', params, response } },
+    (request) => withdrawItem(context, kind, request.params.id),
+  );
+}
+
+export function staffContentRouter(api: Api, context: Context): void {
+  for (const kind of CONTENT_KINDS) routesFor(kind, api, context);
+}

@@ -1,0 +1,118 @@
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import type { FastifyInstance } from 'fastify';
+import { addRoutes, createApp } from './app';
+import { SetupError, type Config } from './config';
+import { openDatabase, type Database } from './db/database';
+import { migrate } from './db/migrate';
+import { createCodeSender } from './mail/codeSender';
+import { createDiskStore } from './media/diskStore';
+import { createS3Store } from './media/s3Store';
+import { createAppleClient } from './services/appleClient';
+import { createCatalogueCache } from './services/catalogue';
+import { scheduleCleanUp } from './services/cleanUp';
+import type { ContentLists } from './services/contentRows';
+import type { Context } from './services/context';
+import { seedContent } from './services/seeding';
+
+/** How long requests under way get to finish when the server stops. */
+const DRAIN_MS = 8000;
+const IDLE_CHECK_MS = 50;
+
+export interface ServerOptions {
+  config: Config;
+  starter: ContentLists;
+  now(): number;
+  /** Gets the log, and sign-in codes in local mode. */
+  print(line: string): void;
+}
+
+export interface RunningServer {
+  url: string;
+  port: number;
+  context: Context;
+  close(): Promise<void>;
+}
+
+function reasonOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.message || ('code' in error ? String(error.code) : error.name);
+}
+
+async function prepareDatabase(config: Config): Promise<Database> {
+  let database: Database | undefined;
+  try {
+    database = openDatabase(config);
+    await migrate(database);
+    return database;
+  } catch (cause) {
+    await database?.db.destroy();
+    if (cause instanceof SetupError) throw cause;
+    const place = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir} (DATA_DIR)`;
+    throw new SetupError(`The database ${place} can't be opened: ${reasonOf(cause)}`, { cause });
+  }
+}
+
+function createContext(options: ServerOptions, database: Database, app: FastifyInstance): Context {
+  const { config, now, print } = options;
+  return {
+    ...database,
+    config,
+    now,
+    codeSender: createCodeSender(config.mail, print),
+    mediaStore: config.s3
+      ? createS3Store(config.s3)
+      : createDiskStore(path.join(config.dataDir, 'media')),
+    catalogueAt: createCatalogueCache(database.db),
+    apple: config.apple && createAppleClient(config.apple, now),
+    warn: (error, message) => app.log.warn({ err: error }, message),
+  };
+}
+
+async function listen(app: FastifyInstance, { host, port }: Config): Promise<number> {
+  await app.ready();
+  await app.listen({ host, port }).catch((cause: NodeJS.ErrnoException) => {
+    const problem =
+      cause.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the program that has it, or set PORT to another.`
+        : `The server can't listen on ${host}, port ${port} (HOST, PORT): ${reasonOf(cause)}`;
+    throw new SetupError(problem, { cause });
+  });
+  return (app.server.address() as AddressInfo).port;
+}
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection only turns idle once its request has been answered.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+function urlOf(host: string, port: number): string {
+  const reachable = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
+  return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
+}
+
+/** Migrates, seeds and listens. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { config } = options;
+  const database = await prepareDatabase(config);
+  try {
+    await seedContent(database.db, options.starter, options.now());
+    const app = createApp(config, options.print);
+    const context = createContext(options, database, app);
+    await addRoutes(app, context);
+    const port = await listen(app, config);
+    const stopCleanUp = scheduleCleanUp(context);
+    const close = async (): Promise<void> => {
+      await Promise.all([drain(app), stopCleanUp()]);
+      await database.db.destroy();
+    };
+    return { url: urlOf(config.host, port), port, context, close };
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+}

@@ -1,0 +1,79 @@
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { openRecipeIds, openTrainingContent, toTeaser, type ContentKind } from '#domain';
+import type { Queries } from '../db/schema';
+import { readPublished, type ContentLists } from './contentRows';
+import { sha256 } from './hash';
+
+// The top qualities save a tenth more and take a hundred times as long.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+
+export interface EncodedList {
+  etag: string;
+  identity: Buffer;
+  gzip: Buffer;
+  br: Buffer;
+}
+
+export interface Catalogue {
+  list(kind: ContentKind, fullAccess: boolean): Promise<EncodedList>;
+  /** The demos and cues that play in preview. */
+  openMediaKeys: ReadonlySet<string | null>;
+}
+
+/** The catalogue at `contentVersion` or later. */
+export type CatalogueCache = (contentVersion: number) => Promise<Catalogue>;
+
+async function encode(items: readonly object[]): Promise<EncodedList> {
+  const text = JSON.stringify({ items });
+  const identity = Buffer.from(text);
+  const [gzipped, br] = await Promise.all([
+    promisify(gzip)(identity),
+    promisify(brotliCompress)(identity, BROTLI),
+  ]);
+  return { etag: `W/"${sha256(text).slice(0, 24)}"`, identity, gzip: gzipped, br };
+}
+
+function buildCatalogue(lists: ContentLists): Catalogue {
+  const plans = lists.plans.filter((plan) => !plan.withdrawn);
+  const { workoutIds, exerciseIds } = openTrainingContent({ ...lists, plans });
+  const openIds: Partial<Record<ContentKind, ReadonlySet<string>>> = {
+    workouts: workoutIds,
+    exercises: exerciseIds,
+    recipes: openRecipeIds(lists.recipes),
+  };
+  const encoded = new Map<string, Promise<EncodedList>>();
+
+  function itemsFor(kind: ContentKind, open: ReadonlySet<string> | undefined): object[] {
+    return lists[kind].map((item) => (!open || open.has(item.id) ? item : toTeaser(kind, item)));
+  }
+
+  return {
+    list(kind, fullAccess) {
+      const open = fullAccess ? undefined : openIds[kind];
+      const name = open ? `${kind} in preview` : kind;
+      const list = encoded.get(name) ?? encode(itemsFor(kind, open));
+      encoded.set(name, list);
+      return list;
+    },
+    openMediaKeys: new Set(
+      lists.exercises
+        .filter(({ id }) => exerciseIds.has(id))
+        .flatMap(({ videoKey, audioCueKey }) => [videoKey, audioCueKey]),
+    ),
+  };
+}
+
+export function createCatalogueCache(db: Queries): CatalogueCache {
+  let held: { contentVersion: number; catalogue: Promise<Catalogue> } | null = null;
+  return (contentVersion) => {
+    if (held?.contentVersion !== contentVersion) {
+      const loading = { contentVersion, catalogue: readPublished(db).then(buildCatalogue) };
+      loading.catalogue.catch(() => {
+        if (held === loading) held = null;
+      });
+      held = loading;
+    }
+    return held.catalogue;
+  };
+}
