@@ -1,0 +1,1 @@
+export { EatScreen as default } from '@/screens/eat/EatScreen';

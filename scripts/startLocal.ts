@@ -1,0 +1,3 @@
+process.env.APP_MODE ??= 'local';
+console.log('Starting the server…');
+void import('../backend/src/main');

@@ -1,0 +1,74 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { createRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import ToastContainer from 'react-native-toast-notifications';
+import { palette, radii, space } from '@/constants/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const GLYPHS = { done: CircleCheck, danger: CircleAlert, soft: Info };
+const ABOVE_TAB_BAR = 88;
+
+interface ToastOptions {
+  tone?: keyof typeof GLYPHS;
+  onUndo?: () => void;
+}
+
+const container = createRef<ToastContainer>();
+
+function ToastBody({
+  message,
+  tone = 'done',
+  onUndo,
+}: ToastOptions & { message: string }): ReactElement {
+  const { t } = useTranslation();
+  function undo(): void {
+    container.current?.hideAll();
+    onUndo?.();
+  }
+
+  return (
+    <Row role={tone === 'danger' ? 'alert' : 'status'} gap={10} style={styles.toast}>
+      <Icon glyph={GLYPHS[tone]} tone={tone} />
+      <Text style={styles.message}>{message}</Text>
+      {onUndo && <Button kind="quiet" compact label={t('common.undo')} onPress={undo} />}
+    </Row>
+  );
+}
+
+/** One toast at a time. An error or an Undo stays longer. */
+export function showToast(message: string, options: ToastOptions = {}): void {
+  container.current?.hideAll();
+  container.current?.show(<ToastBody message={message} {...options} />, {
+    duration: options.onUndo || options.tone === 'danger' ? 6000 : 2500,
+  });
+}
+
+export function ToastHost(): ReactElement {
+  return (
+    <ToastContainer
+      ref={container}
+      offset={ABOVE_TAB_BAR}
+      animationDuration={120}
+      renderToast={({ message }) => <>{message}</>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: 480,
+    marginHorizontal: space.gutter,
+    paddingLeft: space.card,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: palette.edge,
+    backgroundColor: palette.inset,
+  },
+  message: { flexShrink: 1, paddingVertical: space.gap, paddingRight: space.card },
+});

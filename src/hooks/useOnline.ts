@@ -1,0 +1,5 @@
+import { useConnectionStore } from '@/stores/connection';
+
+export function useOnline(): boolean {
+  return useConnectionStore((state) => state.online);
+}

@@ -1,0 +1,45 @@
+import { type CalendarDate, lengthFromCm, type UnitSystem, weightFromKg } from '#domain';
+import { t } from './index';
+
+const DATE_STYLES = {
+  /** Wed */
+  weekday: { weekday: 'short' },
+  /** Wednesday */
+  weekdayLong: { weekday: 'long' },
+  /** 6 Jan */
+  dayMonth: { day: 'numeric', month: 'short' },
+  /** Wed 6 Jan */
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Wednesday 6 January */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 6 Jan 2027 */
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+const LOCALE = 'en-GB';
+const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+const numberFormat = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 2 });
+
+export function showDate(date: CalendarDate, style: DateStyle): string {
+  // A calendar date parses as UTC midnight, so any other zone could show the day before.
+  dateFormats[style] ??= new Intl.DateTimeFormat(LOCALE, {
+    ...DATE_STYLES[style],
+    timeZone: 'UTC',
+  });
+  return dateFormats[style].format(new Date(date));
+}
+
+export function showNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+export function showWeight(kg: number, units: UnitSystem): string {
+  const value = showNumber(weightFromKg(kg, units));
+  return t('units.amount', { value, unit: t(`units.weight.${units}`) });
+}
+
+export function showLength(cm: number, units: UnitSystem): string {
+  const value = showNumber(lengthFromCm(cm, units));
+  return t('units.amount', { value, unit: t(`units.length.${units}`) });
+}

@@ -1,0 +1,68 @@
+import { Tabs } from 'expo-router/js-tabs';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { COLUMN_WIDTH, palette, space } from '@/constants/theme';
+import { STACK_OPTIONS } from './navigationTheme';
+
+const TABS = [
+  { route: 'index', name: 'today', glyph: Sun },
+  { route: 'train', name: 'train', glyph: Dumbbell },
+  { route: 'eat', name: 'eat', glyph: Utensils },
+  { route: 'progress', name: 'progress', glyph: ChartLine },
+  { route: 'community', name: 'community', glyph: Users },
+] as const;
+
+type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
+
+function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, name, glyph }) => {
+          const selected = state.routes[state.index]?.name === route;
+          const tone = selected ? 'action' : 'faint';
+          return (
+            <Touchable
+              key={route}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+            >
+              <Icon glyph={glyph} tone={tone} size={22} />
+              <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs screenOptions={STACK_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: palette.line, backgroundColor: palette.page },
+  tabs: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.small },
+});

@@ -1,0 +1,2 @@
+// Browsers have no keychain.
+export { queueStore as secretStore } from './queueStore';

@@ -1,0 +1,30 @@
+import type { Change } from '#domain';
+
+type RecordRef = Pick<Change, 'type' | 'id'>;
+
+/** The latest change of each record. Adding is safe in any order and any number of times. */
+export class ChangeSet {
+  private readonly byType = new Map<string, Map<string, Change>>();
+
+  get({ type, id }: RecordRef): Change | undefined {
+    return this.byType.get(type)?.get(id);
+  }
+
+  isNews(change: Change): boolean {
+    return change.stamp > (this.get(change)?.stamp ?? '');
+  }
+
+  add(change: Change): void {
+    if (!this.isNews(change)) return;
+    const records = this.byType.get(change.type) ?? new Map<string, Change>();
+    this.byType.set(change.type, records.set(change.id, change));
+  }
+
+  ofType(type: string): Iterable<Change> {
+    return this.byType.get(type)?.values() ?? [];
+  }
+
+  all(): Change[] {
+    return [...this.byType.values()].flatMap((records) => [...records.values()]);
+  }
+}

@@ -1,0 +1,180 @@
+import {
+  type Change,
+  nextStamp,
+  type PullReply,
+  PUSH_BATCH_LIMIT,
+  type PushReply,
+  type PushResult,
+} from '#domain';
+import type { AccountFolders } from '../storage/accountFolders';
+import { Archive } from './archive';
+import { Outbox, type QueuedChange } from './outbox';
+
+export interface SyncTransport {
+  push(changes: Change[]): Promise<PushReply>;
+  pull(cursor: string | undefined): Promise<PullReply>;
+}
+
+export interface ReplicaOptions {
+  folders: AccountFolders;
+  transport: SyncTransport;
+  /** Differs for every launch and browser tab. It names stored values and breaks ties. */
+  device: string;
+  now: () => number;
+  /** Called with the types whose records may read differently. */
+  onChange: (types: Set<string>) => void;
+}
+
+export type Edit = Omit<Change, 'stamp'>;
+
+// Well under the server's limit on a request body.
+const PUSH_BATCH_CHARACTERS = 200_000;
+
+function nextBatch(changes: QueuedChange[]): QueuedChange[] {
+  let size = 0;
+  return changes.slice(0, PUSH_BATCH_LIMIT).filter((change, index) => {
+    size += JSON.stringify(change).length;
+    return index === 0 || size <= PUSH_BATCH_CHARACTERS;
+  });
+}
+
+function onTheWire({ type, id, stamp, data }: Change): Change {
+  return { type, id, stamp, data };
+}
+
+/** One account's records on this device: what the server confirmed, under what is unsent. */
+export class Replica {
+  readonly outbox: Outbox;
+  private readonly archive: Archive;
+  private lastSync: Promise<unknown> = Promise.resolve();
+  private closed = false;
+
+  private constructor(private readonly options: ReplicaOptions) {
+    this.archive = new Archive(options.folders.bulk.within('records'), options.device);
+    this.outbox = new Outbox(options.folders.queue.within('outbox'), options.device);
+  }
+
+  static async open(options: ReplicaOptions): Promise<Replica> {
+    const replica = new Replica(options);
+    // The outbox first: another tab moves changes from it to the archive, never back.
+    await replica.outbox.load();
+    await replica.archive.load();
+    return replica;
+  }
+
+  /** False until everything that the server holds has been fetched once. */
+  get hasPulled(): boolean {
+    return this.archive.cursor !== undefined;
+  }
+
+  /** The winning change of each record of the type, deletions included, by id. */
+  read(type: string): Map<string, Change> {
+    const winners = new Map<string, Change>();
+    for (const change of this.archive.records.ofType(type)) winners.set(change.id, change);
+    for (const change of this.outbox.latest().ofType(type)) {
+      if (this.archive.records.isNews(change)) winners.set(change.id, change);
+    }
+    return winners;
+  }
+
+  /** Shows the edits at once, and resolves when they are safely queued. */
+  async write(edits: Edit[]): Promise<void> {
+    const editedAt = this.options.now();
+    const unsent = this.outbox.latest();
+    const changes = edits.map((edit) => {
+      const seen = [unsent.get(edit), this.archive.records.get(edit)];
+      const stamp = this.stampAfter(seen, editedAt + this.archive.clockOffset);
+      const change = { ...edit, stamp, editedAt };
+      unsent.add(change);
+      return change;
+    });
+    const stored = this.outbox.add(changes);
+    this.announce(changes);
+    try {
+      await stored;
+    } catch (failure) {
+      this.announce(changes);
+      throw failure;
+    }
+    // The edits are saved whether or not the tidying is.
+    await this.outbox.dropOverwritten().catch(() => undefined);
+  }
+
+  /** Sends what is queued, then fetches what is new. Calls run one after another. */
+  sync(): Promise<void> {
+    const run = this.lastSync.then(async () => {
+      await this.push();
+      await this.pull();
+    });
+    this.lastSync = run.catch(() => undefined);
+    return run;
+  }
+
+  /** After this the replica sends nothing more, and stores no reply that is still on its way. */
+  close(): void {
+    this.closed = true;
+  }
+
+  private stampAfter(seen: (Change | undefined)[], time: number): string {
+    const stamps = seen.flatMap((change) => change?.stamp ?? []).sort();
+    return nextStamp(stamps.at(-1) ?? null, time, this.options.device);
+  }
+
+  private announce(changes: Edit[]): void {
+    if (!this.closed) this.options.onChange(new Set(changes.map((change) => change.type)));
+  }
+
+  private async push(): Promise<void> {
+    // Two rounds, so that edits stamped again after a wrong clock go out in the same sync.
+    for (let round = 0; round < 2; round += 1) {
+      await this.outbox.dropOverwritten();
+      const waiting = this.outbox.sendable();
+      while (waiting.length > 0 && !this.closed) {
+        const batch = waiting.splice(0, nextBatch(waiting).length);
+        const reply = await this.options.transport.push(batch.map(onTheWire));
+        if (!this.closed) await this.settle(batch, reply);
+      }
+    }
+  }
+
+  private async settle(batch: QueuedChange[], { results, serverTime }: PushReply): Promise<void> {
+    this.archive.clockOffset = serverTime - this.options.now();
+    const confirmed: Change[] = [];
+    const revisions = new Map<QueuedChange, QueuedChange | null>();
+    batch.forEach((change, index) => {
+      const result = results[index];
+      if (!result) return;
+      if (result.outcome === 'stored') confirmed.push(onTheWire(change));
+      if ('current' in result && result.current) confirmed.push(result.current);
+      revisions.set(change, this.revisionFor(change, result, serverTime));
+    });
+    // Archived before they leave the queue, so that a kill in between only sends them again.
+    await this.archive.append(confirmed);
+    await this.outbox.revise(revisions);
+    this.announce(batch.filter((_, index) => results[index]?.outcome !== 'stored'));
+  }
+
+  private revisionFor(
+    change: QueuedChange,
+    result: PushResult,
+    serverTime: number,
+  ): QueuedChange | null {
+    if (result.outcome === 'rejected') return { ...change, refusal: result.message };
+    if (result.outcome !== 'clockAhead') return null;
+    const trueTime = Math.min(change.editedAt + this.archive.clockOffset, serverTime);
+    return { ...change, stamp: this.stampAfter([this.archive.records.get(change)], trueTime) };
+  }
+
+  private async pull(): Promise<void> {
+    let { cursor } = this.archive;
+    for (let more = true; more && !this.closed;) {
+      const page = await this.options.transport.pull(cursor);
+      if (this.closed) return;
+      ({ cursor, more } = page);
+      this.archive.clockOffset = page.serverTime - this.options.now();
+      const news = page.changes.filter((change) => this.archive.records.isNews(change));
+      await this.archive.append(news, more && !this.hasPulled ? undefined : cursor);
+      this.announce(news);
+    }
+  }
+}

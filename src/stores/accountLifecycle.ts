@@ -1,0 +1,56 @@
+import type { Account, SignInReply } from '#domain';
+import { revokeToken } from '@/services/api/account';
+import { setCredentials } from '@/services/api/client';
+import { accountFolders } from '@/services/storage/accountFolders';
+import { forgetSignIn, readSignIn, storeSignIn } from '@/services/storage/savedSignIn';
+import { closeCatalogue, openCatalogue } from './catalogue';
+import { useConnectionStore } from './connection';
+import { closeRecords, openRecords } from './records';
+import { currentFolders, useSessionStore } from './session';
+import { startSyncLoop } from './syncLoop';
+
+let stopSyncLoop: (() => void) | null = null;
+
+async function openAccount(token: string, account: Account): Promise<void> {
+  const folders = accountFolders(account.user.id);
+  await Promise.all([openRecords(folders), openCatalogue(folders.bulk.within('catalogue'))]);
+  // A 401 ends the sign-in and keeps the data, so unsent work goes out when the member is back.
+  setCredentials({ token, onRejected: () => void closeAccount() });
+  useConnectionStore.setState({ online: true, syncFailure: null });
+  useSessionStore.setState({ status: 'signedIn', account, storeReached: false });
+  stopSyncLoop = startSyncLoop();
+}
+
+async function closeAccount(): Promise<void> {
+  stopSyncLoop?.();
+  setCredentials(null);
+  closeRecords();
+  closeCatalogue();
+  useSessionStore.setState({ status: 'signedOut' });
+  await forgetSignIn();
+}
+
+/** Opens the account that was last signed in, from the device alone. */
+export async function resumeSignIn(): Promise<void> {
+  try {
+    const saved = await readSignIn();
+    if (saved) await openAccount(saved.token, saved.account);
+    else useSessionStore.setState({ status: 'signedOut' });
+  } catch {
+    useSessionStore.setState({ status: 'storageFailed' });
+  }
+}
+
+export async function completeSignIn({ token, ...account }: SignInReply): Promise<void> {
+  await storeSignIn(token, account);
+  await openAccount(token, account);
+}
+
+/** Removes the account from this device, unsent work included: ask first if there is any. */
+export async function leaveAccount(): Promise<void> {
+  const { queue, bulk } = currentFolders();
+  // With no signal the token can't be revoked, but no copy of it is left either.
+  revokeToken().catch(() => undefined);
+  await closeAccount();
+  await Promise.all([queue.clear(), bulk.clear()]);
+}
