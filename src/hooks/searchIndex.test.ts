@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { buildSearch } from './searchIndex';
+
+const ITEMS = [
+  ['Goblet squat', 'Quads'],
+  ['Squat', 'Quads'],
+  ['Skater hop', 'Glutes'],
+  ['Jalapeño omelette', 'egg'],
+  ['Push-up', 'Chest'],
+  ['Incline push-up', 'Chest'],
+  ['Chest press'],
+  ['Romanian deadlift'],
+  ['Farmer’s carry'],
+];
+const search = buildSearch(ITEMS, (texts) => texts);
+
+test.each([
+  ['squat', ['Squat', 'Goblet squat']],
+  ['sqaut', ['Squat', 'Goblet squat']],
+  ['SQUAT gob', ['Goblet squat']],
+  ['squats', ['Squat', 'Goblet squat']],
+  ['jalapeno', ['Jalapeño omelette']],
+  ['pushup', ['Push-up', 'Incline push-up']],
+  ['chest', ['Chest press', 'Push-up', 'Incline push-up']],
+  ['romainan dedlift', ['Romanian deadlift']],
+  ['farmers', ['Farmer’s carry']],
+  ['xylophone', []],
+])('"%s" finds %j', (query, names) => {
+  expect(search(query).map(([name]) => name)).toEqual(names);
+});
+
+test('a query with no words keeps the whole list', () => {
+  expect(search(' (* ')).toBe(ITEMS);
+});

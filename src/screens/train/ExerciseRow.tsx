@@ -1,0 +1,33 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Exercise, Listed } from '#domain';
+import { ListRow } from '@/components/ListRow';
+import { Picture } from '@/components/Picture';
+import { Tag } from '@/components/Tag';
+import { pictureUrl } from '@/services/api/mediaUrl';
+import { showEquipment, showMuscles } from './wording';
+
+interface Props {
+  exercise: Listed<Exercise>;
+  onPress: () => void;
+  overline?: string;
+  trailing?: ReactNode;
+}
+
+export function LockedTag(): ReactElement {
+  const { t } = useTranslation();
+  return <Tag status tone="soft" glyph={Lock} label={t('common.locked')} />;
+}
+
+export function ExerciseRow({ exercise, trailing, ...row }: Props): ReactElement {
+  return (
+    <ListRow
+      {...row}
+      title={exercise.name}
+      detail={`${showMuscles(exercise.muscles)} · ${showEquipment(exercise.equipment)}`}
+      leading={<Picture size={60} source={pictureUrl(exercise.posterKey, 'small')} />}
+      trailing={exercise.locked ? <LockedTag /> : trailing}
+    />
+  );
+}

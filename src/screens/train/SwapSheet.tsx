@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type Exercise,
+  type FittedBlock,
+  type Listed,
+  swapCandidates,
+  type TrainingLocation,
+} from '#domain';
+import { Segments } from '@/components/Segments';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { attempt } from '@/hooks/useAction';
+import { useProfile } from '@/hooks/useProfile';
+import { useExerciseLibrary } from '@/hooks/useTraining';
+import { saveRecord } from '@/stores/records';
+import { ExerciseRow } from './ExerciseRow';
+
+const SCOPES = ['today', 'always'] as const;
+export type SwapScope = (typeof SCOPES)[number];
+
+interface Props {
+  block: FittedBlock;
+  /** The whole workout, so that nothing in it is offered twice. */
+  blocks: readonly FittedBlock[];
+  /** Where the member trains today, if not in their usual place. */
+  location?: TrainingLocation;
+  /** A swap for good is already saved when this is called. The sheet then closes. */
+  onSwap: (exercise: Exercise, scope: SwapScope) => void;
+  onClose: () => void;
+}
+
+export function SwapSheet({ block, blocks, location, onSwap, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const library = useExerciseLibrary();
+  const [scope, setScope] = useState<SwapScope>('today');
+  const setup = { ...profile, location: location ?? profile.location };
+  const candidates = swapCandidates(block, blocks, setup, library);
+  const name = library.byId.get(block.exerciseId)?.name ?? '';
+
+  async function choose(exercise: Listed<Exercise>): Promise<void> {
+    onClose();
+    if (exercise.locked) return router.push('/paywall');
+    const swap = { fromExerciseId: block.baseExerciseId, toExerciseId: exercise.id };
+    const save = (): Promise<void> => saveRecord('exerciseSwap', swap.fromExerciseId, swap);
+    if (scope === 'today' || (await attempt(save))) onSwap(exercise, scope);
+  }
+
+  return (
+    <Sheet title={t('train.swap.title', { name })} onClose={onClose}>
+      {candidates.length > 0 && (
+        <Segments
+          label={t('train.swap.scope')}
+          options={SCOPES}
+          labelOf={(option) => t(`train.swap.${option}`)}
+          value={scope}
+          onChange={setScope}
+        />
+      )}
+      <Text variant="small" tone="soft">
+        {t(candidates.length > 0 ? `train.swap.${scope}Hint` : 'train.swap.none')}
+      </Text>
+      {candidates.map((exercise) => (
+        <ExerciseRow
+          key={exercise.id}
+          exercise={exercise}
+          overline={exercise.id === block.baseExerciseId ? t('train.swap.original') : undefined}
+          trailing={null}
+          onPress={() => void choose(exercise)}
+        />
+      ))}
+    </Sheet>
+  );
+}
