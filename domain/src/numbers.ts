@@ -25,6 +25,7 @@ export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => num
 }
 
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
+const FULL_WIDTH = /[，-９]/g;
 const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 // "1,234" is a thousand to some people and a decimal to others.
@@ -33,8 +34,8 @@ const AMBIGUOUS_COMMA = /^[1-9]\d{0,2},\d{3}$/;
 /** Reads "72,5", "72.5", "1 1/2" or "1½". Null when the text isn't one clear number. */
 export function parseDecimal(text: string): number | null {
   const typed = text
-    .replace(VULGAR_FRACTION, ' $&')
-    .normalize('NFKC')
+    .replace(VULGAR_FRACTION, (fraction) => ` ${fraction.normalize('NFKC')}`)
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
     .replace('⁄', '/')
     .replace(/\s+/g, ' ')
     .trim();

@@ -3,10 +3,10 @@ import type { Change } from '#domain';
 type RecordRef = Pick<Change, 'type' | 'id'>;
 
 /** The latest change of each record. Adding is safe in any order and any number of times. */
-export class ChangeSet {
-  private readonly byType = new Map<string, Map<string, Change>>();
+export class ChangeSet<Item extends Change = Change> {
+  private readonly byType = new Map<string, Map<string, Item>>();
 
-  get({ type, id }: RecordRef): Change | undefined {
+  get({ type, id }: RecordRef): Item | undefined {
     return this.byType.get(type)?.get(id);
   }
 
@@ -14,17 +14,17 @@ export class ChangeSet {
     return change.stamp > (this.get(change)?.stamp ?? '');
   }
 
-  add(change: Change): void {
+  add(change: Item): void {
     if (!this.isNews(change)) return;
-    const records = this.byType.get(change.type) ?? new Map<string, Change>();
+    const records = this.byType.get(change.type) ?? new Map<string, Item>();
     this.byType.set(change.type, records.set(change.id, change));
   }
 
-  ofType(type: string): Iterable<Change> {
+  ofType(type: string): Iterable<Item> {
     return this.byType.get(type)?.values() ?? [];
   }
 
-  all(): Change[] {
+  all(): Item[] {
     return [...this.byType.values()].flatMap((records) => [...records.values()]);
   }
 }

@@ -5,6 +5,8 @@ import { ChangeSet } from './changeSet';
 export interface QueuedChange extends Change {
   /** By the device's own clock, so that the stamp can be corrected if that was wrong. */
   editedAt: number;
+  /** Stamps of unsent edits that it replaced, which a request with a lost reply may have stored. */
+  overwrote: string[];
   /** The server's reason. A refused change waits here until the member discards it. */
   refusal?: string;
 }
@@ -34,8 +36,8 @@ export class Outbox {
   }
 
   /** The latest edit of each record that the server has not refused. */
-  latest(): ChangeSet {
-    const latest = new ChangeSet();
+  latest(): ChangeSet<QueuedChange> {
+    const latest = new ChangeSet<QueuedChange>();
     for (const change of this.all()) if (!change.refusal) latest.add(change);
     return latest;
   }

@@ -1,10 +1,12 @@
 import {
   type Change,
+  MAX_CLOCK_LEAD_MS,
   nextStamp,
   type PullReply,
   PUSH_BATCH_LIMIT,
   type PushReply,
   type PushResult,
+  stampTime,
 } from '#domain';
 import type { AccountFolders } from '../storage/accountFolders';
 import { Archive } from './archive';
@@ -29,6 +31,7 @@ export type Edit = Omit<Change, 'stamp'>;
 
 // Well under the server's limit on a request body.
 const PUSH_BATCH_CHARACTERS = 200_000;
+const STAMPS_KEPT = 8;
 
 function nextBatch(changes: QueuedChange[]): QueuedChange[] {
   let size = 0;
@@ -82,9 +85,10 @@ export class Replica {
     const editedAt = this.options.now();
     const unsent = this.outbox.latest();
     const changes = edits.map((edit) => {
-      const seen = [unsent.get(edit), this.archive.records.get(edit)];
-      const stamp = this.stampAfter(seen, editedAt + this.archive.clockOffset);
-      const change = { ...edit, stamp, editedAt };
+      const previous = unsent.get(edit);
+      const overwrote = previous ? [...previous.overwrote, previous.stamp].slice(-STAMPS_KEPT) : [];
+      const stamp = this.stampAfter(edit, overwrote, editedAt + this.archive.clockOffset);
+      const change = { ...edit, stamp, editedAt, overwrote };
       unsent.add(change);
       return change;
     });
@@ -115,9 +119,10 @@ export class Replica {
     this.closed = true;
   }
 
-  private stampAfter(seen: (Change | undefined)[], time: number): string {
-    const stamps = seen.flatMap((change) => change?.stamp ?? []).sort();
-    return nextStamp(stamps.at(-1) ?? null, time, this.options.device);
+  /** A stamp later than the record's confirmed one, and than each of `earlier`. */
+  private stampAfter(record: Edit, earlier: string[], time: number): string {
+    const seen = earlier.concat(this.archive.records.get(record)?.stamp ?? []);
+    return nextStamp(seen.sort().at(-1) ?? null, time, this.options.device);
   }
 
   private announce(changes: Edit[]): void {
@@ -162,7 +167,10 @@ export class Replica {
     if (result.outcome === 'rejected') return { ...change, refusal: result.message };
     if (result.outcome !== 'clockAhead') return null;
     const trueTime = Math.min(change.editedAt + this.archive.clockOffset, serverTime);
-    return { ...change, stamp: this.stampAfter([this.archive.records.get(change)], trueTime) };
+    const maybeStored = change.overwrote.filter(
+      (stamp) => stampTime(stamp) <= serverTime + MAX_CLOCK_LEAD_MS,
+    );
+    return { ...change, stamp: this.stampAfter(change, maybeStored, trueTime) };
   }
 
   private async pull(): Promise<void> {
