@@ -3,6 +3,7 @@ import { revokeToken } from '@/services/api/account';
 import { setCredentials } from '@/services/api/client';
 import { accountFolders } from '@/services/storage/accountFolders';
 import { forgetSignIn, readSignIn, storeSignIn } from '@/services/storage/savedSignIn';
+import { closeActiveWorkout, openActiveWorkout } from './activeWorkout';
 import { closeCatalogue, openCatalogue } from './catalogue';
 import { useConnectionStore } from './connection';
 import { closeRecords, openRecords } from './records';
@@ -13,7 +14,11 @@ let stopSyncLoop: (() => void) | null = null;
 
 async function openAccount(token: string, account: Account): Promise<void> {
   const folders = accountFolders(account.user.id);
-  await Promise.all([openRecords(folders), openCatalogue(folders.bulk.within('catalogue'))]);
+  await Promise.all([
+    openRecords(folders),
+    openCatalogue(folders.bulk.within('catalogue')),
+    openActiveWorkout(folders.bulk.within('workout')),
+  ]);
   // A 401 ends the sign-in and keeps the data, so unsent work goes out when the member is back.
   setCredentials({ token, onRejected: () => void closeAccount() });
   useConnectionStore.setState({ online: true, syncFailure: null });
@@ -27,7 +32,7 @@ async function closeAccount(): Promise<void> {
   closeRecords();
   closeCatalogue();
   useSessionStore.setState({ status: 'signedOut' });
-  await forgetSignIn();
+  await Promise.all([forgetSignIn(), closeActiveWorkout()]);
 }
 
 /** Opens the account that was last signed in, from the device alone. */

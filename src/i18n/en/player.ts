@@ -1,1 +1,29 @@
-export const player = {};
+export const player = {
+  demoOf: 'Demonstration of {{name}}',
+  videoFailed: 'The video didn’t load.',
+  replaceTitle: 'Replace the workout in progress?',
+  replaceMessage: '{{title}} has not been saved, and its sets will be lost.',
+  replace: 'Start the new one',
+
+  reps_one: '1 rep',
+  reps_other: '{{count}} reps',
+  weighted: '{{weight}} × {{amount}}',
+  reasons: {
+    firstTimeLoaded: 'Pick a weight you could lift 2 or 3 more times.',
+    firstTime: 'Stop each set 2 or 3 reps before you have to.',
+    harderVariation: 'You mastered the easier version. This is the next.',
+    easierVariation: 'Two hard sessions: build back up with this one.',
+    addReps: 'Aim for a little more than last time.',
+    addWeight: 'You reached the top of the range, so go heavier.',
+    repsBeforeWeight: 'The next weight is a big jump, so add reps first.',
+    strongerBand: 'Top of the range: use a stronger or shorter band.',
+    lessAssistance: 'Top of the range: take less help this time.',
+    outgrown: 'Too easy now: slow it down or swap to a harder one.',
+    repeatAfterMiss: 'Last time fell short, so try the same again.',
+    repeatAfterHardEffort: 'Last time was very hard, so repeat it first.',
+    lowerAfterMisses: 'Two misses in a row: step back and build again.',
+    lowerAfterBreak: 'You have been away, so ease back in.',
+    lighterWeek: 'A lighter week. It should feel easy.',
+    newRepRange: 'New rep range, worked out from your last sets.',
+  },
+};

@@ -1,0 +1,38 @@
+import type { LogEntry, SuggestionReason, UnitSystem } from '#domain';
+import { t } from '@/i18n';
+import { showWeight } from '@/i18n/format';
+
+type SetFigures = Pick<LogEntry, 'reps' | 'weightKg' | 'workSec'>;
+
+/** The coach's line for a suggestion; null where it needs none. */
+export function showReason(reason: SuggestionReason): string | null {
+  return reason === 'asWritten' ? null : t(`player.reasons.${reason}`);
+}
+
+/** "12 reps", "40 s", "20 kg × 12" or "16 kg × 40 s". */
+export function showSet(set: SetFigures, units: UnitSystem): string {
+  return showSets([set], units);
+}
+
+function showAtOneWeight(sets: readonly SetFigures[], units: UnitSystem): string {
+  const last = sets.at(-1);
+  if (!last) return '';
+  const figureOf = (set: SetFigures): number => set.workSec ?? set.reps;
+  const count = figureOf(last);
+  const counted = last.weightKg ? String(count) : t('player.reps', { count });
+  const ending = last.workSec === undefined ? counted : t('units.seconds', { count });
+  const amount = [...sets.slice(0, -1).map(figureOf), ending].join(', ');
+  if (!last.weightKg) return amount;
+  return t('player.weighted', { weight: showWeight(last.weightKg, units), amount });
+}
+
+/** "20 kg × 12, 11 · 18 kg × 10": a weight is named once for each run of sets. */
+export function showSets(sets: readonly SetFigures[], units: UnitSystem): string {
+  const runs: SetFigures[][] = [];
+  for (const set of sets) {
+    const run = runs.at(-1);
+    if (run?.[0]?.weightKg === set.weightKg) run.push(set);
+    else runs.push([set]);
+  }
+  return runs.map((run) => showAtOneWeight(run, units)).join(' · ');
+}

@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+import { type PlayerState, restorePlayer, type TrainingSetup } from '#domain';
+import type { Folder } from '@/services/storage/folder';
+
+/** The one workout that is under way on this device, or finished and waiting to be logged. */
+export interface ActiveWorkout {
+  /** Fixed from the start, so that saving twice can only make one log. */
+  logId: string;
+  player: PlayerState;
+  /** Today's place and equipment, which swaps must fit. */
+  setup: TrainingSetup;
+}
+
+const STORED_NAME = 'active';
+
+export const useActiveWorkoutStore = create<{ active: ActiveWorkout | null }>(() => ({
+  active: null,
+}));
+
+let folder: Folder | null = null;
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+export async function openActiveWorkout(accountFolder: Folder): Promise<void> {
+  const stored = await accountFolder.read<ActiveWorkout>(STORED_NAME);
+  folder = accountFolder;
+  useActiveWorkoutStore.setState({
+    active: stored ? { ...stored, player: restorePlayer(stored.player) } : null,
+  });
+}
+
+export async function closeActiveWorkout(): Promise<void> {
+  folder = null;
+  useActiveWorkoutStore.setState({ active: null });
+  await lastWrite;
+}
+
+/** Null ends it. On a full device the workout carries on in memory, and saving its log says so. */
+export function setActiveWorkout(active: ActiveWorkout | null): void {
+  const target = folder;
+  if (!target) return;
+  useActiveWorkoutStore.setState({ active });
+  lastWrite = lastWrite
+    .then(() => (active ? target.write(STORED_NAME, active) : target.remove(STORED_NAME)))
+    .catch(() => undefined);
+}
