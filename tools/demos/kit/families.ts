@@ -1,4 +1,5 @@
 import { type Key, type Pose, pose } from '../rig/pose';
+import { flatHand, onToes } from './stances';
 import { rep } from './timing';
 
 /** The bottom of a squat from `stand(0.21, 18)`; 0.5 puts the thighs level. */
@@ -28,6 +29,27 @@ export const splitStance = pose(lungeBottom, { at: [0, 0.8, -0.28], pitch: 5, le
 /** Steps back with the right foot, sinks and returns, from `standing`. */
 export const reverseLunge = (): Key[] =>
   rep({}, lungeBottom, { out: 1.3, pause: 0.1, rest: 0.2, via: [splitStance] });
+
+const handsDown = { ...flatHand([0.3, 0, 0.5]), pole: [0.7, 0.4, -1] } as const;
+/** From `standing`: hands on the floor ahead of the feet, and the plank on those same hands. */
+export const crouch: Pose = {
+  pin: 'shoulders',
+  at: [0, 0.555, 0.37],
+  pitch: 72,
+  flex: 16,
+  nod: -15,
+  arms: handsDown,
+  legs: { heel: 34 },
+};
+export const plankFromCrouch = pose(onToes(), { arms: handsDown, elbows: 8, legs: { toeOut: 0 } });
+
+/** Passed through as the feet jump between the two, with the hips high so the knees clear the floor. */
+export const feetInFlight = pose(crouch, {
+  at: [0, 0.56, 0.45],
+  pitch: 94,
+  flex: 10,
+  legs: { at: [0.11, 0.1, -0.33], heel: 72 },
+});
 
 /** Hips up in a line from the shoulders, and down; both for `hookLying`. */
 export const bridgeDown: Pose = {

@@ -56,8 +56,8 @@ export const barOnBack: Arm = {
 };
 export const barInFront: Arm = {
   in: 'chest',
-  at: [0.27, 0.045, 0.095],
+  at: [0.3, 0.05, 0.125],
   thumb: 'in',
   wrist: -40,
-  pole: [0, -0.5, 1],
+  pole: [0.1, -0.5, 1],
 };

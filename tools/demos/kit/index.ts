@@ -2,7 +2,7 @@
 export type { Motion, Motions } from '../motion';
 export * from '../props/furniture';
 export * from '../props/lines';
-export { levers, machine } from '../props/machines';
+export { machine } from '../props/machine-parts';
 export {
   ball,
   beside,

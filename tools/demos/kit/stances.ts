@@ -133,7 +133,7 @@ export function seated(height = BENCH_HEIGHT): Pose {
 export const longSitting: Pose = {
   at: [0, 0.105, 0],
   legs: { ankle: [0.11, 0.062, 0.848], pole: 'up', point: 10 },
-  arms: { raise: 22, plane: 20, bend: 35, turn: -90 },
+  arms: { raise: 20, spread: 8, bend: 35, turn: -90 },
 };
 
 /** On the back on `bench({ z: -0.33 })`, the shoulders at [±0.175, 0.535, -0.48]. */

@@ -22,7 +22,7 @@ function tilesOf(demo: Demo, size: number): Buffer[] {
   const poses = times.map(animation.at);
   const isSideOn = Math.abs(Math.sin((motion.view[0] * Math.PI) / 180)) > 0.92;
   const view: View = isSideOn
-    ? [motion.view[0] < 0 ? -35 : 35, 25]
+    ? [Math.sign(motion.view[0]) * (Math.abs(motion.view[0]) > 90 ? 145 : 35), 25]
     : [motion.view[0] < 0 ? -90 : 90, 3];
   const peak = animation.at(poster);
   return [

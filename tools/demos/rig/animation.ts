@@ -110,14 +110,14 @@ function legAt(
   return { ...limb, toes: toesOf(limb.end, surface), slides: to.lift === 0 || changesFooting };
 }
 
-/** Keys that pin different points are all restated by their hips. */
+/** Keys that pin different points are restated by their shoulders if any pins those, or their hips. */
 function withOnePin(poses: Pose[]): Pose[] {
-  if (new Set(poses.map((each) => each.pin ?? 'hips')).size === 1) return poses;
-  return poses.map((each) => ({
-    ...each,
-    pin: 'hips',
-    at: solveTrunk(each).hips.origin.toArray(),
-  }));
+  const pins = new Set(poses.map((each) => each.pin ?? 'hips'));
+  if (pins.size === 1) return poses;
+  const [pin, frame] = pins.has('shoulders')
+    ? (['shoulders', 'chest'] as const)
+    : (['hips', 'hips'] as const);
+  return poses.map((each) => ({ ...each, pin, at: solveTrunk(each)[frame].origin.toArray() }));
 }
 
 export function animate(base: Pose, keys: readonly Key[]): Animation {

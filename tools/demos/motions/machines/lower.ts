@@ -1,5 +1,5 @@
 import * as kit from '../../kit';
-import * as machines from '../../props/machines';
+import * as machines from '../../props/lower-machines';
 
 const { rep } = kit;
 const onLegStation: kit.Pose = {

@@ -1,5 +1,5 @@
 import * as kit from '../../kit';
-import * as machines from '../../props/machines';
+import * as machines from '../../props/upper-machines';
 
 const { rep, reclined, seated } = kit;
 const flyOpen: kit.Pose = { arms: { raise: 80, plane: 82, rotate: 0, bend: 18, thumb: 'up' } };

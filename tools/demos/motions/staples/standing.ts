@@ -72,17 +72,13 @@ export const motions: kit.Motions = {
     view: [40, 6],
     props: [kit.band('handL', 'footL', 'footR', 'handR')],
     base: [standing, { arms: { raise: 9, plane: 45, rotate: 8, turn: 85 } }],
-    keys: rep({ arms: { bend: 12 } }, { arms: { bend: 135 } }),
+    keys: rep({ arms: { bend: 12 } }, { arms: { bend: 135 } }, { out: 1, back: 2.4 }),
   },
   'cable-triceps-pushdown': {
     view: [105, 6],
-    props: [kit.cable([0, 2, 0.55], 'rope')],
-    base: [
-      standing,
-      kit.hinged(12, 12),
-      { arms: { in: 'world', raise: 8, plane: 0, rotate: -22 } },
-    ],
-    keys: rep({ arms: { bend: 108 } }, { arms: { bend: 8 } }),
+    props: [kit.cable([0, 2, 0.55], 'bar')],
+    base: [standing, kit.hinged(12, 12), { arms: { in: 'world', raise: 10, plane: 0, turn: -88 } }],
+    keys: rep({ arms: { bend: 108 } }, { arms: { bend: 12 } }),
   },
   'jumping-jack': {
     view: [15, 6],
@@ -97,6 +93,20 @@ export const motions: kit.Motions = {
     keys: [
       [0.5, { knees: 24, legs: { at: [0.42, 0, 0.135], toeOut: 20 }, arms: { raise: 160 } }],
       [0.5, { knees: 20 }],
+    ],
+  },
+  'squat-thrust': {
+    view: [68, 10],
+    base: standing,
+    keys: [
+      [0.9, kit.crouch],
+      [0.3, kit.feetInFlight],
+      [0.3, kit.plankFromCrouch],
+      [0.2, kit.plankFromCrouch],
+      [0.3, kit.feetInFlight],
+      [0.3, kit.crouch],
+      [0.9, {}],
+      [0.2, {}],
     ],
   },
   'march-in-place': {

@@ -11,10 +11,10 @@ export const motions: kit.Motions = {
   },
   'incline-dumbbell-press': {
     view: [42, 16],
-    props: [kit.inclineBench(55), kit.dumbbells()],
-    base: [kit.reclined(55), chestPressOut],
+    props: [kit.inclineBench(60), kit.dumbbells()],
+    base: [kit.reclined(60), chestPressOut],
     keys: rep(
-      { arms: { at: [0.19, 0.34, 0.56] } },
+      { arms: { at: [0.19, 0.3, 0.58] } },
       { arms: { at: [0.39, 0.02, 0.2] } },
       { out: 1.3 },
     ),
