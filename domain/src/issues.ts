@@ -34,6 +34,11 @@ const WORDING = new Map<string, (first?: string, second?: string) => string>([
   ['invalidCursor', () => 'is not a cursor that this server gave out'],
   ['nameLooksLikeEmail', () => 'must not be an email address, since other members see it'],
   ['targetTooLow', () => 'is below a healthy weight for that height'],
+  ['notMonday', () => 'must be a Monday'],
+  ['invalidPortion', () => 'must be in steps of a quarter'],
+  ['duplicateSlot', () => 'must not fill the same meal twice'],
+  ['endsBeforeStart', () => 'must not be before the start'],
+  ['tooManyDays', (max) => `must be within ${max} days of the start`],
   ['emptyFile', () => 'must be at least one byte'],
 ]);
 

@@ -1,0 +1,54 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+
+const SCHEMA_LOCK = 7001;
+
+export interface TestStorage {
+  /** DATA_DIR, and DATABASE_URL when the tests run on PostgreSQL. */
+  settings: { DATA_DIR: string; DATABASE_URL?: string };
+  /** Migrating lists every schema's tables, which fails if another test drops one meanwhile. */
+  whileNothingIsDropped<Result>(work: () => Promise<Result>): Promise<Result>;
+  remove(): Promise<void>;
+}
+
+async function withLock<Result>(
+  url: string,
+  mode: 'lock' | 'lock_shared',
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    await client.query(`select pg_advisory_${mode}(${SCHEMA_LOCK})`);
+    return await work(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** An empty folder, and an empty PostgreSQL schema when TEST_DATABASE_URL is set. */
+export async function createTestStorage(): Promise<TestStorage> {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'workout-test-'));
+  const removeFolder = (): Promise<void> => rm(dataDir, { recursive: true, force: true });
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  if (!serverUrl) {
+    const settings = { DATA_DIR: dataDir };
+    return { settings, whileNothingIsDropped: (work) => work(), remove: removeFolder };
+  }
+
+  const schema = `test_${randomBytes(6).toString('hex')}`;
+  await withLock(serverUrl, 'lock_shared', (client) => client.query(`create schema ${schema}`));
+  const url = new URL(serverUrl);
+  url.searchParams.set('options', `-c search_path=${schema}`);
+  return {
+    settings: { DATA_DIR: dataDir, DATABASE_URL: url.toString() },
+    whileNothingIsDropped: (work) => withLock(serverUrl, 'lock_shared', work),
+    async remove() {
+      await withLock(serverUrl, 'lock', (client) => client.query(`drop schema ${schema} cascade`));
+      await removeFolder();
+    },
+  };
+}

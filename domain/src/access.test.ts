@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  cancelEntitlement,
+  entitlementAt,
+  expireEntitlement,
+  GRACE_MS,
+  grantEntitlement,
+  hasFullAccess,
+  lastKnownEntitlement,
+  NO_ENTITLEMENT,
+  purchaseEntitlement,
+  startTrial,
+} from './access';
+import { DAY_MS } from './dates';
+import type { Entitlement, User } from './member/account';
+
+const NOW = Date.parse('2027-01-31T12:00:00Z');
+const user: User = { id: 'a', email: null, role: 'member', displayName: 'A', createdAt: '' };
+const trial = purchaseEntitlement(NO_ENTITLEMENT, 'monthly', NOW);
+const annual = purchaseEntitlement(trial, 'annual', NOW);
+
+function after(days: number): number {
+  return NOW + days * DAY_MS;
+}
+
+describe('purchases', () => {
+  it('start with the trial, whose month ends on the last day of a shorter one', () => {
+    expect(trial).toEqual({
+      status: 'trial',
+      product: 'monthly',
+      trialEndsAt: '2027-02-07T12:00:00.000Z',
+      expiresAt: '2027-02-28T12:00:00.000Z',
+      renews: true,
+    });
+  });
+
+  it('are active from a trial or after a lapse', () => {
+    expect(annual).toMatchObject({ status: 'active', expiresAt: '2028-01-31T12:00:00.000Z' });
+    expect(purchaseEntitlement(expireEntitlement(trial, NOW), 'monthly', NOW).status).toBe(
+      'active',
+    );
+  });
+
+  it('never shorten paid time, and nor do grants', () => {
+    expect(purchaseEntitlement(annual, 'monthly', NOW).expiresAt).toBe(annual.expiresAt);
+    expect(grantEntitlement(annual, 5, NOW)).toEqual(annual);
+  });
+});
+
+describe('entitlementAt', () => {
+  it.each<[string, Entitlement, number, Entitlement['status']]>([
+    ['a trial on its last day', trial, 6.9, 'trial'],
+    ['a trial at its end', trial, 7, 'active'],
+    ['a cancelled trial at its end', cancelEntitlement(trial, NOW), 7, 'expired'],
+    ['a trial with no store at its end', startTrial('annual', NOW), 7, 'expired'],
+    ['a cancelled year within it', cancelEntitlement(annual, NOW), 364, 'active'],
+    ['a cancelled year after it', cancelEntitlement(annual, NOW), 365, 'expired'],
+    ['a grant after its days', grantEntitlement(NO_ENTITLEMENT, 30, NOW), 30, 'expired'],
+  ])('gives the status of %s', (_name, entitlement, days, status) => {
+    expect(entitlementAt(entitlement, after(days)).status).toBe(status);
+  });
+
+  it('renews a subscription that was not cancelled', () => {
+    expect(entitlementAt(trial, after(100)).expiresAt).toBe('2027-05-28T12:00:00.000Z');
+  });
+
+  it('opens everything to staff', () => {
+    expect(hasFullAccess({ user, entitlement: NO_ENTITLEMENT }, NOW)).toBe(false);
+    const staff: User = { ...user, role: 'staff' };
+    expect(hasFullAccess({ user: staff, entitlement: NO_ENTITLEMENT }, NOW)).toBe(true);
+  });
+});
+
+describe('lastKnownEntitlement', () => {
+  it('gives 72 hours past the end, however often it is asked on the way', () => {
+    const end = Date.parse(annual.expiresAt ?? '');
+    const offsets = fc.array(fc.integer({ min: -GRACE_MS, max: 2 * GRACE_MS }), { minLength: 1 });
+    const property = fc.property(offsets, (unsorted) => {
+      let entitlement = annual;
+      for (const offset of [...unsorted].sort((first, second) => first - second)) {
+        entitlement = lastKnownEntitlement(entitlement, end + offset);
+        expect(hasFullAccess({ user, entitlement }, end + offset)).toBe(offset < GRACE_MS);
+        expect(entitlement.status === 'grace').toBe(offset >= 0 && offset < GRACE_MS);
+      }
+    });
+    fc.assert(property, { seed: 1 });
+  });
+
+  it('gives nothing to a member who had no access', () => {
+    const lapsed = expireEntitlement(annual, NOW);
+    expect(lastKnownEntitlement(lapsed, NOW + 1)).toEqual(lapsed);
+    expect(lastKnownEntitlement(NO_ENTITLEMENT, NOW)).toEqual(NO_ENTITLEMENT);
+  });
+});
