@@ -1,0 +1,55 @@
+import { type Account, DAY_MS } from '#domain';
+import { button, expect, screenOf, test } from './testing/fixtures';
+
+test('Acceptance check 8: Purchase', async ({ page, join }) => {
+  const member = await join({ access: 'trial', path: '/subscription' });
+  await expect(screenOf(page)).toContainText('Free trial');
+  await button(page, 'See the options').click();
+  await page.getByRole('radio', { name: 'Annual' }).click();
+  await button(page, 'Subscribe annually').click();
+  await expect(screenOf(page)).toContainText('Active');
+
+  const { entitlement } = await member.call<Account>('GET', '/me');
+  expect(entitlement).toMatchObject({ status: 'active', product: 'annual' });
+  const daysAhead = (Date.parse(entitlement.expiresAt ?? '') - Date.now()) / DAY_MS;
+  expect(daysAhead).toBeGreaterThan(364);
+  expect(daysAhead).toBeLessThan(367);
+});
+
+test('a cancelled or unreachable purchase changes nothing', async ({ page, join }) => {
+  const member = await join({ access: 'none', path: '/subscription' });
+  for (const [behaviour, message] of [
+    ['Cancels', 'Purchase cancelled'],
+    ['Unreachable', 'The store can’t be reached'],
+  ]) {
+    await page.getByRole('radio', { name: behaviour }).click();
+    await button(page, 'See the options').click();
+    await button(page, 'Start 7-day free trial').click();
+    await expect(page.getByText(message)).toBeVisible();
+    await button(page, 'Close').click();
+  }
+  expect((await member.call<Account>('GET', '/me')).entitlement.status).toBe('none');
+});
+
+test('restore finds a subscription bought on another device', async ({ page, join }) => {
+  const member = await join({ access: 'none', path: '/paywall' });
+  await button(page, 'Restore purchase').click();
+  await expect(page.getByText('There is no subscription to restore.')).toBeVisible();
+  await member.call('POST', '/billing/local/purchase', { product: 'annual' });
+  await button(page, 'Restore purchase').click();
+  await expect(page.getByText('Your subscription is restored.')).toBeVisible();
+});
+
+test('with the store unreachable, access lasts 72 hours past its end', async ({ page, join }) => {
+  const member = await join({ path: '/subscription' });
+  await button(page, 'Cancel subscription').click();
+  await button(page.getByRole('dialog'), 'Cancel subscription').click();
+  await expect(screenOf(page)).toContainText('Your access ends on');
+  await page.getByRole('radio', { name: 'Unreachable' }).click();
+
+  const end = Date.parse(member.signIn.entitlement.trialEndsAt ?? '');
+  await page.clock.setFixedTime(end + 2.9 * DAY_MS);
+  await expect(screenOf(page)).toContainText('Grace period');
+  await page.clock.setFixedTime(end + 3.1 * DAY_MS);
+  await expect(screenOf(page)).toContainText('Expired');
+});
