@@ -5,7 +5,18 @@ import { MEALS } from './vocabulary';
 export const OPEN_RECIPE_COUNT = 10;
 
 /** Named, so that the preview stays the same as the library grows. */
-const CHOSEN_IDS = ['classic-porridge'];
+const CHOSEN_IDS = [
+  'classic-porridge',
+  'strawberry-and-banana-breakfast-shake',
+  'lentil-pea-and-mint-salad',
+  'tuna-and-white-bean-salad',
+  'quick-lentil-and-spinach-korma',
+  'creamy-tomato-pasta-with-cottage-cheese',
+  'miso-salmon-with-broccoli-and-rice',
+  'chicken-tikka-masala',
+  'rosemary-white-bean-dip-with-peppers',
+  'greek-yoghurt-with-honey-and-walnuts',
+];
 
 type Candidate = Pick<Listed<Recipe>, 'id' | 'mealType' | 'dietTags' | 'status' | 'withdrawn'>;
 

@@ -50,11 +50,13 @@ function needsOf({ slot, use }: Cooking, library: MealLibrary): Need[] {
   }));
 }
 
-function amountToBuy(qty: number, unit: FoodUnit, needs: readonly Need[]): number {
+function amountToBuy(qty: number, unit: FoodUnit, staple: boolean, needs: readonly Need[]): number {
   if (COUNTED_UNITS.some((counted) => counted === unit)) {
     return Math.ceil(withoutFloatNoise(sumOf(needs, ({ unroundedQty }) => unroundedQty)));
   }
-  return unit === 'g' || unit === 'ml' ? Math.ceil(qty) : qty;
+  if (unit === 'g' || unit === 'ml') return Math.ceil(qty);
+  // Nobody checks a jar for 0.354 tsp.
+  return staple ? Math.ceil(qty * 4) / 4 : qty;
 }
 
 function distinctUses(needs: readonly Need[]): LineUse[] {
@@ -78,14 +80,15 @@ export function listLines(
       const lineNeeds = needsByLine.get(lineKey({ name, unit })) ?? [];
       const uses = distinctUses(lineNeeds);
       const food = library.foods.get(foodId);
+      const staple = food?.staple ?? false;
       const isLate = uses.some(({ date }) => daysBetween(shoppingDay, date) > RAW_FOOD_KEEPS_DAYS);
       return {
         name,
         qty,
         unit,
         aisle,
-        buyQty: amountToBuy(qty, unit, lineNeeds),
-        staple: food?.staple ?? false,
+        buyQty: amountToBuy(qty, unit, staple, lineNeeds),
+        staple,
         freezeOrBuyLater: food?.keeps === 'raw' && isLate,
         uses,
       };

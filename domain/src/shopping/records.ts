@@ -34,7 +34,7 @@ const listLineSchema = z.object({
   qty: amountSchema,
   unit: z.enum(FOOD_UNITS),
   aisle: z.enum(AISLES),
-  /** The amount to show: `qty`, rounded up for counts, grams and millilitres. */
+  /** The amount to show: `qty`, rounded up for counts, grams, millilitres and staples. */
   buyQty: amountSchema,
   staple: z.boolean(),
   /** Raw meat or fish that is needed more than two days into the range. */

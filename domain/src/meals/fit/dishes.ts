@@ -1,5 +1,5 @@
 import type { Listed } from '../../catalogue';
-import { isSafeRecipe, recipeConflict, type Eater } from '../eater';
+import { fittingTargets, isSafeRecipe, recipeConflict, type Eater } from '../eater';
 import { cookedInBatches } from '../leftovers';
 import { foodsToBuy, type MealLibrary } from '../library';
 import { WEEK_DAYS, type MealSlot } from '../mealPlan';
@@ -12,8 +12,8 @@ import { excess } from './nutritionCost';
 export interface Candidate {
   recipe: Listed<Recipe>;
   foodsToBuy: readonly string[];
-  /** The food that gives most of its protein. */
-  mainFoodId: string | null;
+  /** The kind of food that gives most of its protein: "lentils", whether red, green or canned. */
+  mainFood: string | null;
 }
 
 interface Schedule {
@@ -34,6 +34,7 @@ export interface Dish {
   plates: readonly number[];
   /** The recipe that it came with, while that may stay. */
   original: DishOption | null;
+  /** Cheapest first, which is the original where there is one. */
   options: readonly DishOption[];
 }
 
@@ -60,6 +61,8 @@ const COST = {
   otherSize: 3,
   lessProtein: 6,
   mainCookedAgain: 8,
+  minuteCooking: 0.03,
+  locked: 4,
   luck: 1.5,
 } as const;
 
@@ -67,25 +70,25 @@ const COST = {
 export const MEAL_BORROWING: Record<Meal, Partial<Record<Meal, number>>> = {
   breakfast: { breakfast: 0 },
   lunch: { lunch: 0, dinner: 0.5 },
-  dinner: { dinner: 0, lunch: 4 },
+  dinner: { dinner: 0, lunch: 8 },
   snack: { snack: 0 },
 };
 
 function mainFoodOf(recipe: Recipe, library: MealLibrary): string | null {
-  let main = { foodId: null as string | null, protein: 0 };
-  for (const { foodId, qty } of recipe.ingredients) {
+  let main = { name: '', protein: 0 };
+  for (const { foodId, name, qty } of recipe.ingredients) {
     const food = library.foods.get(foodId);
     const protein = food ? qty * food.gramsPerUnit * food.per100g.proteinG : 0;
-    if (protein > main.protein) main = { foodId, protein };
+    if (protein > main.protein) main = { name, protein };
   }
-  return main.foodId;
+  return main.name.split(' ').at(-1) || null;
 }
 
 function toCandidate(recipe: Listed<Recipe>, library: MealLibrary): Candidate {
   return {
     recipe,
     foodsToBuy: foodsToBuy(recipe, library),
-    mainFoodId: mainFoodOf(recipe, library),
+    mainFood: mainFoodOf(recipe, library),
   };
 }
 
@@ -115,12 +118,10 @@ function candidatesFor(meal: Meal, { safe, eater }: Kitchen): Candidate[] {
 
 function unlikenessCost(recipe: Recipe, replaced: Recipe | undefined, meal: Meal): number {
   const sizeRatio = Math.max(1, recipe.kcal) / (replaced?.kcal || TYPICAL_KCAL[meal]);
-  const proteinShare = replaced ? proteinEnergyShare(replaced) : 0;
   return (
     (MEAL_BORROWING[meal][recipe.mealType] ?? 0) +
     (recipe.cuisine === replaced?.cuisine ? 0 : COST.otherCuisine) +
-    COST.otherSize * Math.abs(Math.log(sizeRatio)) +
-    COST.lessProtein * excess(proteinShare, proteinEnergyShare(recipe))
+    COST.otherSize * Math.abs(Math.log(sizeRatio))
   );
 }
 
@@ -133,20 +134,27 @@ function replacementsFor(slots: readonly MealSlot[], kitchen: Kitchen): DishOpti
   const schedules = Array.from({ length: MAX_KEEPS_DAYS + 1 }, (_, keepsDays) =>
     scheduleOf(cookedInBatches(slots, keepsDays)),
   );
+  // With targets, the week as a whole answers for its protein.
+  const proteinShare =
+    replaced && !fittingTargets(kitchen.eater) ? proteinEnergyShare(replaced) : 0;
   const againCost = meal === 'dinner' ? COST.mainCookedAgain : 0;
 
   return candidatesFor(meal, kitchen)
     .filter(({ recipe }) => recipe.id !== replaced?.id)
-    .map(({ recipe, foodsToBuy, mainFoodId }) => {
+    .map(({ recipe, foodsToBuy, mainFood }) => {
       const schedule = schedules[recipe.keepsDays] ?? planned;
       const ownCost =
         COST.swap +
         COST.swappedSlot * slots.length +
         unlikenessCost(recipe, replaced, meal) +
+        COST.lessProtein * excess(proteinShare, proteinEnergyShare(recipe)) +
+        (recipe.locked ? COST.locked : 0) +
+        COST.minuteCooking * recipe.prepMin * cookingCount(schedule) +
         againCost * excess(cookingCount(schedule), cookingCount(planned)) +
         (COST.luck * (digestOf(recipe.id + kitchen.seed) % 101)) / 100;
-      return { recipe, foodsToBuy, mainFoodId, schedule, ownCost };
-    });
+      return { recipe, foodsToBuy, mainFood, schedule, ownCost };
+    })
+    .sort((one, other) => one.ownCost - other.ownCost);
 }
 
 /** `keep` holds the recipe, `prefer` keeps it unless a swap pays, and `replace` drops it. */

@@ -22,13 +22,25 @@ export function proteinCost(average: Nutrients, targets: DailyTargets): number {
   );
 }
 
-export function balanceCost(average: Nutrients): number {
+/** More than enough does no harm at first, but far more is hard to eat and to digest. */
+function surfeitCost(average: Nutrients, targets: DailyTargets): number {
+  const protein = average.proteinG / targets.proteinG;
+  return (
+    25 * excess(protein, 1.2) +
+    70 * excess(protein, 1.5) +
+    0.3 * excess(average.fibreG, 50) +
+    0.7 * excess(average.fibreG, 70)
+  );
+}
+
+export function balanceCost(average: Nutrients, targets: DailyTargets | null): number {
   if (average.kcal === 0) return 0;
   const fat = fatEnergyShare(average);
   const fibre = average.fibreG / average.kcal / STANDARDS.minFibreGPerKcal;
   const sodium = average.sodiumMg / average.kcal / STANDARDS.maxSodiumMgPerKcal;
   return (
     600 * (excess(STANDARDS.minFatShare + 0.01, fat) + excess(fat, STANDARDS.maxFatShare - 0.01)) +
-    150 * (excess(1.04, fibre) + excess(sodium, 0.96))
+    150 * (excess(1.04, fibre) + excess(sodium, 0.96)) +
+    (targets ? surfeitCost(average, targets) : 0)
   );
 }

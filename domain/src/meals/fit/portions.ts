@@ -82,7 +82,7 @@ function bestPlanFor(day: Day, days: readonly Day[], targets: DailyTargets): Day
   for (const plan of day.plans) {
     const average = { ...others };
     addNutrients(average, plan.totals, 1 / days.length);
-    const cost = plan.cost + proteinCost(average, targets) + balanceCost(average);
+    const cost = plan.cost + proteinCost(average, targets) + balanceCost(average, targets);
     if (cost < best.cost) best = { plan, cost };
   }
   return best.plan;

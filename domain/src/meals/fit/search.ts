@@ -1,5 +1,6 @@
 import type { Dish, DishOption } from './dishes';
 import {
+  leastWeekCost,
   restOfWeek,
   weekCostWith,
   type Brief,
@@ -35,19 +36,15 @@ function bestSwap(choices: readonly Choice[], brief: Brief): Swap | null {
     if (choice.dish.options.length < 2) continue;
     const rest = restWithout(choice, choices, brief);
     const costNow = totalCost(rest, choice.dish, choice.option);
+    const mostToGain = costNow - leastWeekCost(rest);
     for (const option of choice.dish.options) {
+      // Options come cheapest first, so none after this one could win either.
+      if (mostToGain - option.ownCost <= (best?.gain ?? LEAST_GAIN)) break;
       const gain = costNow - totalCost(rest, choice.dish, option);
       if (gain > (best?.gain ?? LEAST_GAIN)) best = { choice, option, gain };
     }
   }
   return best;
-}
-
-function cheapestOption({ options }: Dish): DishOption | undefined {
-  return options.reduce<DishOption | undefined>(
-    (best, option) => (best && best.ownCost <= option.ownCost ? best : option),
-    undefined,
-  );
 }
 
 /**
@@ -56,7 +53,7 @@ function cheapestOption({ options }: Dish): DishOption | undefined {
  */
 export function chooseRecipes(dishes: readonly Dish[], brief: Brief): Choice[] {
   const choices = dishes.flatMap((dish) => {
-    const option = cheapestOption(dish);
+    const [option] = dish.options;
     return option ? [{ dish, option }] : [];
   });
   for (let count = 0; count < MAX_SWAPS; count++) {

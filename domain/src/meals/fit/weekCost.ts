@@ -1,4 +1,4 @@
-import { clamp } from '../../numbers';
+import { clamp, sumOf } from '../../numbers';
 import type { DailyTargets } from '../eater';
 import { PORTION, WEEK_DAYS } from '../mealPlan';
 import type { Nutrients } from '../recipe';
@@ -56,7 +56,7 @@ const COST = {
   lineOver: 2,
   line: 0.2,
   repeatedRecipe: 20,
-  sameMainFood: 0.7,
+  sameMainFood: 1,
 } as const;
 
 export function restOfWeek(others: readonly Choice[], brief: Brief): RestOfWeek {
@@ -74,16 +74,22 @@ export function restOfWeek(others: readonly Choice[], brief: Brief): RestOfWeek 
   const recipeIds = new Set(pinned.recipeIds);
   const mainFoodCounts = new Map<string | null, number>();
   for (const { option } of others) {
-    const { recipe, foodsToBuy, mainFoodId } = option;
+    const { recipe, foodsToBuy, mainFood } = option;
     for (const foodId of foodsToBuy) foodIds.add(foodId);
     recipeIds.add(recipe.id);
-    if (mainFoodId) mainFoodCounts.set(mainFoodId, (mainFoodCounts.get(mainFoodId) ?? 0) + 1);
+    if (mainFood) mainFoodCounts.set(mainFood, (mainFoodCounts.get(mainFood) ?? 0) + 1);
   }
   return { brief, days, foodIds, recipeIds, mainFoodCounts };
 }
 
 function overLimitCost(amountOver: number, costEach: number): number {
   return amountOver > 0 ? COST.overLimit + amountOver * costEach : 0;
+}
+
+/** No option for the missing dish can bring the week's cost below this. */
+export function leastWeekCost({ foodIds, days }: RestOfWeek): number {
+  const timeCost = sumOf(days, ({ spareMinutes }) => overLimitCost(-spareMinutes, COST.minuteOver));
+  return COST.line * foodIds.size + timeCost;
 }
 
 function practicalCost(rest: RestOfWeek, option: DishOption): number {
@@ -96,7 +102,7 @@ function practicalCost(rest: RestOfWeek, option: DishOption): number {
     cost += overLimitCost(minutes - spareMinutes, COST.minuteOver);
   });
   if (rest.recipeIds.has(option.recipe.id)) cost += COST.repeatedRecipe;
-  return cost + COST.sameMainFood * excess(rest.mainFoodCounts.get(option.mainFoodId) ?? 0, 1);
+  return cost + COST.sameMainFood * excess(rest.mainFoodCounts.get(option.mainFood) ?? 0, 1);
 }
 
 /** The week's cost with `option` as the missing dish, if each day's plates are scaled alike. */
@@ -120,7 +126,7 @@ export function weekCostWith(rest: RestOfWeek, dish: Dish, option: DishOption): 
   return {
     calories,
     protein: targets ? proteinCost(average, targets) : 0,
-    balance: balanceCost(average),
+    balance: balanceCost(average, targets),
     practical: practicalCost(rest, option),
   };
 }
