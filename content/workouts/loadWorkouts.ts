@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   buildExerciseLibrary,
+  equipmentUsed,
   workoutBlockSchema,
   workoutSchema,
   writtenMinutes,
@@ -94,8 +95,14 @@ function expandWorkout(written: WrittenWorkout, planOnly: boolean, parts: Shared
     ...main.map((block) => expandBlock(block, 'main', parts)),
     ...routineBlocks(written, 'cooldown', parts),
   ];
-  const durationMin = writtenMinutes(blocks, parts.library);
-  return workoutSchema.parse({ ...written, blocks, durationMin, planOnly, status: 'published' });
+  return workoutSchema.parse({
+    ...written,
+    blocks,
+    durationMin: writtenMinutes(blocks, parts.library),
+    equipment: equipmentUsed(blocks, parts.library),
+    planOnly,
+    status: 'published',
+  });
 }
 
 /** The single workouts of the library, then those that belong to the plans. */

@@ -7,7 +7,7 @@ import {
   publicationSchema,
   requiredText,
 } from '../primitives';
-import { LEVELS } from './vocabulary';
+import { EQUIPMENT, LEVELS } from './vocabulary';
 
 export const WORKOUT_TYPES = ['hiit', 'strength', 'quick', 'warmup', 'cooldown'] as const;
 export type WorkoutType = (typeof WORKOUT_TYPES)[number];
@@ -50,6 +50,8 @@ export const workoutSchema = z.object({
   location: z.enum(WORKOUT_LOCATIONS),
   /** Its length as written. A fitted workout works out its own. */
   durationMin: boundedInteger(1, 240),
+  /** What its blocks use as written, so that a locked workout can be filtered too. */
+  equipment: boundedList(z.enum(EQUIPMENT), EQUIPMENT.length).default([]),
   /** Belongs to a plan, and is left out of the workout library. */
   planOnly: z.boolean().default(false),
   blocks: boundedList(workoutBlockSchema, 60),

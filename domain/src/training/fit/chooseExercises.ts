@@ -24,7 +24,7 @@ export interface ExerciseChoice {
   change: ExerciseChange | null;
 }
 
-type Accepts = (exercise: Listed<Exercise>) => boolean;
+type IsFree = (exercise: Listed<Exercise>, level?: Level) => boolean;
 
 export function blocksForLevel(workout: Workout, level: Level): WorkoutBlock[] {
   return workout.blocks.filter((block) => levelRank(block.minLevel) <= levelRank(level));
@@ -33,8 +33,8 @@ export function blocksForLevel(workout: Workout, level: Level): WorkoutBlock[] {
 function personalise(
   block: WorkoutBlock,
   choice: ExerciseChoice,
-  { library, swaps, history }: ChoiceInputs,
-  isFree: Accepts,
+  { setup, library, swaps, history }: ChoiceInputs,
+  isFree: IsFree,
 ): ExerciseChoice {
   const swap = swaps?.findLast(({ fromExerciseId }) => fromExerciseId === choice.baseExerciseId);
   if (swap?.toExerciseId === choice.baseExerciseId) return choice;
@@ -42,7 +42,10 @@ function personalise(
   if (swapped && isFree(swapped)) return { ...choice, exercise: swapped, change: 'swap' };
 
   if (!history || block.kind !== 'main' || block.workSec !== null) return choice;
-  return { ...choice, ...stepAlongLadder(choice.exercise, history, library, isFree) };
+  // Only a beginner's level caps the ladder. Anyone else may earn a harder move.
+  const cap = setup.level === 'beginner' ? 'beginner' : 'advanced';
+  const step = stepAlongLadder(choice.exercise, history, library, (next) => isFree(next, cap));
+  return { ...choice, ...step };
 }
 
 /**
@@ -56,7 +59,8 @@ export function chooseExercises(
   const { setup, library } = inputs;
   const choices = new Map<string, ExerciseChoice>();
   const taken = new Set<string>();
-  const isFree: Accepts = (exercise) => !taken.has(exercise.id) && suitsSetup(exercise, setup);
+  const isFree: IsFree = (exercise, level = setup.level) =>
+    !taken.has(exercise.id) && suitsSetup(exercise, { ...setup, level });
   const choose = ({ exerciseId }: WorkoutBlock, choice: ExerciseChoice): void => {
     taken.delete(choices.get(exerciseId)?.exercise.id ?? '');
     taken.add(choice.exercise.id);
@@ -81,7 +85,7 @@ export function chooseExercises(
   for (const block of mainFirst) {
     const exercise = choices.has(block.exerciseId)
       ? undefined
-      : findStandIn(block, library, isFree);
+      : findStandIn(block, library, (candidate) => isFree(candidate));
     if (exercise) choose(block, { exercise, baseExerciseId: exercise.id, change: 'standIn' });
   }
   for (const block of mainFirst) {

@@ -6,7 +6,6 @@ import type { Level } from '../vocabulary';
 import { MAX_REPS, type WorkoutBlock } from '../workout';
 import type { FittedBlock } from './fittedWorkout';
 
-const BEGINNER_REPS = { min: 8, max: 12 } as const;
 const BEGINNER_MAX_SETS = 3;
 const BEGINNER_WORK_SHARE = 0.75;
 const LIGHTER_SET_SHARE = 0.6;
@@ -14,9 +13,12 @@ const DEFAULT_RANGE_WIDTH = 2;
 const DEFAULT_HOLD_SEC = 30;
 const SHORTEST_WORK_SEC = 15;
 const PULL_UP_RANGE = { reps: 4, repsMax: 8 } as const;
-const HARD_MOVE_RANGE = { reps: 6, repsMax: 8 } as const;
-const UNLOADED_RANGE = { reps: 8, repsMax: 12 } as const;
-const UNLOADED_MAX_REST_SEC = 90;
+const HEAVY_RANGE = { reps: 6, repsMax: 8 } as const;
+const HARD_MOVE_RANGE = { reps: 6, repsMax: 10 } as const;
+const LIGHT_RANGE = { reps: 8, repsMax: 12 } as const;
+const LOADED_MAX_REST_SEC = 120;
+const LIGHT_MAX_REST_SEC = 90;
+const AMPLE_REST_SEC = 60;
 
 export type Dose = Pick<FittedBlock, 'sets' | 'reps' | 'repsMax' | 'workSec' | 'restSec'>;
 
@@ -35,16 +37,19 @@ export function writtenDose({ kind, sets, reps, repsMax, workSec, restSec }: Wor
 
 /** Sets of five suit a barbell. They are too few for most stand-ins, and ten pull-ups too many. */
 function repsForStandIn(dose: Dose, exercise: Exercise): Dose {
-  const reps = dose.reps ?? 0;
   const loadKind = loadKindOf(exercise);
   if (loadKind === 'barbell') return dose;
-  if (loadKind) return reps < HARD_MOVE_RANGE.reps ? { ...dose, ...HARD_MOVE_RANGE } : dose;
-  if (exercise.pattern === 'verticalPull' && exercise.equipment.includes('pullupBar')) {
+  const isVerticalPull = exercise.pattern === 'verticalPull';
+  if (isVerticalPull && exercise.equipment.includes('pullupBar'))
     return { ...dose, ...PULL_UP_RANGE };
-  }
-  const range = exercise.difficulty === 'advanced' ? HARD_MOVE_RANGE : UNLOADED_RANGE;
-  const restSec = Math.min(dose.restSec, UNLOADED_MAX_REST_SEC);
-  return reps <= range.reps ? { ...dose, ...range, restSec } : { ...dose, restSec };
+
+  const isPullover = isVerticalPull && (loadKind === 'dumbbells' || loadKind === 'kettlebell');
+  const takesLoad = loadKind !== null && !isPullover;
+  const restSec = Math.min(dose.restSec, takesLoad ? LOADED_MAX_REST_SEC : LIGHT_MAX_REST_SEC);
+  if (!takesLoad && exercise.difficulty === 'advanced')
+    return { ...dose, ...HARD_MOVE_RANGE, restSec };
+  const range = takesLoad ? HEAVY_RANGE : LIGHT_RANGE;
+  return (dose.reps ?? 0) <= range.reps ? { ...dose, ...range, restSec } : { ...dose, restSec };
 }
 
 /** Carries a dose from the exercise that it was written for over to another. */
@@ -64,13 +69,12 @@ export function doseForLevel(dose: Dose, level: Level): Dose {
   const fewerSets = dose.sets > 2 ? dose.sets - 1 : dose.sets;
   if (dose.workSec !== null) {
     const workSec = shareOfWork(dose.workSec, BEGINNER_WORK_SHARE);
-    const restSec = dose.restSec === 0 ? 0 : dose.restSec + Math.min(15, dose.workSec - workSec);
+    const needsMoreRest = dose.restSec > 0 && dose.restSec < AMPLE_REST_SEC;
+    const restSec = dose.restSec + (needsMoreRest ? Math.min(15, dose.workSec - workSec) : 0);
     return { ...dose, sets: fewerSets, workSec, restSec };
   }
-  const reps = clamp(dose.reps ?? 0, BEGINNER_REPS.min, BEGINNER_REPS.max - DEFAULT_RANGE_WIDTH);
-  const repsMax = clamp(dose.repsMax ?? 0, reps + DEFAULT_RANGE_WIDTH, BEGINNER_REPS.max);
-  const restSec = Math.min(dose.restSec, 120);
-  return { ...dose, sets: Math.min(fewerSets, BEGINNER_MAX_SETS), reps, repsMax, restSec };
+  const restSec = Math.min(dose.restSec, LOADED_MAX_REST_SEC);
+  return { ...dose, ...LIGHT_RANGE, sets: Math.min(fewerSets, BEGINNER_MAX_SETS), restSec };
 }
 
 export function doseForWeek(dose: Dose, week: PlanWeek | undefined): Dose {

@@ -6,6 +6,7 @@ import { estimatedMaxKg } from './bests';
 import { nearestLoad, nextLoadDown, nextLoadUp, type Rack } from './loadSteps';
 
 const EASY_RPE = 6;
+const COMFORTABLE_RPE = 7;
 const HARD_RPE = 9;
 const RISE = { least: 0.02, whenEasy: 0.05, most: 0.1 } as const;
 const STEP_BACK_SHARE = 0.9;
@@ -32,10 +33,8 @@ function heavierLoad({ weightKg, rpe }: Attempt, rack: Rack): number {
   return load;
 }
 
-function moreReps({ reps, rpe }: Attempt, bottom: number, ceiling: number): number[] {
-  return reps.map((done) =>
-    clamp(done + (rpe <= EASY_RPE ? 2 : 1), bottom, Math.max(done, ceiling)),
-  );
+function moreReps({ reps }: Attempt, step: number, bottom: number, ceiling: number): number[] {
+  return reps.map((done) => clamp(done + step, bottom, Math.max(done, ceiling)));
 }
 
 /** A 9 is repeated once before moving on. A 10 is repeated until it feels easier. */
@@ -64,7 +63,9 @@ export function nextLoadedAttempt(attempts: Attempts, range: RepRange, rack: Rac
   }
   const repeat = repeatAdvice(attempts, range);
   if (repeat) return { ...repeat, weightKg };
-  if (fewestReps < top) return { reason: 'addReps', weightKg, reps: moreReps(latest, bottom, top) };
+  const step = latest.rpe <= COMFORTABLE_RPE ? 2 : 1;
+  if (fewestReps < top)
+    return { reason: 'addReps', weightKg, reps: moreReps(latest, step, bottom, top) };
 
   const heavier = heavierLoad(latest, rack);
   const isBigJump = heavier > weightKg * (1 + RISE.most) + 0.001;
@@ -72,7 +73,11 @@ export function nextLoadedAttempt(attempts: Attempts, range: RepRange, rack: Rac
     fewestReps >= top + EXTRA_REPS ||
     (fewestReps > top && estimatedMaxKg(weightKg, fewestReps) >= estimatedMaxKg(heavier, bottom));
   if (isBigJump && !isWithinReach) {
-    return { reason: 'repsBeforeWeight', weightKg, reps: moreReps(latest, top, top + EXTRA_REPS) };
+    return {
+      reason: 'repsBeforeWeight',
+      weightKg,
+      reps: moreReps(latest, step, top, top + EXTRA_REPS),
+    };
   }
   return { reason: 'addWeight', weightKg: heavier, reps: [bottom] };
 }
@@ -100,7 +105,8 @@ export function nextUnloadedAttempt(
   const change = resistanceChange(exercise);
   const ceiling = change ? range.top + EXTRA_REPS : Math.max(range.top, MOST_BODYWEIGHT_REPS);
   if (latest.fewestReps < ceiling) {
-    return { reason: 'addReps', weightKg, reps: moreReps(latest, range.bottom, ceiling) };
+    const step = latest.rpe <= EASY_RPE ? 2 : 1;
+    return { reason: 'addReps', weightKg, reps: moreReps(latest, step, range.bottom, ceiling) };
   }
   return { reason: change ?? 'outgrown', weightKg, reps: change ? [range.bottom] : latest.reps };
 }

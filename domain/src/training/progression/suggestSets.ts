@@ -108,14 +108,16 @@ function countedAdvice(
   if (!latest)
     return { reason: firstTimeReason(block, rack), weightKg: null, reps: [range.bottom] };
 
-  const breakShare = shareAfterBreak(latest.date, inputs);
+  const attempts: Attempts = [latest, ...earlier];
+  const baseline = (rack && attemptsInRange(attempts, range)?.[0]) ?? latest;
+  const breakShare = shareAfterBreak(baseline.date, inputs);
   let easeOff: EaseOff | null = breakShare
     ? { reason: 'lowerAfterBreak', share: breakShare }
     : null;
   if (inputs.lighter) {
     easeOff = { reason: 'lighterWeek', share: Math.min(LIGHTER_WEEK_SHARE, breakShare ?? 1) };
   }
-  if (rack) return loadedAdvice([latest, ...earlier], range, rack, easeOff);
+  if (rack) return loadedAdvice(attempts, range, rack, easeOff);
   if (easeOff) {
     // Kept inside the range where the member was, so that following the advice is no miss.
     const fewer = Math.floor(latest.fewestReps * (easeOff.share - 0.1));
@@ -123,7 +125,7 @@ function countedAdvice(
     return { reason: easeOff.reason, weightKg: null, reps: [reps] };
   }
   const exercise = inputs.library.byId.get(block.exerciseId);
-  return nextUnloadedAttempt([latest, ...earlier], range, exercise);
+  return nextUnloadedAttempt(attempts, range, exercise);
 }
 
 function writtenAdvice(

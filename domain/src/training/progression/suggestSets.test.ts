@@ -1,0 +1,153 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { addDays } from '../../dates';
+import { weightFromKg, weightToKg, type UnitSystem } from '../../units';
+import { fitWorkout } from '../fit/fitWorkout';
+import type { LogEntry, SessionLog } from '../records';
+import {
+  AT_GYM,
+  LIBRARY,
+  aLog,
+  aWorkout,
+  required,
+  setsOf,
+  type BlockFields,
+} from '../testing/fixtures';
+import { buildTrainingHistory } from './history';
+import { nextLoadDown, nextLoadUp } from './loadSteps';
+import { suggestSets, type BlockSuggestion } from './suggestSets';
+
+type Session = [entries: LogEntry[], fields?: Partial<SessionLog>];
+interface Circumstances {
+  daysSince?: number;
+  units?: UnitSystem;
+  lighter?: boolean;
+  block?: Partial<BlockFields>;
+}
+
+/** The suggestion after these sessions, which were three days apart. */
+function suggestAfter(sessions: Session[], circumstances: Circumstances = {}): BlockSuggestion {
+  const { daysSince = 3, units = 'metric', lighter = false, block } = circumstances;
+  const logs = sessions.map(([entries, fields], index) =>
+    aLog(addDays('2027-01-04', index * 3), entries, fields),
+  );
+  const exerciseId = sessions[0]?.[0][0]?.exerciseId ?? 'back-squat';
+  const fitted = fitWorkout(aWorkout({ exerciseId, ...block }), {
+    setup: AT_GYM,
+    library: LIBRARY,
+  });
+  const today = addDays(logs.at(-1)?.date ?? '2027-01-04', daysSince);
+  const history = buildTrainingHistory(logs);
+  return suggestSets(required(fitted.blocks[0]), {
+    history,
+    library: LIBRARY,
+    units,
+    today,
+    lighter,
+  });
+}
+
+function lineAfter(sessions: Session[], circumstances: Circumstances = {}): string {
+  const { reason, sets } = suggestAfter(sessions, circumstances);
+  const weight = weightFromKg(sets[0]?.weightKg ?? 0, circumstances.units ?? 'metric');
+  return `${reason} ${weight} x ${sets.map(({ reps }) => reps)}`;
+}
+
+const squats = (kg: number, ...reps: number[]): LogEntry[] => setsOf('back-squat', kg, reps);
+
+describe('a lift with a weight', () => {
+  it('has no weight the first time', () => {
+    expect(suggestAfter([])).toMatchObject({
+      reason: 'firstTimeLoaded',
+      sets: Array(3).fill({ reps: 8, weightKg: null }),
+    });
+  });
+
+  it('adds reps set by set, then weight', () => {
+    expect(lineAfter([[squats(60, 10, 9, 8)]])).toBe('addReps 60 x 10,10,9');
+    expect(lineAfter([[squats(60, 10, 10, 10)]])).toBe('addWeight 62.5 x 8,8,8');
+    expect(lineAfter([[squats(100, 10, 10, 10), { rpe: 5 }]])).toBe('addWeight 105 x 8,8,8');
+  });
+
+  it('adds reps first where the next weight is a big jump', () => {
+    const goblets = (reps: number): Session[] => [[setsOf('goblet-squat', 10, [reps, reps, reps])]];
+    expect(lineAfter(goblets(10))).toBe('repsBeforeWeight 10 x 11,11,11');
+    expect(lineAfter(goblets(15))).toBe('addWeight 12 x 8,8,8');
+  });
+
+  it('steps in pounds, also from a log made in kilograms', () => {
+    const units = 'imperial';
+    expect(lineAfter([[squats(weightToKg(135, units), 10, 10, 10)]], { units })).toBe(
+      'addWeight 140 x 8,8,8',
+    );
+    expect(lineAfter([[squats(60, 8, 8, 8)]], { units })).toBe('addReps 130 x 9,9,9');
+  });
+
+  it('repeats a very hard session once', () => {
+    const hard: Session = [squats(60, 10, 10, 10), { rpe: 9 }];
+    expect(lineAfter([hard])).toBe('repeatAfterHardEffort 60 x 10,10,10');
+    expect(lineAfter([hard, hard])).toBe('addWeight 62.5 x 8,8,8');
+  });
+
+  it('lowers after two misses in a row, and then starts a new count', () => {
+    const miss: Session = [squats(60, 8, 7, 6)];
+    expect(lineAfter([miss])).toBe('repeatAfterMiss 60 x 8,8,8');
+    expect(lineAfter([miss, miss])).toBe('lowerAfterMisses 55 x 8,8,8');
+    expect(lineAfter([miss, miss, [squats(55, 8, 8, 7)]])).toBe('repeatAfterMiss 55 x 8,8,8');
+  });
+
+  it('counts no miss for skipped sets, or in a shortened or lighter workout', () => {
+    const good: Session = [squats(60, 8, 0)];
+    const excused: Session[] = [
+      [squats(60, 5, 5), { shortened: true }],
+      [squats(50, 5, 5), { lighter: true }],
+    ];
+    expect(lineAfter([good, ...excused])).toBe('addReps 60 x 9,9,9');
+  });
+
+  it('eases off after two weeks away, more after six, and in a lighter week', () => {
+    const sessions: Session[] = [[squats(100, 9, 9, 9)]];
+    expect(lineAfter(sessions, { daysSince: 13 })).toBe('addReps 100 x 10,10,10');
+    expect(lineAfter(sessions, { daysSince: 14 })).toBe('lowerAfterBreak 90 x 8,8,8');
+    expect(lineAfter(sessions, { daysSince: 42 })).toBe('lowerAfterBreak 80 x 8,8,8');
+    expect(lineAfter(sessions, { lighter: true })).toBe('lighterWeek 85 x 8,8,8');
+  });
+
+  it('works out a weight for a new rep range, with sets to ramp up', () => {
+    const { reason, sets, rampUp } = suggestAfter([[squats(80, 10, 10)]], {
+      block: { reps: 4, repsMax: 6 },
+    });
+    expect([reason, sets[0]]).toEqual(['newRepRange', { reps: 4, weightKg: 92.5 }]);
+    expect(rampUp.map(({ weightKg }) => weightKg)).toEqual([45, 70]);
+  });
+
+  it('rises by 2 to 10 percent whenever reps weren’t made to rise first', () => {
+    const rise = fc.property(
+      fc.integer({ min: 10, max: 160 }),
+      fc.integer({ min: 1, max: 8 }),
+      (steps, rpe) => {
+        const kg = steps * 2.5;
+        const suggested = required(suggestAfter([[squats(kg, 10, 10), { rpe }]]).sets[0]?.weightKg);
+        return suggested % 2.5 === 0 && suggested >= kg * 1.02 && suggested <= kg * 1.1 + 0.001;
+      },
+    );
+    fc.assert(rise, { seed: 1 });
+  });
+});
+
+describe('a move with no weight', () => {
+  it.each([
+    ['squat', 12, 'addReps 0 x 13,13,13'],
+    ['squat', 20, 'outgrown 0 x 20,20,20'],
+    ['band-squat', 15, 'strongerBand 0 x 8,8,8'],
+    ['assisted-pull-up', 15, 'lessAssistance 0 x 8,8,8'],
+  ])('%s after sets of %i', (exerciseId, reps, line) => {
+    expect(lineAfter([[setsOf(exerciseId, null, [reps, reps])]])).toBe(line);
+  });
+});
+
+it('steps along the rack from any weight', () => {
+  const rack = { kind: 'kettlebell', units: 'metric' } as const;
+  expect([0, 12, 17].map((kg) => nextLoadUp(kg, rack))).toEqual([4, 16, 20]);
+  expect([4, 17].map((kg) => nextLoadDown(kg, rack))).toEqual([4, 16]);
+});
