@@ -105,6 +105,18 @@ function expandWorkout(written: WrittenWorkout, planOnly: boolean, parts: Shared
   });
 }
 
+/** Pictures each workout by its first main exercise that no earlier one is pictured by. */
+function withCovers(workouts: readonly Workout[]): Workout[] {
+  const used = new Set<string>();
+  return workouts.map((workout) => {
+    const main = workout.blocks.filter(({ kind }) => kind === 'main');
+    const ids = (main.length > 0 ? main : workout.blocks).map(({ exerciseId }) => exerciseId);
+    const coverExerciseId = ids.find((id) => !used.has(id)) ?? ids[0] ?? null;
+    if (coverExerciseId) used.add(coverExerciseId);
+    return { ...workout, coverExerciseId };
+  });
+}
+
 /** The single workouts of the library, then those that belong to the plans. */
 export function loadWorkouts(): Workout[] {
   const parts: SharedParts = {
@@ -115,10 +127,8 @@ export function loadWorkouts(): Workout[] {
     warmup: routinesSchema.parse(readJsonFile('workouts/warm-ups.json')),
     cooldown: routinesSchema.parse(readJsonFile('workouts/cool-downs.json')),
   };
-  return ['library', 'plan'].flatMap((folder) =>
-    z
-      .array(writtenWorkoutSchema)
-      .parse(readJsonFolder(`workouts/${folder}`))
-      .map((written) => expandWorkout(written, folder === 'plan', parts)),
-  );
+  return ['library', 'plan'].flatMap((folder) => {
+    const written = z.array(writtenWorkoutSchema).parse(readJsonFolder(`workouts/${folder}`));
+    return withCovers(written.map((workout) => expandWorkout(workout, folder === 'plan', parts)));
+  });
 }

@@ -52,6 +52,8 @@ export const workoutSchema = z.object({
   durationMin: boundedInteger(1, 240),
   /** What its blocks use as written, so that a locked workout can be filtered too. */
   equipment: boundedList(z.enum(EQUIPMENT), EQUIPMENT.length).default([]),
+  /** The exercise whose picture stands for it, also while it is locked. */
+  coverExerciseId: idSchema.nullable().default(null),
   /** Belongs to a plan, and is left out of the workout library. */
   planOnly: z.boolean().default(false),
   blocks: boundedList(workoutBlockSchema, 60),

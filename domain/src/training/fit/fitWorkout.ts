@@ -10,7 +10,7 @@ import {
   type ChoiceInputs,
   type ExerciseChoice,
 } from './chooseExercises';
-import type { FittedBlock, FittedWorkout } from './fittedWorkout';
+import { groupIntoCircuits, type FittedBlock, type FittedWorkout } from './fittedWorkout';
 import { doseForExercise, doseForLevel, doseForWeek, writtenDose } from './prescribe';
 import { exceedsQuickLength, shortenBlocks } from './shorten';
 
@@ -39,6 +39,13 @@ function fitBlock(block: WorkoutBlock, choice: ExerciseChoice, options: FitOptio
   };
 }
 
+/** A circuit that was left with one exercise is straight sets. */
+function withoutLoneCircuits(blocks: readonly FittedBlock[]): FittedBlock[] {
+  return groupIntoCircuits(blocks).flatMap((group) =>
+    group.length > 1 ? group : group.map((block) => ({ ...block, circuit: null })),
+  );
+}
+
 /** The equipment that these blocks use, in the vocabulary's order. */
 export function equipmentUsed(
   blocks: readonly Pick<WorkoutBlock, 'exerciseId'>[],
@@ -61,7 +68,7 @@ export function fitWorkout(workout: Workout, options: FitOptions): FittedWorkout
 
   const mustBeQuick = options.short === true || workout.type === 'quick';
   const shortened = mustBeQuick && exceedsQuickLength(whole);
-  const blocks = shortened ? shortenBlocks(whole) : whole;
+  const blocks = withoutLoneCircuits(shortened ? shortenBlocks(whole) : whole);
   return {
     workoutId: workout.id,
     title: workout.title,
