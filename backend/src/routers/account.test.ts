@@ -85,7 +85,6 @@ describe('the account', () => {
     server.context.mediaStore = mediaStore;
     expect(await tracesLeft([file])).toEqual([file]);
     await Promise.all([cleanUp(server.context), cleanUp(server.context)]);
-    await server.context.scrub();
     expect(await tracesLeft([file])).toEqual([]);
   });
 });

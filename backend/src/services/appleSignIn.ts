@@ -72,11 +72,8 @@ export async function signInWithApple(context: Context, input: AppleSignIn): Pro
 /** Tells Apple of deleted accounts. What fails is tried again at each clean-up, for 30 days. */
 export async function revokeAppleSignIns(context: Context, only?: string): Promise<void> {
   const { db, apple } = context;
-  const waiting = await db
-    .selectFrom('appleRevocations')
-    .selectAll()
-    .$if(only !== undefined, (query) => query.where('refreshToken', '=', only ?? ''))
-    .execute();
+  const all = db.selectFrom('appleRevocations').selectAll();
+  const waiting = await (only ? all.where('refreshToken', '=', only) : all).execute();
   for (const { refreshToken, createdAt } of waiting) {
     try {
       await apple?.revoke(refreshToken);

@@ -5,7 +5,7 @@ import type { Queries } from '../db/schema';
 import { readPublished, type ContentLists } from './contentRows';
 import { sha256 } from './hash';
 
-// The top qualities save a tenth more and take a hundred times as long.
+// The top qualities save little more, and would keep the first caller waiting for seconds.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
 export interface EncodedList {

@@ -69,6 +69,7 @@ export async function cleanUp(context: Context): Promise<void> {
   const keys = discarded.map(({ key }) => key);
   await removeDiscarded(context, keys);
   await revokeAppleSignIns(context);
+  await context.scrub();
 }
 
 /** Runs now and every hour. The returned function stops it, and waits for a run under way. */

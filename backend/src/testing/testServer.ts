@@ -66,9 +66,7 @@ export class TestServer {
 
   /** Starts it, or restarts it on the same data. */
   async start({ settings, starter = realContent() }: TestServerOptions = {}): Promise<this> {
-    await this.running?.close();
-    this.running = undefined;
-    const storage = (this.storage ??= await createTestStorage());
+    const storage = await this.handOverStorage();
     const local = { APP_MODE: 'local', HOST: '127.0.0.1', PORT: '0' };
     const config = readConfig({ ...local, ...storage.settings, ...settings });
     const print = (line: string): void => void this.lines.push(line);
@@ -86,10 +84,16 @@ export class TestServer {
     return other.start(options);
   }
 
-  async close(): Promise<void> {
+  /** Stops it and leaves its data for another process. `close` still removes the data. */
+  async handOverStorage(): Promise<TestStorage> {
     await this.running?.close();
     this.running = undefined;
-    if (this.ownsStorage) await this.storage?.remove();
+    return (this.storage ??= await createTestStorage());
+  }
+
+  async close(): Promise<void> {
+    const storage = await this.handOverStorage();
+    if (this.ownsStorage) await storage.remove();
   }
 
   clientFor(token: string): TestClient {

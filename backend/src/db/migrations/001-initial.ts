@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import {
   sql,
   type ColumnDefinitionBuilder as Column,
+  type CreateIndexBuilder,
   type CreateTableBuilder,
   type Kysely,
 } from 'kysely';
@@ -129,7 +130,7 @@ function communityTables(table: NewTable): Step[] {
 }
 
 function indexes(db: Kysely<unknown>): Step[] {
-  const index = (table: string, ...columns: string[]) =>
+  const index = (table: string, ...columns: string[]): CreateIndexBuilder<string> =>
     db.schema
       .createIndex([table, ...columns].join('_'))
       .ifNotExists()
