@@ -101,8 +101,7 @@ export const eat = {
     insteadOf: 'Instead of {{title}}',
     leftEmpty: 'Left empty: no recipe is safe',
     shortfallsTitle: 'Where it falls short',
-    more: '{{count}} more',
-    settings: 'Targets and tastes',
+    more: 'See {{count}} more',
     reason: {
       allergen: 'Avoids an allergen',
       diet: 'Suits your diet',
@@ -116,8 +115,8 @@ export const eat = {
   },
 
   shortfall: {
-    emptySlots_one: '1 meal is still to plan.',
-    emptySlots_other: '{{count}} meals are still to plan.',
+    emptySlots_one: '1 meal is not planned.',
+    emptySlots_other: '{{count}} meals are not planned.',
     kcalUnder: 'Calories are under your target on {{days}}.',
     kcalOver: 'Calories are over your target on {{days}}.',
     cookingTime: 'Cooking takes over {{minutes}} minutes on {{days}}.',
@@ -133,8 +132,13 @@ export const eat = {
     title: 'Meal planner',
     days: 'Day',
     daySpoken: '{{day}}, {{count}} of 4 meals planned',
-    copyHint: 'This is the coach’s week. Your first change makes your own copy.',
+    hint: {
+      published: 'The coach’s week. A change makes your own copy.',
+      custom: '{{title}} · saved as you go',
+    },
     planned: 'Planned for {{meal}} on {{date}}',
+    added: '{{place}} added',
+    swapped: '{{place}} swapped',
     swap: 'Swap',
     swapMeal: 'Swap {{meal}}',
     move: 'Move',
@@ -167,15 +171,14 @@ export const eat = {
 
   picker: {
     search: 'Search by name or ingredient',
-    leftovers: 'Eat leftovers',
-    leftoversOf: 'Leftovers of {{place}}',
+    source: 'What to eat',
+    recipes: 'Recipes',
+    leftovers: 'Leftovers',
     withLeftovers: 'Swap its leftovers too',
-    withLeftoversOff: 'Otherwise it is cooked on {{day}} instead.',
+    withLeftoversOff: 'If not, the old dish is cooked on {{day}}.',
     bestFits: 'Best fits first',
     results: 'Results',
-    bestFit: 'Best fit',
     kcalChange: '{{change}} kcal',
-    proteinChange: '{{change}} g protein',
     extraLines_zero: 'Nothing extra to buy',
     extraLines_one: '1 more to buy',
     extraLines_other: '{{count}} more to buy',
@@ -186,8 +189,6 @@ export const eat = {
   nutrition: {
     title: 'Targets and tastes',
     targets: 'Daily targets',
-    calories: 'Calories',
-    protein: 'Protein',
     suggested: 'Suggested: {{amount}}',
     reset: 'Use the suggested targets',
     kcalReason: {
@@ -226,12 +227,9 @@ export const eat = {
     dislikesHint:
       'The coach’s plan leaves these out where it can. For an allergy, use Diet and allergens.',
     dislikeSearch: 'Find a food to avoid',
-    dislikeAdd: 'Avoid {{name}}',
-    dislikeRemove: 'Stop avoiding {{name}}',
     dislikeRemoved: 'No longer avoiding {{name}}',
-    dislikeNoMatch: 'No other food matches.',
+    dislikeNoMatch: 'No food matches. Try another name.',
     dislikesFull: 'You can avoid at most {{count}} foods. Remove one to add another.',
-    aboutYou: 'About you',
     body: 'Body figures',
     bodyDetail: 'Weight, height, age and activity',
     food: 'Diet and allergens',

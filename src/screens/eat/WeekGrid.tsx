@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { dayTotals, type Meal, MEALS, type MealState, type ResolvedWeek, WEEK_DAYS } from '#domain';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { palette, radii, space } from '@/constants/theme';
+import { useToday } from '@/hooks/useProfile';
+import { DayHeading } from './DayHeading';
+import { MealTile } from './MealTile';
+import { missesCalories, plannedMealAt } from './plannedMeal';
+import { dateOfDay } from './wording';
+
+interface Props {
+  week: ResolvedWeek;
+  state: MealState;
+  /** Days run across on a desktop, and down on a phone. */
+  isWide: boolean;
+}
+
+export function WeekGrid({ week, state, isWide }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { weekStart, slots } = week;
+
+  const heading = (day: number): ReactElement => (
+    <DayHeading
+      date={dateOfDay(weekStart, day)}
+      isToday={dateOfDay(weekStart, day) === today}
+      isOffTarget={missesCalories(week, day)}
+      totals={dayTotals(slots, day, state.library)}
+      targets={state.eater.targets}
+      stacked={isWide}
+    />
+  );
+  const tile = (day: number, meal: Meal): ReactElement => (
+    <View key={`${day} ${meal}`} style={styles.cell}>
+      <MealTile
+        weekStart={weekStart}
+        place={{ day, meal }}
+        aspectRatio={isWide ? 1.45 : 1.1}
+        planned={plannedMealAt({ day, meal }, week, state)}
+      />
+    </View>
+  );
+  const mealLabel = (meal: Meal): ReactElement => (
+    <Text aria-hidden variant="label" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1}>
+      {t(`words.meal.${meal}`)}
+    </Text>
+  );
+
+  if (isWide) {
+    return (
+      <Card>
+        <Row gap={space.gap} style={styles.cells}>
+          {WEEK_DAYS.map((day) => (
+            <Column key={day} grow>
+              {heading(day)}
+            </Column>
+          ))}
+        </Row>
+        {MEALS.map((meal) => (
+          <Column key={meal} gap={6}>
+            {mealLabel(meal)}
+            <Row gap={space.gap} style={styles.cells}>
+              {WEEK_DAYS.map((day) => tile(day, meal))}
+            </Row>
+          </Column>
+        ))}
+      </Card>
+    );
+  }
+  return (
+    <Column gap={space.tight}>
+      <Row gap={6} style={styles.mealLabels}>
+        {MEALS.map((meal) => (
+          <View key={meal} style={styles.cell}>
+            {mealLabel(meal)}
+          </View>
+        ))}
+      </Row>
+      {WEEK_DAYS.map((day) => (
+        <View key={day} style={[styles.day, dateOfDay(weekStart, day) === today && styles.today]}>
+          {heading(day)}
+          <Row gap={6} style={styles.cells}>
+            {MEALS.map((meal) => tile(day, meal))}
+          </Row>
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The card reaches into the gutter, since a dish's name needs every point of its cell.
+  day: {
+    gap: 10,
+    paddingVertical: 10,
+    paddingHorizontal: space.small,
+    marginHorizontal: -space.small - 1,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: palette.action, backgroundColor: palette.card },
+  mealLabels: { marginTop: space.tight },
+  cells: { alignItems: 'flex-start' },
+  cell: { flex: 1, minWidth: 0 },
+});
