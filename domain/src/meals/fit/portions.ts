@@ -37,6 +37,11 @@ function plateCost(portion: number, evenScale: number): number {
   return COST.unevenPlate * (portion / evenScale - 1) ** 2 + (part === 0 ? 0 : fiddle);
 }
 
+function sizesNear(wanted: number, sizes: readonly number[]): number[] {
+  const reachable = clamp(wanted, sizes[0] ?? 1, sizes.at(-1) ?? 1);
+  return sizes.filter((size) => Math.abs(size - reachable) < PORTION.step * 1.5);
+}
+
 /** The ways to size a day's plates that come closest to its calories, the most even first. */
 function dayPlans(recipes: readonly Nutrients[], pinned: Nutrients, targetKcal: number): DayPlan[] {
   const normalKcal = sumOf(recipes, ({ kcal }) => kcal) || 1;
@@ -44,15 +49,20 @@ function dayPlans(recipes: readonly Nutrients[], pinned: Nutrients, targetKcal: 
   const sizes = SIZES.filter((size) => Math.abs(size - evenScale) <= 0.5 + evenScale / 8);
 
   let partials = [{ portions: [] as number[], kcal: pinned.kcal, cost: 0 }];
-  for (const recipe of recipes) {
+  recipes.forEach((recipe, index) => {
+    // The last plate only has to close the gap, which spares trying most of its sizes.
+    const sizesAfter = (kcal: number): number[] =>
+      index < recipes.length - 1
+        ? sizes
+        : sizesNear((targetKcal - kcal) / (recipe.kcal || 1), sizes);
     partials = partials.flatMap(({ portions, kcal, cost }) =>
-      sizes.map((size) => ({
+      sizesAfter(kcal).map((size) => ({
         portions: [...portions, size],
         kcal: kcal + recipe.kcal * size,
         cost: cost + plateCost(size, evenScale),
       })),
     );
-  }
+  });
   for (const partial of partials) {
     const miss = Math.abs(partial.kcal / targetKcal - 1);
     partial.cost += miss * (miss < STANDARDS.kcalTolerance ? COST.kcalMiss : COST.outsideTolerance);

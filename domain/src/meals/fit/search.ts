@@ -9,19 +9,12 @@ import {
   type WeekCost,
 } from './weekCost';
 
-const MAX_SWAPS = 40;
+const MAX_ROUNDS = 6;
 const LEAST_GAIN = 0.01;
 
-function totalCost(rest: RestOfWeek, dish: Dish, option: DishOption): number {
-  const { calories, protein, balance, practical } = weekCostWith(rest, dish, option);
+function totalCost(rest: RestOfWeek, option: DishOption): number {
+  const { calories, protein, balance, practical } = weekCostWith(rest, option);
   return option.ownCost + calories + protein + balance + practical;
-}
-
-function restWithout(choice: Choice, choices: readonly Choice[], brief: Brief): RestOfWeek {
-  return restOfWeek(
-    choices.filter((other) => other !== choice),
-    brief,
-  );
 }
 
 interface Swap {
@@ -30,36 +23,51 @@ interface Swap {
   gain: number;
 }
 
-function bestSwap(choices: readonly Choice[], brief: Brief): Swap | null {
-  let best: Swap | null = null;
-  for (const choice of choices) {
-    if (choice.dish.options.length < 2) continue;
-    const rest = restWithout(choice, choices, brief);
-    const costNow = totalCost(rest, choice.dish, choice.option);
-    const mostToGain = costNow - leastWeekCost(rest);
-    for (const option of choice.dish.options) {
-      // Options come cheapest first, so none after this one could win either.
-      if (mostToGain - option.ownCost <= (best?.gain ?? LEAST_GAIN)) break;
-      const gain = costNow - totalCost(rest, choice.dish, option);
-      if (gain > (best?.gain ?? LEAST_GAIN)) best = { choice, option, gain };
-    }
+/** The option that would help most in place of a choice. None if no option helps. */
+function bestSwap(choice: Choice, choices: readonly Choice[], brief: Brief): Swap[] {
+  if (choice.dish.options.length < 2) return [];
+  const rest = restOfWeek(choice.dish, choices, brief);
+  const costNow = totalCost(rest, choice.option);
+  const mostToGain = costNow - leastWeekCost(rest);
+  let best: Swap = { choice, option: choice.option, gain: LEAST_GAIN };
+  for (const option of choice.dish.options) {
+    // Options come cheapest first, so none after this one could win either.
+    if (mostToGain - option.ownCost <= best.gain) break;
+    const gain = costNow - totalCost(rest, option);
+    if (gain > best.gain) best = { choice, option, gain };
   }
-  return best;
+  return best.option === choice.option ? [] : [best];
 }
 
 /**
- * Starts from the original recipes and makes the one swap that helps most, until none is worth
- * what it costs. A dish with no option is left out.
+ * Makes every swap that pays, the most helpful first. One swap mostly shrinks the gain of the
+ * others, so only the one at the head of the queue is worked out again. False if none paid.
+ */
+function swapRound(choices: readonly Choice[], brief: Brief): boolean {
+  const queue = choices.flatMap((choice) => bestSwap(choice, choices, brief));
+  const hasSwaps = queue.length > 0;
+  const takeBest = (): Swap | undefined => queue.sort((one, other) => one.gain - other.gain).pop();
+
+  for (let head = takeBest(); head; head = takeBest()) {
+    const [swap] = bestSwap(head.choice, choices, brief);
+    if (!swap) continue;
+    if (queue.some(({ gain }) => gain > swap.gain)) queue.push(swap);
+    else swap.choice.option = swap.option;
+  }
+  return hasSwaps;
+}
+
+/**
+ * Starts from the original recipes and swaps until no swap is worth what it costs. A dish with no
+ * option is left out.
  */
 export function chooseRecipes(dishes: readonly Dish[], brief: Brief): Choice[] {
   const choices = dishes.flatMap((dish) => {
     const [option] = dish.options;
     return option ? [{ dish, option }] : [];
   });
-  for (let count = 0; count < MAX_SWAPS; count++) {
-    const swap = bestSwap(choices, brief);
-    if (!swap) break;
-    swap.choice.option = swap.option;
+  for (let round = 0; round < MAX_ROUNDS; round++) {
+    if (!swapRound(choices, brief)) break;
   }
   return choices;
 }
@@ -71,9 +79,9 @@ export function purposeOfSwap(
   choices: readonly Choice[],
   brief: Brief,
 ): keyof WeekCost {
-  const rest = restWithout(choice, choices, brief);
-  const swapped = weekCostWith(rest, choice.dish, choice.option);
-  const restored = weekCostWith(rest, choice.dish, original);
+  const rest = restOfWeek(choice.dish, choices, brief);
+  const swapped = weekCostWith(rest, choice.option);
+  const restored = weekCostWith(rest, original);
   const gain = (part: keyof WeekCost): number => restored[part] - swapped[part];
   return (['protein', 'calories', 'balance', 'practical'] as const).reduce((best, part) =>
     gain(part) > gain(best) ? part : best,

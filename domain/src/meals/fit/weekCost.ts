@@ -1,4 +1,4 @@
-import { clamp, sumOf } from '../../numbers';
+import { clamp } from '../../numbers';
 import type { DailyTargets } from '../eater';
 import { PORTION, WEEK_DAYS } from '../mealPlan';
 import type { Nutrients } from '../recipe';
@@ -27,7 +27,11 @@ export interface Brief {
   };
 }
 
+/** A day of the week without one dish. */
 interface RestOfDay {
+  index: number;
+  /** How often the missing dish is eaten that day. */
+  plates: number;
   pinned: Nutrients;
   /** At portion 1. */
   flexible: Nutrients;
@@ -37,7 +41,10 @@ interface RestOfDay {
 /** The week without one dish, worked out once so that trying each option for it is cheap. */
 export interface RestOfWeek {
   brief: Brief;
-  days: RestOfDay[];
+  /** The days that have the dish. */
+  openDays: RestOfDay[];
+  /** What the other days come to. */
+  settled: { average: Nutrients; calorieCost: number; timeCost: number };
   foodIds: Set<string>;
   recipeIds: Set<string>;
   mainFoodCounts: Map<string | null, number>;
@@ -59,19 +66,54 @@ const COST = {
   sameMainFood: 1,
 } as const;
 
-export function restOfWeek(others: readonly Choice[], brief: Brief): RestOfWeek {
-  const { pinned } = brief;
-  const days = WEEK_DAYS.map((_, index) => {
-    const flexible = noNutrients();
-    let spareMinutes = (brief.maxMinutes[index] ?? 0) - (pinned.minutes[index] ?? 0);
-    for (const { dish, option } of others) {
-      addNutrients(flexible, option.recipe, dish.plates[index] ?? 0);
-      spareMinutes -= option.recipe.prepMin * (option.schedule.cookings[index] ?? 0);
-    }
-    return { pinned: pinned.nutrients[index] ?? noNutrients(), flexible, spareMinutes };
-  });
-  const foodIds = new Set(pinned.foodIds);
-  const recipeIds = new Set(pinned.recipeIds);
+function overLimitCost(amountOver: number, costEach: number): number {
+  return amountOver > 0 ? COST.overLimit + amountOver * costEach : 0;
+}
+
+/** Adds a day, its plates scaled alike to the target, to `average`. Returns its calorie cost. */
+function addDay(average: Nutrients, day: RestOfDay, recipe: Nutrients, brief: Brief): number {
+  const { targets, plannedDays } = brief;
+  const { pinned, flexible, plates } = day;
+  const flexibleKcal = flexible.kcal + recipe.kcal * plates;
+  const isScaled = targets && flexibleKcal > 0;
+  const scale = isScaled
+    ? clamp((targets.kcal - pinned.kcal) / flexibleKcal, PORTION.min, PORTION.max)
+    : 1;
+  if (pinned.kcal > 0) addNutrients(average, pinned, 1 / plannedDays);
+  addNutrients(average, flexible, scale / plannedDays);
+  addNutrients(average, recipe, (scale * plates) / plannedDays);
+  return isScaled ? dayKcalCost(pinned.kcal + flexibleKcal * scale, targets) : 0;
+}
+
+function restOfDay(
+  index: number,
+  missing: Dish,
+  others: readonly Choice[],
+  brief: Brief,
+): RestOfDay {
+  const flexible = noNutrients();
+  let spareMinutes = (brief.maxMinutes[index] ?? 0) - (brief.pinned.minutes[index] ?? 0);
+  for (const { dish, option } of others) {
+    const plates = dish.plates[index];
+    if (!plates) continue;
+    addNutrients(flexible, option.recipe, plates);
+    spareMinutes -= option.recipe.prepMin * (option.schedule.cookings[index] ?? 0);
+  }
+  const pinned = brief.pinned.nutrients[index] ?? noNutrients();
+  return { index, plates: missing.plates[index] ?? 0, pinned, flexible, spareMinutes };
+}
+
+export function restOfWeek(missing: Dish, choices: readonly Choice[], brief: Brief): RestOfWeek {
+  const others = choices.filter(({ dish }) => dish !== missing);
+  const days = WEEK_DAYS.map((_, index) => restOfDay(index, missing, others, brief));
+  const settled = { average: noNutrients(), calorieCost: 0, timeCost: 0 };
+  for (const day of days.filter(({ plates }) => plates === 0)) {
+    settled.calorieCost += addDay(settled.average, day, noNutrients(), brief);
+    settled.timeCost += overLimitCost(-day.spareMinutes, COST.minuteOver);
+  }
+
+  const foodIds = new Set(brief.pinned.foodIds);
+  const recipeIds = new Set(brief.pinned.recipeIds);
   const mainFoodCounts = new Map<string | null, number>();
   for (const { option } of others) {
     const { recipe, foodsToBuy, mainFood } = option;
@@ -79,17 +121,13 @@ export function restOfWeek(others: readonly Choice[], brief: Brief): RestOfWeek 
     recipeIds.add(recipe.id);
     if (mainFood) mainFoodCounts.set(mainFood, (mainFoodCounts.get(mainFood) ?? 0) + 1);
   }
-  return { brief, days, foodIds, recipeIds, mainFoodCounts };
-}
-
-function overLimitCost(amountOver: number, costEach: number): number {
-  return amountOver > 0 ? COST.overLimit + amountOver * costEach : 0;
+  const openDays = days.filter(({ plates }) => plates > 0);
+  return { brief, openDays, settled, foodIds, recipeIds, mainFoodCounts };
 }
 
 /** No option for the missing dish can bring the week's cost below this. */
-export function leastWeekCost({ foodIds, days }: RestOfWeek): number {
-  const timeCost = sumOf(days, ({ spareMinutes }) => overLimitCost(-spareMinutes, COST.minuteOver));
-  return COST.line * foodIds.size + timeCost;
+export function leastWeekCost({ foodIds, settled }: RestOfWeek): number {
+  return COST.line * foodIds.size + settled.calorieCost + settled.timeCost;
 }
 
 function practicalCost(rest: RestOfWeek, option: DishOption): number {
@@ -97,36 +135,25 @@ function practicalCost(rest: RestOfWeek, option: DishOption): number {
   for (const foodId of option.foodsToBuy) if (!rest.foodIds.has(foodId)) lines++;
   let cost = COST.line * lines + overLimitCost(lines - rest.brief.maxLines, COST.lineOver);
 
-  rest.days.forEach(({ spareMinutes }, index) => {
+  cost += rest.settled.timeCost;
+  for (const { index, spareMinutes } of rest.openDays) {
     const minutes = option.recipe.prepMin * (option.schedule.cookings[index] ?? 0);
     cost += overLimitCost(minutes - spareMinutes, COST.minuteOver);
-  });
+  }
   if (rest.recipeIds.has(option.recipe.id)) cost += COST.repeatedRecipe;
   return cost + COST.sameMainFood * excess(rest.mainFoodCounts.get(option.mainFood) ?? 0, 1);
 }
 
-/** The week's cost with `option` as the missing dish, if each day's plates are scaled alike. */
-export function weekCostWith(rest: RestOfWeek, dish: Dish, option: DishOption): WeekCost {
-  const { targets } = rest.brief;
-  const average = noNutrients();
-  const dayShare = 1 / rest.brief.plannedDays;
-  let calories = 0;
-  rest.days.forEach(({ pinned, flexible }, index) => {
-    const plates = dish.plates[index] ?? 0;
-    const flexibleKcal = flexible.kcal + option.recipe.kcal * plates;
-    let scale = 1;
-    if (targets && flexibleKcal > 0) {
-      scale = clamp((targets.kcal - pinned.kcal) / flexibleKcal, PORTION.min, PORTION.max);
-      calories += dayKcalCost(pinned.kcal + flexibleKcal * scale, targets);
-    }
-    addNutrients(average, pinned, dayShare);
-    addNutrients(average, flexible, scale * dayShare);
-    addNutrients(average, option.recipe, scale * plates * dayShare);
-  });
+/** The week's cost with `option` as the missing dish. */
+export function weekCostWith(rest: RestOfWeek, option: DishOption): WeekCost {
+  const { brief, settled } = rest;
+  const average = { ...settled.average };
+  let calories = settled.calorieCost;
+  for (const day of rest.openDays) calories += addDay(average, day, option.recipe, brief);
   return {
     calories,
-    protein: targets ? proteinCost(average, targets) : 0,
-    balance: balanceCost(average, targets),
+    protein: brief.targets ? proteinCost(average, brief.targets) : 0,
+    balance: balanceCost(average, brief.targets),
     practical: practicalCost(rest, option),
   };
 }

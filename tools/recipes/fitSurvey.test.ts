@@ -1,0 +1,107 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import {
+  buildMealLibrary,
+  DIET_CLASSES,
+  DIET_PREFS,
+  fittedWeekSchema,
+  relinkLeftovers,
+  sumOf,
+  WEEK_DAYS,
+} from '#domain';
+import { loadCoachWeeks, loadFoods, loadRecipes } from '#content/meals';
+import {
+  EVERY_RESTRICTION,
+  fitRates,
+  restrictionName,
+  surveyFits,
+  type SurveyedWeek,
+} from './fitSurvey';
+
+const library = buildMealLibrary({
+  recipes: loadRecipes(),
+  foods: loadFoods(),
+  coachWeeks: loadCoachWeeks(),
+});
+
+function ratesBelow(threshold: number, weeks: readonly SurveyedWeek[]): string[] {
+  return Object.entries(fitRates(weeks))
+    .filter(([, rate]) => rate < threshold)
+    .map(([standard, rate]) => `${standard} ${rate}`);
+}
+
+describe('fitting over 1,072 profiles', () => {
+  let weeks: SurveyedWeek[];
+  beforeAll(() => {
+    weeks = surveyFits(EVERY_RESTRICTION, 4, library);
+  });
+
+  it('fills every slot, and never with a food against the diet or an allergy', () => {
+    expect(weeks).toHaveLength(1072);
+    for (const { eater, fitted } of weeks) {
+      const loosest = DIET_CLASSES.indexOf(eater.dietPref === 'none' ? 'meat' : eater.dietPref);
+      const unsafe = fitted.slots
+        .flatMap(({ recipeId }) => library.recipes.get(recipeId)?.ingredients ?? [])
+        .map(({ foodId }) => library.foods.get(foodId))
+        .filter(
+          (food) =>
+            !food ||
+            DIET_CLASSES.indexOf(food.dietClass) > loosest ||
+            food.allergens.some((allergen) => eater.allergens.includes(allergen)),
+        );
+      expect(unsafe).toEqual([]);
+      expect(fitted.slots).toHaveLength(28);
+    }
+  });
+
+  it('gives weeks that can be stored, with sound leftovers', () => {
+    for (const { fitted } of weeks) {
+      expect(fittedWeekSchema.safeParse(fitted).error).toBeUndefined();
+      expect(JSON.stringify(relinkLeftovers(fitted.slots, library))).toBe(
+        JSON.stringify(fitted.slots),
+      );
+    }
+  });
+
+  it('meets the calories on 95% of days and the protein in 95% of weeks, added up afresh', () => {
+    const eaten = ({ fitted }: SurveyedWeek, figure: 'kcal' | 'proteinG', day?: number) =>
+      sumOf(
+        fitted.slots.filter((slot) => slot.day === (day ?? slot.day)),
+        ({ recipeId, portion }) => (library.recipes.get(recipeId)?.[figure] ?? 0) * portion,
+      );
+    const daysMet = weeks.flatMap((week) =>
+      WEEK_DAYS.filter(
+        (day) => Math.abs(eaten(week, 'kcal', day) / (week.eater.targets?.kcal ?? 0) - 1) <= 0.05,
+      ),
+    );
+    const weeksMet = weeks.filter(
+      (week) => eaten(week, 'proteinG') / 7 >= 0.9 * (week.eater.targets?.proteinG ?? Infinity),
+    );
+    expect(daysMet.length / (weeks.length * 7)).toBeGreaterThanOrEqual(0.95);
+    expect(weeksMet.length / weeks.length).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it.each(DIET_PREFS)('meets every standard 95%% of the time for the diet "%s"', (diet) => {
+    const ofDiet = weeks.filter(({ eater }) => eater.dietPref === diet);
+    expect(ratesBelow(0.95, ofDiet)).toEqual([]);
+  });
+
+  it('hides no diet and allergen pair behind the average', () => {
+    const failing = EVERY_RESTRICTION.map(restrictionName).flatMap((name) => {
+      const ofPair = weeks.filter(({ eater }) => restrictionName(eater) === name);
+      return ratesBelow(0.75, ofPair).map((rate) => `${name}: ${rate}`);
+    });
+    expect(failing).toEqual([]);
+  });
+
+  it("keeps the week the coach's, swapping few meals that were safe", () => {
+    const chosenSwaps = weeks
+      .flatMap(({ fitted }) => fitted.changes)
+      .filter(({ reason }) => reason !== 'diet' && reason !== 'allergen');
+    expect(chosenSwaps.length / weeks.length).toBeLessThan(2);
+  });
+
+  it('meets every standard 95% of the time for vegans who avoid soy and gluten', () => {
+    const hardest = surveyFits([{ dietPref: 'vegan', allergens: ['soy', 'gluten'] }], 120, library);
+    expect(ratesBelow(0.95, hardest)).toEqual([]);
+  });
+});
