@@ -9,7 +9,8 @@ interface Props {
   label: string;
   chosen: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio';
+  /** A `button` opens its choices elsewhere. */
+  role?: 'checkbox' | 'radio' | 'button';
   glyph?: Glyph;
 }
 
@@ -18,7 +19,7 @@ export function Chip({ label, chosen, onPress, role = 'checkbox', glyph }: Props
   return (
     <Touchable
       role={role}
-      aria-checked={chosen}
+      aria-checked={role === 'button' ? undefined : chosen}
       onPress={onPress}
       style={[styles.chip, chosen && styles.chosen]}
     >

@@ -4,7 +4,6 @@ import {
   type CalendarDate,
   currentPlanProgress,
   type ExerciseLibrary,
-  type ExerciseSwap,
   type FittedWorkout,
   fitWorkout,
   type PlanProgress,
@@ -12,27 +11,15 @@ import {
   type PlanWeek,
   type SessionLog,
   type TrainingHistory,
-  type TrainingLocation,
   type TrainingStreak,
   trainingStreak,
   type Workout,
 } from '#domain';
+import type { TodaysChoices } from '@/stores/todaysChoices';
+import { shared } from './shared';
 import { useContent } from './useContent';
 import { useProfile, useToday } from './useProfile';
 import { useRecords } from './useRecords';
-
-/** Keeps the last result, so that every screen shares one until the inputs change. */
-function shared<Inputs extends unknown[], Result>(
-  compute: (...inputs: Inputs) => Result,
-): (...inputs: Inputs) => Result {
-  let last: { inputs: Inputs; result: Result } | undefined;
-  return (...inputs) => {
-    if (!last?.inputs.every((input, index) => input === inputs[index])) {
-      last = { inputs, result: compute(...inputs) };
-    }
-    return last.result;
-  };
-}
 
 type Shelved<Item> = ReadonlyMap<string, Item>;
 
@@ -74,12 +61,9 @@ export function useStreak(): TrainingStreak {
 }
 
 /** What differs from the member's usual session. */
-export interface FitChoices {
+export interface FitChoices extends TodaysChoices {
   /** For a plan day: `planWeekOf(plan, week)`. */
   week?: PlanWeek;
-  location?: TrainingLocation;
-  short?: boolean;
-  swapsForToday?: readonly ExerciseSwap[];
 }
 
 /** Fits any workout to the member, with their saved swaps and their logs. */

@@ -1,1 +1,52 @@
-export const today = {};
+export const today = {
+  day: 'Day {{day}}',
+  weekAtAGlance: '{{plan}}, week {{week}}: {{done}} of {{days}} days done',
+  tomorrow: 'Tomorrow',
+  startEarly: 'Start it today',
+  restDone: 'Rest done',
+  next: 'Next: {{title}}',
+  then: 'Then {{title}}',
+
+  workout: 'Workout',
+  logged_one: 'Done today · {{minutes}} min · 1 set',
+  logged_other: 'Done today · {{minutes}} min · {{count}} sets',
+  rested: 'Rest day done',
+  restCounts: 'It counts towards your streak.',
+
+  inProgress: 'Workout in progress',
+  notSaved: 'Finished, not saved yet',
+  setsDone_one: '{{done}} of 1 set done',
+  setsDone_other: '{{done}} of {{count}} sets done',
+  resumeWorkout: 'Resume workout',
+  saveLog: 'Log this workout',
+
+  paused: 'Plan paused',
+  pausedHint: '{{title}} waits here until you’re ready.',
+  resumePlan: 'Resume plan',
+  lockedHint: 'Week 1 is free. Subscribe to carry on from where you are.',
+  unlock: 'Unlock week {{week}}',
+
+  noPlans: 'The coach team has no plan running just now. Pick a single workout instead.',
+  browse: 'Browse workouts',
+  completed: 'Plan completed',
+  completedIn_one: 'All {{weeks}} weeks, in 1 day',
+  completedIn_other: 'All {{weeks}} weeks, in {{count}} days',
+  nextPlan: 'Take a few easy days, then try {{title}}, or repeat this plan from your new numbers.',
+  samePlan: 'Take a few easy days, then repeat this plan from your new numbers.',
+  nextLevel:
+    'Your workouts felt comfortable, so consider setting your level to {{level}} in Settings.',
+  startNamed: 'Start {{title}}',
+
+  streak: {
+    title: 'Your streak',
+    label_one: 'Streak: 1 day',
+    label_other: 'Streak: {{count}} days',
+    days_one: '1 day',
+    days_other: '{{count}} days',
+    current: 'In a row now',
+    longest: 'Your longest',
+    rule: 'A day counts when you log a workout or take one of your plan’s rest days.',
+    counted: 'Today already counts.',
+    open: 'You have until midnight to add today.',
+  },
+};

@@ -1,5 +1,42 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PlanProgress } from '#domain';
+import { useActiveWorkout } from '@/hooks/useActiveWorkout';
+import { useContent } from '@/hooks/useContent';
+import { usePlanProgress } from '@/hooks/useTraining';
+import { useIsWeekLocked } from '../train/plan/usePlanActions';
+import { DoneToday } from './training/DoneToday';
+import { InProgress, LockedDay, PausedPlan } from './training/Interruptions';
+import { MainCard } from './training/MainCard';
+import { RestDay, WorkoutDay } from './training/PlanDayCards';
+import { AfterAPlan, BeforeAPlan } from './training/PlanEnds';
+import { WeekAtAGlance } from './training/WeekAtAGlance';
 
-export function TrainingToday(): ReactElement | null {
-  return null;
+function CurrentDay({ progress }: { progress: PlanProgress }): ReactElement {
+  const { t } = useTranslation();
+  const isWeekLocked = useIsWeekLocked();
+  const day = progress.current;
+  const workout = useContent('workouts').byId.get(day?.workoutId ?? '');
+  if (!day) return <AfterAPlan progress={progress} />;
+  if (progress.status === 'paused') return <PausedPlan progress={progress} day={day} />;
+  if (isWeekLocked(day.week) || workout?.locked) {
+    return <LockedDay day={day} title={workout?.title ?? t('train.restDay')} />;
+  }
+  if (!workout) return <RestDay progress={progress} day={day} />;
+  return <WorkoutDay progress={progress} day={day} workout={workout} />;
+}
+
+export function TrainingToday(): ReactElement {
+  const progress = usePlanProgress();
+  const active = useActiveWorkout();
+  const planned = progress ? <CurrentDay progress={progress} /> : <BeforeAPlan />;
+  return (
+    <>
+      <DoneToday progress={progress} />
+      <MainCard>
+        {active ? <InProgress workout={active} /> : planned}
+        {progress?.current && <WeekAtAGlance progress={progress} />}
+      </MainCard>
+    </>
+  );
 }

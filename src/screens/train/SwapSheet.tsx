@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { attempt } from '@/hooks/useAction';
 import { useProfile } from '@/hooks/useProfile';
 import { useExerciseLibrary } from '@/hooks/useTraining';
-import { saveRecord } from '@/stores/records';
+import { saveRecords } from '@/stores/records';
 import { ExerciseRow } from './ExerciseRow';
 
 const SCOPES = ['today', 'always'] as const;
@@ -44,7 +44,11 @@ export function SwapSheet({ block, blocks, location, onSwap, onClose }: Props): 
     onClose();
     if (exercise.locked) return router.push('/paywall');
     const swap = { fromExerciseId: block.baseExerciseId, toExerciseId: exercise.id };
-    const save = (): Promise<void> => saveRecord('exerciseSwap', swap.fromExerciseId, swap);
+    // With no swap on record, the coach's pick goes on climbing its ladder.
+    const undoesSwap = block.change === 'swap' && exercise.id === block.baseExerciseId;
+    const data = undoesSwap ? null : swap;
+    const save = (): Promise<void> =>
+      saveRecords([{ type: 'exerciseSwap', id: swap.fromExerciseId, data }]);
     if (scope === 'today' || (await attempt(save))) onSwap(exercise, scope);
   }
 

@@ -1,12 +1,44 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { Segments } from '@/components/Segments';
+import { ExerciseSearch } from './library/ExerciseSearch';
+import { PlanList } from './library/PlanList';
+import { WorkoutLibrary } from './library/WorkoutLibrary';
+
+const SHELVES = ['plans', 'workouts', 'exercises'] as const;
 
 export function TrainScreen(): ReactElement {
   const { t } = useTranslation();
+  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('plans');
   return (
-    <Screen tab title={t('tabs.train')}>
-      {null}
+    <Screen
+      tab
+      scroll={false}
+      title={t('tabs.train')}
+      actions={
+        <IconButton
+          glyph={Download}
+          label={t('train.downloads')}
+          onPress={() => router.push('/downloads')}
+        />
+      }
+      pinned={
+        <Segments
+          label={t('train.browse')}
+          options={SHELVES}
+          labelOf={(option) => t(`train.shelf.${option}`)}
+          value={shelf}
+          onChange={setShelf}
+        />
+      }
+    >
+      {shelf === 'plans' && <PlanList />}
+      {shelf === 'workouts' && <WorkoutLibrary />}
+      {shelf === 'exercises' && <ExerciseSearch />}
     </Screen>
   );
 }

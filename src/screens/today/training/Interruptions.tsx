@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import Lock from 'lucide-react-native/icons/lock';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PlanDay, PlanProgress } from '#domain';
+import { Button } from '@/components/Button';
+import { ProgressBar } from '@/components/ProgressBar';
+import type { WorkoutInProgress } from '@/hooks/useActiveWorkout';
+import { openPaywall, openPlan } from '../../train/links';
+import { usePlanActions } from '../../train/plan/usePlanActions';
+import { showPlanDay } from '../../train/wording';
+import { Headline } from './MainCard';
+
+export function InProgress({ workout }: { workout: WorkoutInProgress }): ReactElement {
+  const { t } = useTranslation();
+  const { title, setsDone, setsInAll, isFinished, href } = workout;
+  const carryOn = (): void => router.push(href);
+  return (
+    <>
+      <Headline
+        glyph={Activity}
+        overline={t(isFinished ? 'today.notSaved' : 'today.inProgress')}
+        title={title}
+        detail={t('today.setsDone', { done: setsDone, count: setsInAll })}
+        onPress={carryOn}
+      />
+      <ProgressBar share={setsDone / setsInAll} height={6} />
+      <Button
+        glyph={isFinished ? undefined : Play}
+        label={t(isFinished ? 'today.saveLog' : 'today.resumeWorkout')}
+        onPress={carryOn}
+      />
+    </>
+  );
+}
+
+export function PausedPlan({
+  progress,
+  day,
+}: {
+  progress: PlanProgress;
+  day: PlanDay;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { resume } = usePlanActions();
+  return (
+    <>
+      <Headline
+        glyph={Pause}
+        tone="warning"
+        overline={showPlanDay(day)}
+        title={t('today.paused')}
+        detail={t('today.pausedHint', { title: progress.plan.title })}
+        onPress={() => openPlan(progress.plan)}
+      />
+      <Button glyph={Play} label={t('today.resumePlan')} onPress={resume} />
+    </>
+  );
+}
+
+export function LockedDay({ day, title }: { day: PlanDay; title: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Headline
+        glyph={Lock}
+        overline={showPlanDay(day)}
+        title={title}
+        detail={t('today.lockedHint')}
+        onPress={openPaywall}
+      />
+      <Button label={t('today.unlock', { week: day.week })} onPress={openPaywall} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { WorkoutBlock } from '#domain';
+import { Row } from '@/components/Layout';
+import { Picture } from '@/components/Picture';
+import { useExerciseLibrary } from '@/hooks/useTraining';
+import { pictureUrl } from '@/services/api/mediaUrl';
+
+interface Props {
+  blocks: readonly Pick<WorkoutBlock, 'kind' | 'exerciseId'>[];
+  count: 3 | 4;
+}
+
+/** The first main exercises side by side. The warm-up and cool-down fill any room that is left. */
+export function PosterStrip({ blocks, count }: Props): ReactElement {
+  const library = useExerciseLibrary();
+  const mainFirst = [...blocks.filter(({ kind }) => kind === 'main'), ...blocks];
+  const ids = [...new Set(mainFirst.map(({ exerciseId }) => exerciseId))];
+  return (
+    <Row aria-hidden gap={6}>
+      {ids.slice(0, count).map((id) => (
+        <Picture
+          key={id}
+          source={pictureUrl(library.byId.get(id)?.posterKey ?? null, count > 3 ? 'small' : 'full')}
+          style={[styles.poster, { maxWidth: `${100 / count}%` }]}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ poster: { flex: 1, aspectRatio: 1 } });

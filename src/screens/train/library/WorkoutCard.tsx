@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Listed, Workout } from '#domain';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Layout';
+import { Picture } from '@/components/Picture';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useExerciseLibrary } from '@/hooks/useTraining';
+import { pictureUrl } from '@/services/api/mediaUrl';
+import { LockedTag } from '../ExerciseRow';
+import { showEquipment } from '../wording';
+
+interface Props {
+  workout: Listed<Workout>;
+  minutes: number;
+}
+
+export function WorkoutCard({ workout, minutes }: Props): ReactElement {
+  const { t } = useTranslation();
+  const library = useExerciseLibrary();
+  const lead = workout.blocks.find(({ kind }) => kind === 'main') ?? workout.blocks[0];
+  const cover = library.byId.get(workout.coverExerciseId ?? lead?.exerciseId ?? '');
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => router.push(workout.locked ? '/paywall' : `/workouts/${workout.id}`)}
+    >
+      <Picture size={96} source={pictureUrl(cover?.posterKey ?? null, 'small')} />
+      <Column grow gap={3}>
+        <Text variant="label" tone="soft">
+          {t(`words.workoutType.${workout.type}`)} · {t(`words.location.${workout.location}`)}
+        </Text>
+        <Text variant="button">{workout.title}</Text>
+        <Text variant="small" tone="soft" numberOfLines={1}>
+          {showEquipment(workout.equipment)}
+        </Text>
+        <Row wrap gap={6} style={styles.tags}>
+          <Tag glyph={Clock} label={t('units.minutes', { count: minutes })} />
+          {workout.locked && <LockedTag />}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.small },
+  tags: { marginTop: 2 },
+});

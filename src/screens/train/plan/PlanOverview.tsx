@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EnrollmentStatus, Plan, PlanProgress } from '#domain';
+import { Column, Row } from '@/components/Layout';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import type { Tone } from '@/constants/theme';
+import { useContent } from '@/hooks/useContent';
+import { useWorkoutFitter } from '@/hooks/useTraining';
+import { PosterStrip } from '../PosterStrip';
+import { showPlanDay } from '../wording';
+
+export const STATUS_TONES = {
+  active: 'action',
+  paused: 'warning',
+  completed: 'done',
+} satisfies Record<EnrollmentStatus, Tone>;
+
+/** The exercise that opens each workout of the first week, as this member would do it. */
+export function PlanPosters({ plan }: { plan: Plan }): ReactElement {
+  const { byId } = useContent('workouts');
+  const fit = useWorkoutFitter();
+  const workouts = plan.days
+    .filter(({ week }) => week === 1)
+    .flatMap(({ workoutId }) => byId.get(workoutId ?? '') ?? [])
+    .map((workout) => fit(workout).blocks.filter(({ kind }) => kind === 'main'));
+  const openers = workouts.flatMap((blocks) => blocks.slice(0, 1));
+  return <PosterStrip count={3} blocks={[...openers, ...workouts.flat()]} />;
+}
+
+export function PlanFacts({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  const workouts = plan.days.filter(({ isRest }) => !isRest).length;
+  return (
+    <Row wrap gap={6}>
+      <Tag label={t('train.plan.weeks', { count: plan.weeks })} />
+      <Tag label={t('train.workoutCount', { count: workouts })} />
+      <Tag label={t('train.plan.everyLevel')} />
+    </Row>
+  );
+}
+
+export function PlanStanding({ progress }: { progress: PlanProgress }): ReactElement {
+  const { t } = useTranslation();
+  const { current, daysDone, days, status } = progress;
+  return (
+    <Column>
+      <Row spread wrap>
+        <Text variant="row">{current ? showPlanDay(current) : t('train.plan.everyDayDone')}</Text>
+        <Text variant="small" tone="soft">
+          {t('train.plan.daysDone', { done: daysDone, days: days.length })}
+        </Text>
+      </Row>
+      <ProgressBar share={daysDone / days.length} tone={STATUS_TONES[status]} height={6} />
+    </Column>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type PlanProgress, type PlanSummary, summarisePlan } from '#domain';
+import { ListRow } from '@/components/ListRow';
+import { Picture } from '@/components/Picture';
+import { Tag } from '@/components/Tag';
+import { useContent } from '@/hooks/useContent';
+import { useProfile } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
+import { useExerciseLibrary } from '@/hooks/useTraining';
+import { showNumber } from '@/i18n/format';
+import { pictureUrl } from '@/services/api/mediaUrl';
+import { showSet } from '../../player/setWording';
+import { openExercise } from '../links';
+import { StatRow } from '../StatRow';
+
+export function usePlanSummary(progress: PlanProgress): PlanSummary {
+  const logs = useRecords('sessionLog');
+  const { items: plans } = useContent('plans');
+  const { level } = useProfile();
+  return summarisePlan(progress, { logs, plans, level });
+}
+
+/** What a plan has added up to, and the exercises that rose the most. */
+export function PlanResults({
+  summary,
+  mostGains,
+}: {
+  summary: PlanSummary;
+  mostGains: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const library = useExerciseLibrary();
+  return (
+    <>
+      <StatRow
+        stats={(['workouts', 'minutes', 'sets'] as const).map((figure) => ({
+          label: t(`train.results.${figure}`, { count: summary[figure] }),
+          value: showNumber(summary[figure]),
+        }))}
+      />
+      {summary.gains.slice(0, mostGains).map(({ exerciseId, first, best, percent }) => {
+        const exercise = library.byId.get(exerciseId);
+        return (
+          exercise && (
+            <ListRow
+              key={exerciseId}
+              title={exercise.name}
+              detail={t('train.results.gain', {
+                first: showSet(first, units),
+                best: showSet(best, units),
+              })}
+              leading={<Picture size={48} source={pictureUrl(exercise.posterKey, 'small')} />}
+              trailing={<Tag status tone="done" label={t('train.results.percent', { percent })} />}
+              onPress={() => openExercise(exercise)}
+            />
+          )
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { BlockSuggestion, Exercise, FittedBlock, SuggestionReason } from '#domain';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { Picture } from '@/components/Picture';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useProfile } from '@/hooks/useProfile';
+import { pictureUrl } from '@/services/api/mediaUrl';
+import { showReason, showSets } from '../../player/setWording';
+import { openExercise } from '../links';
+import { showDose, showSeconds } from '../wording';
+
+/** These would repeat on every row, so the screen says them once. */
+export const GENERAL_REASONS: readonly SuggestionReason[] = [
+  'firstTimeLoaded',
+  'firstTime',
+  'lighterWeek',
+];
+
+interface Props {
+  exercise: Exercise;
+  block: FittedBlock;
+  suggestion: BlockSuggestion | undefined;
+  /** Its circuit shows the rounds. */
+  inCircuit: boolean;
+  swappedForToday: boolean;
+  onSwap: () => void;
+  onUndoSwap: () => void;
+}
+
+function Suggestion({ suggestion }: { suggestion: BlockSuggestion }): ReactElement {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const { sets, reason, lastTime } = suggestion;
+  const counted = sets.filter(({ reps }) => reps > 0);
+  const isPersonal = counted.length > 0 && (lastTime !== null || counted[0]?.weightKg !== null);
+  const why = GENERAL_REASONS.includes(reason) ? null : showReason(reason);
+  return (
+    <>
+      {isPersonal && (
+        <Text variant="smallStrong" tone="done">
+          {t('train.workout.aim', { sets: showSets(counted, units) })}
+        </Text>
+      )}
+      {why !== null && (
+        <Text variant="small" tone="soft">
+          {why}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function BlockRow({
+  exercise,
+  block,
+  suggestion,
+  inCircuit,
+  swappedForToday,
+  onSwap,
+  onUndoSwap,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { name } = exercise;
+  const isMain = block.kind === 'main';
+  const isSwapped = block.change === 'swap';
+  const swapNote = t(swappedForToday ? 'train.swap.forToday' : 'train.swap.forGood');
+  return (
+    <Row gap={0}>
+      <ListRow
+        title={name}
+        overline={isSwapped ? swapNote : undefined}
+        leading={
+          <Picture size={isMain ? 68 : 48} source={pictureUrl(exercise.posterKey, 'small')} />
+        }
+        trailing={null}
+        onPress={() => openExercise(exercise)}
+        style={styles.exercise}
+      >
+        <Row wrap gap={space.tight} style={styles.tags}>
+          <Tag label={showDose(inCircuit ? { ...block, sets: 1 } : block)} />
+          {isMain && block.restSec > 0 && (
+            <Tag
+              tone="soft"
+              label={t('train.workout.rest', { time: showSeconds(block.restSec) })}
+            />
+          )}
+        </Row>
+        {suggestion && <Suggestion suggestion={suggestion} />}
+      </ListRow>
+      <Column gap={0}>
+        <IconButton
+          glyph={ArrowLeftRight}
+          tone="faint"
+          label={t('train.swap.title', { name })}
+          onPress={onSwap}
+        />
+        {isSwapped && (
+          <IconButton
+            glyph={Undo2}
+            tone="action"
+            label={t('train.swap.undo', { name })}
+            onPress={onUndoSwap}
+          />
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ exercise: { flex: 1 }, tags: { marginVertical: 2 } });

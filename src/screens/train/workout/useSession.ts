@@ -1,0 +1,83 @@
+import {
+  type FittedWorkout,
+  type Plan,
+  type PlanDay,
+  planDayKey,
+  type PlanProgress,
+  planWeekOf,
+  type Profile,
+  type TrainingLocation,
+  type Workout,
+} from '#domain';
+import { useAccount } from '@/hooks/useAccount';
+import { useStartWorkout } from '@/hooks/useActiveWorkout';
+import { useProfile, useToday } from '@/hooks/useProfile';
+import { useFittedWorkout, usePlanProgress } from '@/hooks/useTraining';
+import { t } from '@/i18n';
+import { askToConfirm } from '@/stores/confirmation';
+import {
+  changeTodaysChoices,
+  type TodaysChoices,
+  useTodaysChoicesStore,
+} from '@/stores/todaysChoices';
+
+export interface DayOfPlan {
+  plan: Plan;
+  day: PlanDay;
+}
+
+/** A workout as the member would do it today. */
+export interface Session {
+  fitted: FittedWorkout;
+  choices: TodaysChoices;
+  location: TrainingLocation;
+  /** The member's enrolment, when this is the day that it stands on. */
+  dueIn: PlanProgress | null;
+  change: (changed: TodaysChoices) => void;
+  start: () => void;
+}
+
+/** Whoever picks a gym workout from the library means to do it in one. */
+export function usualLocationFor(workout: Workout, profile: Profile): TrainingLocation {
+  return workout.location === 'gym' && !workout.planOnly ? 'gym' : profile.location;
+}
+
+function standsOn({ plan, current }: PlanProgress, target: DayOfPlan): boolean {
+  return plan.id === target.plan.id && !!current && planDayKey(current) === planDayKey(target.day);
+}
+
+function confirmSecondWorkout(): Promise<boolean> {
+  return askToConfirm({
+    title: t('train.second.title'),
+    message: t('train.second.message'),
+    confirmLabel: t('train.second.confirm'),
+    cancelLabel: t('train.second.cancel'),
+  });
+}
+
+export function useSession(workout: Workout, dayOfPlan: DayOfPlan | null): Session {
+  const profile = useProfile();
+  const progress = usePlanProgress();
+  const startWorkout = useStartWorkout();
+  const key = `${useAccount().user.id} ${useToday()} ${workout.id}`;
+  const choices = useTodaysChoicesStore((state) => state[key]) ?? {};
+  const location = choices.location ?? usualLocationFor(workout, profile);
+  const week = dayOfPlan ? planWeekOf(dayOfPlan.plan, dayOfPlan.day.week) : undefined;
+  const fitted = useFittedWorkout(workout, { ...choices, location, week });
+  const dueIn = progress && dayOfPlan && standsOn(progress, dayOfPlan) ? progress : null;
+  const planDay =
+    dueIn?.current && dueIn.status === 'active'
+      ? { enrollmentId: dueIn.enrollment.id, planDay: planDayKey(dueIn.current) }
+      : null;
+
+  async function start(): Promise<void> {
+    if (dayOfPlan && progress?.trainedToday && !(await confirmSecondWorkout())) return;
+    await startWorkout(fitted, { planDay, location });
+  }
+
+  return {
+    ...{ fitted, choices, location, dueIn },
+    change: (changed) => changeTodaysChoices(key, changed),
+    start: () => void start(),
+  };
+}
