@@ -1,2 +1,2 @@
-export { loadPlans } from './plans/loadPlans';
+export { loadTrainingPlans } from './plans/loadTrainingPlans';
 export { loadWorkouts } from './workouts/loadWorkouts';

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { loadExercises } from '#content/exercises';
 import { loadCoachWeeks, loadFoods, loadRecipes } from '#content/meals';
 import { CONTENT_DIR } from '#content/readJson';
-import { loadPlans, loadWorkouts } from '#content/training';
+import { loadTrainingPlans, loadWorkouts } from '#content/training';
 import type { ContentLists } from './services/contentRows';
 
 export const STARTER_MEDIA_DIR = path.join(CONTENT_DIR, 'media');
@@ -11,7 +11,7 @@ export function loadStarterContent(): ContentLists {
   return {
     exercises: loadExercises(),
     workouts: loadWorkouts(),
-    plans: loadPlans(),
+    plans: loadTrainingPlans(),
     foods: loadFoods(),
     recipes: loadRecipes(),
     'meal-plans': loadCoachWeeks(),

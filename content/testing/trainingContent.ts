@@ -9,9 +9,13 @@ import {
   type PlanDay,
 } from '#domain';
 import { loadExercises } from '../exercises';
-import { loadPlans, loadWorkouts } from '../training';
+import { loadTrainingPlans, loadWorkouts } from '../training';
 
-export const content = { exercises: loadExercises(), workouts: loadWorkouts(), plans: loadPlans() };
+export const content = {
+  exercises: loadExercises(),
+  workouts: loadWorkouts(),
+  plans: loadTrainingPlans(),
+};
 export const library = buildExerciseLibrary(content.exercises);
 
 export function required<Value>(value: Value | null | undefined): Value {

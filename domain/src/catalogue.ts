@@ -29,4 +29,4 @@ export const CONTENT_KINDS = [
  * An item as the app holds it. A locked one has empty lists and null keys where the server kept
  * its content back. A withdrawn one stays readable in old logs and plans, and is offered nowhere.
  */
-export type Listed<Item> = Item & { locked?: true; withdrawn?: true };
+export type Listed<Item> = Item & { locked?: true; withdrawn?: true; openInPreview?: true };

@@ -50,3 +50,12 @@ export function fillTeaser<Kind extends ContentKind>(
 ): Listed<ContentByKind[Kind]> {
   return (item.locked ? { ...KEPT_BACK[kind], ...item } : item) as Listed<ContentByKind[Kind]>;
 }
+
+/** For a device that still holds the whole catalogue when the member's access ends. */
+export function asInPreview<Kind extends ContentKind>(
+  kind: Kind,
+  item: Listed<ContentByKind[Kind]>,
+): Listed<ContentByKind[Kind]> {
+  const isOpen = item.openInPreview || fieldsKeptBack(kind).length === 0;
+  return isOpen ? item : { ...item, ...KEPT_BACK[kind], locked: true };
+}

@@ -44,15 +44,18 @@ function buildCatalogue(lists: ContentLists): Catalogue {
   };
   const encoded = new Map<string, Promise<EncodedList>>();
 
-  function itemsFor(kind: ContentKind, open: ReadonlySet<string> | undefined): object[] {
-    return lists[kind].map((item) => (!open || open.has(item.id) ? item : toTeaser(kind, item)));
+  function itemsFor(kind: ContentKind, inPreview: boolean): object[] {
+    return lists[kind].map((item) => {
+      if (openIds[kind]?.has(item.id)) return { ...item, openInPreview: true };
+      return inPreview ? toTeaser(kind, item) : item;
+    });
   }
 
   return {
     list(kind, fullAccess) {
-      const open = fullAccess ? undefined : openIds[kind];
-      const name = open ? `${kind} in preview` : kind;
-      const list = encoded.get(name) ?? encode(itemsFor(kind, open));
+      const inPreview = !fullAccess && kind in openIds;
+      const name = inPreview ? `${kind} in preview` : kind;
+      const list = encoded.get(name) ?? encode(itemsFor(kind, inPreview));
       encoded.set(name, list);
       return list;
     },

@@ -115,10 +115,10 @@ export function pushChanges(
   });
 }
 
-/** A cursor from another epoch, or from beyond the member's last change, starts from nothing. */
-function sequenceOf(cursor: string | undefined, { syncEpoch, syncCounter }: Caller): number {
-  const [, epoch, sequence] = /^(\w+)\.(\d+)$/.exec(cursor ?? '') ?? [];
-  return epoch === syncEpoch && Number(sequence) <= syncCounter ? Number(sequence) : 0;
+/** Null for a cursor from another epoch, or from beyond the member's last change. */
+function sequenceOf(cursor: string, { syncEpoch, syncCounter }: Caller): number | null {
+  const [, epoch, sequence] = /^(\w+)\.(\d+)$/.exec(cursor) ?? [];
+  return epoch === syncEpoch && Number(sequence) <= syncCounter ? Number(sequence) : null;
 }
 
 /** A `PullReply` as JSON text. Records are stored as JSON, so they are joined and never parsed. */
@@ -127,7 +127,8 @@ export async function pullChanges(
   caller: Caller,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<string> {
-  const after = sequenceOf(cursor, caller);
+  const known = cursor ? sequenceOf(cursor, caller) : 0;
+  const after = known ?? 0;
   const rows = await selectChanges(context.db, { userId: caller.user.id, after, limit: limit + 1 });
   const page = rows.slice(0, limit);
   const changes = page.map(
@@ -136,5 +137,5 @@ export async function pullChanges(
   );
   const next = `${caller.syncEpoch}.${page.at(-1)?.sequence ?? after}`;
   const state = `"serverTime":${context.now()},"cursor":"${next}","more":${rows.length > limit}`;
-  return `{${state},"changes":[${changes.join(',')}]}`;
+  return `{${state},"restarted":${known === null},"changes":[${changes.join(',')}]}`;
 }

@@ -54,5 +54,7 @@ export const pullReplySchema = z.object({
   changes: z.array(changeSchema),
   cursor: z.string(),
   more: z.boolean(),
+  /** The cursor predates a restored backup, so the device should send all that it holds again. */
+  restarted: z.boolean(),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;

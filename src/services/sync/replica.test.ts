@@ -1,3 +1,4 @@
+import { cpSync } from 'node:fs';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { DAY_MS } from '#domain';
@@ -160,6 +161,23 @@ test('a long queue goes out in batches, and repeated edits of one record take on
   const stored = await onServer();
   expect(Object.keys(stored)).toHaveLength(251);
   expect(stored.same).toBe('edit 50');
+});
+
+test('a device gives back what a server lost by going back to a backup', async () => {
+  const { member, phone, onServer } = await twoDevices();
+  const backup = `${server.dataDir}-backup`;
+  await server.kill();
+  cpSync(server.dataDir, backup, { recursive: true });
+  const PORT = new URL(server.url).port;
+  server = await startServerProcess({ PORT, DATA_DIR: server.dataDir });
+  await phone.write('entry', 'after the backup');
+  await phone.replica.sync();
+  await server.stop();
+
+  server = await startServerProcess({ PORT, DATA_DIR: backup });
+  expect(await member.records('progressEntry')).toEqual([]);
+  await phone.replica.sync();
+  expect(await onServer()).toEqual({ entry: 'after the backup' });
 });
 
 describe('device storage', () => {

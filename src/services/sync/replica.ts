@@ -33,12 +33,14 @@ export type Edit = Omit<Change, 'stamp'>;
 const PUSH_BATCH_CHARACTERS = 200_000;
 const STAMPS_KEPT = 8;
 
-function nextBatch(changes: QueuedChange[]): QueuedChange[] {
+/** Removes one request's worth from the front of `changes`. */
+function takeBatch<Item extends Change>(changes: Item[]): Item[] {
   let size = 0;
-  return changes.slice(0, PUSH_BATCH_LIMIT).filter((change, index) => {
+  const fitting = changes.slice(0, PUSH_BATCH_LIMIT).filter((change, index) => {
     size += JSON.stringify(change).length;
     return index === 0 || size <= PUSH_BATCH_CHARACTERS;
   });
+  return changes.splice(0, fitting.length);
 }
 
 function onTheWire({ type, id, stamp, data }: Change): Change {
@@ -135,7 +137,7 @@ export class Replica {
       await this.outbox.dropOverwritten();
       const waiting = this.outbox.sendable();
       while (waiting.length > 0 && !this.closed) {
-        const batch = waiting.splice(0, nextBatch(waiting).length);
+        const batch = takeBatch(waiting);
         const reply = await this.options.transport.push(batch.map(onTheWire));
         if (!this.closed) await this.settle(batch, reply);
       }
@@ -173,10 +175,17 @@ export class Replica {
     return { ...change, stamp: this.stampAfter(change, maybeStored, trueTime) };
   }
 
+  /** Gives back to the server whatever it lost by going back to a backup. */
+  private async sendArchive(): Promise<void> {
+    const held = this.archive.records.all();
+    while (held.length > 0 && !this.closed) await this.options.transport.push(takeBatch(held));
+  }
+
   private async pull(): Promise<void> {
     let { cursor } = this.archive;
     for (let more = true; more && !this.closed;) {
       const page = await this.options.transport.pull(cursor);
+      if (page.restarted) await this.sendArchive();
       if (this.closed) return;
       ({ cursor, more } = page);
       this.archive.clockOffset = page.serverTime - this.options.now();

@@ -49,6 +49,6 @@ function expandPlan({ phases, ...heading }: z.infer<typeof writtenPlanSchema>): 
   });
 }
 
-export function loadPlans(): Plan[] {
+export function loadTrainingPlans(): Plan[] {
   return PLAN_FILES.map((file) => expandPlan(writtenPlanSchema.parse(readJsonFile(file))));
 }
