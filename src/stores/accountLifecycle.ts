@@ -1,14 +1,17 @@
 import type { Account, SignInReply } from '#domain';
 import { revokeToken } from '@/services/api/account';
 import { setCredentials } from '@/services/api/client';
+import { mediaShelfOf } from '@/services/media/mediaShelf';
 import { accountFolders } from '@/services/storage/accountFolders';
 import { forgetSignIn, readSignIn, storeSignIn } from '@/services/storage/savedSignIn';
 import { closeActiveWorkout, openActiveWorkout } from './activeWorkout';
 import { closeCatalogue, openCatalogue } from './catalogue';
 import { useConnectionStore } from './connection';
+import { closeDownloads, openDownloads } from './downloads';
 import { closeRecords, openRecords } from './records';
-import { currentFolders, useSessionStore } from './session';
+import { currentAccount, currentFolders, useSessionStore } from './session';
 import { startSyncLoop } from './syncLoop';
+import { openVoiceSettings } from './voiceSettings';
 
 let stopSyncLoop: (() => void) | null = null;
 
@@ -18,9 +21,11 @@ async function openAccount(token: string, account: Account): Promise<void> {
     openRecords(folders),
     openCatalogue(folders.bulk.within('catalogue')),
     openActiveWorkout(folders.bulk.within('workout')),
+    openVoiceSettings(folders.bulk.within('workout')),
   ]);
   // A 401 ends the sign-in and keeps the data, so unsent work goes out when the member is back.
   setCredentials({ token, onRejected: () => void closeAccount() });
+  await openDownloads(folders.bulk.within('downloads'), mediaShelfOf(account.user.id));
   useConnectionStore.setState({ online: true, syncFailure: null });
   useSessionStore.setState({ status: 'signedIn', account, storeReached: false });
   stopSyncLoop = startSyncLoop();
@@ -32,7 +37,7 @@ async function closeAccount(): Promise<void> {
   closeRecords();
   closeCatalogue();
   useSessionStore.setState({ status: 'signedOut' });
-  await Promise.all([forgetSignIn(), closeActiveWorkout()]);
+  await Promise.all([forgetSignIn(), closeActiveWorkout(), closeDownloads()]);
 }
 
 /** Opens the account that was last signed in, from the device alone. */
@@ -54,8 +59,9 @@ export async function completeSignIn({ token, ...account }: SignInReply): Promis
 /** Removes the account from this device, unsent work included: ask first if there is any. */
 export async function leaveAccount(): Promise<void> {
   const { queue, bulk } = currentFolders();
+  const shelf = mediaShelfOf(currentAccount().user.id);
   // With no signal the token can't be revoked, but no copy of it is left either.
   revokeToken().catch(() => undefined);
   await closeAccount();
-  await Promise.all([queue.clear(), bulk.clear()]);
+  await Promise.all([queue.clear(), bulk.clear(), shelf.clear()]);
 }

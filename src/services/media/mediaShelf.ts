@@ -31,7 +31,11 @@ async function fetchInto(folder: Directory, key: string, signal?: AbortSignal): 
     if (Paths.availableDiskSpace < LOW_SPACE_BYTES) {
       throw new StorageFailed('The device has no room for a download.', { cause });
     }
-    throw new ApiError('offline', String(cause));
+    // The file system gives a refusal's status only in its message.
+    const status = /status:? (\d{3})/.exec(String(cause))?.[1];
+    throw status
+      ? new ApiError('unavailable', String(cause), Number(status))
+      : new ApiError('offline', String(cause));
   }
 }
 
