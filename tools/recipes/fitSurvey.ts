@@ -16,7 +16,7 @@ import {
   type FittedWeek,
   type FoodRestrictions,
   type MealLibrary,
-  type Profile,
+  type BodyProfile,
   type Shortfall,
 } from '#domain';
 
@@ -50,19 +50,12 @@ function seededIntegers(seed: number): RandomInteger {
 function randomTargets(between: RandomInteger): DailyTargets {
   const sex = between(0, 1) ? 'male' : 'female';
   const heightCm = sex === 'male' ? between(162, 195) : between(150, 180);
-  const profile: Profile = {
+  const profile: BodyProfile = {
     goal: GOALS[between(0, GOALS.length - 1)] ?? 'fatLoss',
     activity: ACTIVITIES[between(0, ACTIVITIES.length - 1)] ?? null,
     sex,
     heightCm,
     birthYear: between(1957, 2007),
-    level: 'beginner',
-    location: 'home',
-    equipment: [],
-    householdSize: 1,
-    units: 'metric',
-    reminderTime: null,
-    timeZone: 'UTC',
     targetWeightKg: null,
     pregnantOrBreastfeeding: false,
   };

@@ -1,18 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ACTIVITIES, GOALS, SEXES, type Profile } from '../member/profile';
+import { ACTIVITIES, GOALS, SEXES } from '../member/profile';
 import { DEFAULT_NUTRITION_SETTINGS } from './records';
-import { missingBodyFigures, nutritionTargets, restingEnergy } from './targets';
+import { missingBodyFigures, nutritionTargets, restingEnergy, type BodyProfile } from './targets';
 
-const PROFILE: Profile = {
+const PROFILE: BodyProfile = {
   goal: 'fatLoss',
-  level: 'beginner',
-  location: 'home',
-  equipment: [],
-  householdSize: 1,
-  units: 'metric',
-  reminderTime: null,
-  timeZone: 'UTC',
   targetWeightKg: null,
   sex: 'female',
   birthYear: 1992,
@@ -21,7 +14,7 @@ const PROFILE: Profile = {
   pregnantOrBreastfeeding: false,
 };
 
-function targetsOf(profile: Partial<Profile>, weightKg: number | null = 70, adjustments = {}) {
+function targetsOf(profile: Partial<BodyProfile>, weightKg: number | null = 70, adjustments = {}) {
   const settings = { ...DEFAULT_NUTRITION_SETTINGS, ...adjustments };
   const today = '2027-06-01';
   return nutritionTargets({ profile: { ...PROFILE, ...profile }, weightKg, settings, today });

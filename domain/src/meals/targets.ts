@@ -47,6 +47,18 @@ export function restingEnergy(body: {
   return withoutFloatNoise(10 * body.weightKg + 6.25 * body.heightCm - 5 * body.age + forSex);
 }
 
+/** The part of the profile that targets depend on. */
+export type BodyProfile = Pick<
+  Profile,
+  | 'goal'
+  | 'sex'
+  | 'birthYear'
+  | 'heightCm'
+  | 'activity'
+  | 'targetWeightKg'
+  | 'pregnantOrBreastfeeding'
+>;
+
 type NoDeficitReason = 'underAge' | 'underweight' | 'pregnantOrBreastfeeding';
 
 /** Why the suggested calories are what they are. `floor` is the safe minimum. */
@@ -73,7 +85,7 @@ export interface NutritionTargets {
 export type BodyFigure = 'sex' | 'birthYear' | 'heightCm' | 'weightKg';
 
 /** What the member has yet to give before there can be targets. */
-export function missingBodyFigures(profile: Profile, weightKg: number | null): BodyFigure[] {
+export function missingBodyFigures(profile: BodyProfile, weightKg: number | null): BodyFigure[] {
   const figures = { ...profile, weightKg };
   return (['sex', 'birthYear', 'heightCm', 'weightKg'] as const).filter(
     (figure) => figures[figure] === null,
@@ -90,14 +102,18 @@ function stepDown(value: number, step: number): number {
   return Math.floor(withoutFloatNoise(value / step)) * step;
 }
 
-function noDeficitReason(profile: Profile, body: Body): NoDeficitReason | null {
+function noDeficitReason(profile: BodyProfile, body: Body): NoDeficitReason | null {
   if (profile.pregnantOrBreastfeeding) return 'pregnantOrBreastfeeding';
   // Only the birth year is known, so this year's birthday may be still to come.
   if (body.age <= ADULT_AGE) return 'underAge';
   return body.weightKg < weightAtBmi(LOWEST_HEALTHY_BMI, body.heightCm) ? 'underweight' : null;
 }
 
-function changeForGoal(profile: Profile, body: Body, maintenance: number): [number, KcalReason] {
+function changeForGoal(
+  profile: BodyProfile,
+  body: Body,
+  maintenance: number,
+): [number, KcalReason] {
   const aimsHigher = (profile.targetWeightKg ?? Infinity) > body.weightKg;
   if (profile.goal === 'strength' && aimsHigher) return [SURPLUS_KCAL, 'surplus'];
   if (profile.goal !== 'fatLoss') return [0, 'maintain'];
@@ -126,7 +142,7 @@ function proteinFor(
 
 /** Daily targets, or null while `missingBodyFigures` names any. Unknown activity counts as light. */
 export function nutritionTargets(input: {
-  profile: Profile;
+  profile: BodyProfile;
   /** The latest logged weight. */
   weightKg: number | null;
   settings: Pick<NutritionSettings, 'kcalAdjustment' | 'proteinAdjustmentG'>;
