@@ -88,7 +88,7 @@ export const eat = {
     fitted: 'Fitted to {{kcal}} kcal a day',
     aimed: 'Your target is {{kcal}} kcal a day',
     noTarget: 'No calorie target yet',
-    noTargetDetail: 'Add your figures to get portions sized to your goal.',
+    noTargetDetail: 'Add your figures to size your portions.',
     swapped_one: '1 dish swapped',
     swapped_other: '{{count}} dishes swapped',
     unswapped: 'The coach’s dishes, unchanged',

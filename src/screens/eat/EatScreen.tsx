@@ -4,10 +4,11 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { weekStartOf } from '#domain';
+import { type CalendarDate, weekStartOf } from '#domain';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { space } from '@/constants/theme';
 import { SyncNotice } from '../shell/SyncNotice';
 import { openShoppingList } from './links';
@@ -22,8 +23,8 @@ export function EatScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= SEVEN_COLUMN_WIDTH;
   const weekStart = weekStartOf(useDateParam('week'));
-  // The pager answers at once, and the new week is fitted after that paint.
-  const fittedWeekStart = useDeferredValue(weekStart);
+  // The tab and the pager answer at once, and the week is fitted after that paint.
+  const fittedWeekStart = useDeferredValue<CalendarDate | null>(weekStart, null);
   return (
     <Screen
       tab
@@ -51,7 +52,7 @@ export function EatScreen(): ReactElement {
       pinned={<WeekPager weekStart={weekStart} />}
     >
       <SyncNotice />
-      <WeekPlan weekStart={fittedWeekStart} isWide={isWide} />
+      {fittedWeekStart ? <WeekPlan weekStart={fittedWeekStart} isWide={isWide} /> : <Skeleton />}
     </Screen>
   );
 }

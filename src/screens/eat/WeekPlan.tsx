@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type CalendarDate, weekStartOf } from '#domain';
 import { EmptyState } from '@/components/EmptyState';
@@ -21,7 +21,8 @@ interface Props {
 export function WeekPlan({ weekStart, isWide }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const state = useMealState();
+  // The grid stays mounted behind the planner, whose taps should not wait for it.
+  const state = useDeferredValue(useMealState());
   const week = mealWeekOf(weekStart, state);
   const [invitedWeek, setInvitedWeek] = useState<CalendarDate | null>(null);
   const [isCreating, setCreating] = useState(false);

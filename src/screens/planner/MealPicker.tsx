@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { isSamePlace, leftoverSources, type MealSlot, slotAt, type SlotPlace } from '#domain';
@@ -27,6 +27,8 @@ export function MealPicker({ place, planner, onClose }: SlotSheetProps): ReactEl
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('recipes');
+  // The sheet opens at once, and the library is ranked after that paint.
+  const isOpen = useDeferredValue(true, false);
   const { slots, weekStart } = planner.week;
   const current = slotAt(slots, place);
   const sources = leftoversOnOffer(place, planner);
@@ -64,11 +66,9 @@ export function MealPicker({ place, planner, onClose }: SlotSheetProps): ReactEl
             onChange={setShelf}
           />
         )}
-        {shelf === 'leftovers' && sources.length > 0 ? (
-          sources.map(renderLeftovers)
-        ) : (
-          <RecipeChoices place={place} planner={planner} onClose={onClose} />
-        )}
+        {shelf === 'leftovers' && sources.length > 0
+          ? sources.map(renderLeftovers)
+          : isOpen && <RecipeChoices place={place} planner={planner} onClose={onClose} />}
       </Column>
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayTotals, MEALS, weekdayOf } from '#domain';
 import { Button } from '@/components/Button';
@@ -16,7 +16,8 @@ import { plannedMealAt } from '../eat/plannedMeal';
 export function MealsToday(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const state = useMealState();
+  // Today stays mounted behind the planner, whose taps should not wait for it.
+  const state = useDeferredValue(useMealState());
   const targets = useNutritionTargets();
   const week = mealWeekOf(today, state);
   const day = weekdayOf(today);
