@@ -25,7 +25,7 @@ export function ExerciseRow({ exercise, trailing, ...row }: Props): ReactElement
     <ListRow
       {...row}
       title={exercise.name}
-      detail={`${showMuscles(exercise.muscles)} · ${showEquipment(exercise.equipment)}`}
+      detail={`${showMuscles(exercise.muscles.slice(0, 2))} · ${showEquipment(exercise.equipment)}`}
       leading={<Picture size={60} source={pictureUrl(exercise.posterKey, 'small')} />}
       trailing={exercise.locked ? <LockedTag /> : trailing}
     />

@@ -21,7 +21,7 @@ export function PosterStrip({ blocks, count }: Props): ReactElement {
       {ids.slice(0, count).map((id) => (
         <Picture
           key={id}
-          source={pictureUrl(library.byId.get(id)?.posterKey ?? null, count > 3 ? 'small' : 'full')}
+          source={pictureUrl(library.byId.get(id)?.posterKey ?? null, 'full')}
           style={[styles.poster, { maxWidth: `${100 / count}%` }]}
         />
       ))}

@@ -69,10 +69,10 @@ export function ExerciseScreen(): ReactElement {
           <BodyMap worked={exercise} />
         </Section>
       )}
-      <Variations exercise={exercise} />
       <Section title={t('train.exercise.history')}>
         <ExerciseHistory exerciseId={exercise.id} />
       </Section>
+      <Variations exercise={exercise} />
     </Screen>
   );
 }

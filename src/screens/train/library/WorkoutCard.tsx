@@ -30,7 +30,7 @@ export function WorkoutCard({ workout, minutes }: Props): ReactElement {
       style={styles.card}
       onPress={() => router.push(workout.locked ? '/paywall' : `/workouts/${workout.id}`)}
     >
-      <Picture size={96} source={pictureUrl(cover?.posterKey ?? null, 'small')} />
+      <Picture size={96} source={pictureUrl(cover?.posterKey ?? null, 'full')} />
       <Column grow gap={3}>
         <Text variant="label" tone="soft">
           {t(`words.workoutType.${workout.type}`)} · {t(`words.location.${workout.location}`)}

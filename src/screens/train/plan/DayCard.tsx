@@ -41,7 +41,8 @@ export function DayCard({ plan, day, workout }: Props): ReactElement {
       <ListRow
         aria-expanded={open}
         onPress={() => setOpen(!open)}
-        title={workout?.title ?? t('train.restDay')}
+        overline={state === 'current' ? t('train.plan.next') : undefined}
+        title={workout?.title ?? t('train.plan.recovery')}
         tone={workout ? 'text' : 'soft'}
         detail={doneLine ?? (workout ? showLengthAndKit(workout) : undefined)}
         leading={
@@ -57,10 +58,7 @@ export function DayCard({ plan, day, workout }: Props): ReactElement {
         trailing={
           <Row gap={6}>
             {state === 'done' && <Icon glyph={Check} tone="done" />}
-            {state === 'current' && <Tag status label={t('train.plan.next')} />}
-            {state === 'upcoming' && !workout && (
-              <Tag status tone="soft" label={t('train.plan.rest')} />
-            )}
+            {!workout && <Tag status tone="soft" label={t('train.plan.rest')} />}
             <Icon glyph={open ? ChevronUp : ChevronDown} tone="faint" size={18} />
           </Row>
         }

@@ -7,7 +7,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
-import { useWorkoutFitter } from '@/hooks/useTraining';
+import { useExerciseLibrary, useWorkoutFitter } from '@/hooks/useTraining';
 import { PosterStrip } from '../PosterStrip';
 import { showPlanDay } from '../wording';
 
@@ -17,16 +17,19 @@ export const STATUS_TONES = {
   completed: 'done',
 } satisfies Record<EnrollmentStatus, Tone>;
 
-/** The exercise that opens each workout of the first week, as this member would do it. */
+/** Three different movements from the first week, as this member would do them. */
 export function PlanPosters({ plan }: { plan: Plan }): ReactElement {
   const { byId } = useContent('workouts');
   const fit = useWorkoutFitter();
+  const library = useExerciseLibrary();
   const workouts = plan.days
     .filter(({ week }) => week === 1)
     .flatMap(({ workoutId }) => byId.get(workoutId ?? '') ?? [])
     .map((workout) => fit(workout).blocks.filter(({ kind }) => kind === 'main'));
-  const openers = workouts.flatMap((blocks) => blocks.slice(0, 1));
-  return <PosterStrip count={3} blocks={[...openers, ...workouts.flat()]} />;
+  const openersFirst = [...workouts.flatMap((blocks) => blocks.slice(0, 1)), ...workouts.flat()];
+  const patterns = openersFirst.map(({ exerciseId }) => library.byId.get(exerciseId)?.pattern);
+  const unalike = openersFirst.filter((_, index) => patterns.indexOf(patterns[index]) === index);
+  return <PosterStrip count={3} blocks={unalike} />;
 }
 
 export function PlanFacts({ plan }: { plan: Plan }): ReactElement {

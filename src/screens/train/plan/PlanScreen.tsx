@@ -1,24 +1,18 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Listed, Plan, PlanProgress } from '#domain';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Layout';
+import type { PlanProgress } from '#domain';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useContent } from '@/hooks/useContent';
 import { usePlanProgress } from '@/hooks/useTraining';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { LockedScreen } from '../LockedScreen';
-import { PlanFacts, PlanPosters, PlanStanding, STATUS_TONES } from './PlanOverview';
+import { PlanFooter, StandingCard } from './PlanControls';
+import { PlanFacts, PlanPosters } from './PlanOverview';
 import { PlanResults, usePlanSummary } from './PlanResults';
-import { useIsWeekLocked, usePlanActions } from './usePlanActions';
+import { useIsWeekLocked } from './usePlanActions';
 import { WeekDays } from './WeekDays';
 import { WeekPicker } from './WeekPicker';
 
@@ -32,35 +26,6 @@ function Results({ progress }: { progress: PlanProgress }): ReactElement | null 
     <Section title={t(progress.current ? 'train.results.soFar' : 'train.results.gained')}>
       <PlanResults summary={summary} mostGains={MOST_GAINS} />
     </Section>
-  );
-}
-
-function PlanFooter({ plan }: { plan: Listed<Plan> }): ReactElement {
-  const { t } = useTranslation();
-  const progress = usePlanProgress();
-  const { start, pause, resume } = usePlanActions();
-  const isOwn = progress?.plan.id === plan.id;
-  const begin = (): void => void start(plan).then((saved) => saved && router.dismissTo('/'));
-
-  if (!progress?.current) {
-    return <Button label={t(isOwn ? 'train.plan.again' : 'train.plan.start')} onPress={begin} />;
-  }
-  if (!isOwn) return <Button label={t('train.plan.switch')} onPress={begin} />;
-  return (
-    <Row>
-      <Button
-        grow
-        kind="secondary"
-        glyph={RotateCcw}
-        label={t('train.plan.restart')}
-        onPress={begin}
-      />
-      {progress.status === 'paused' ? (
-        <Button grow glyph={Play} label={t('train.plan.resume')} onPress={resume} />
-      ) : (
-        <Button grow kind="secondary" glyph={Pause} label={t('train.plan.pause')} onPress={pause} />
-      )}
-    </Row>
   );
 }
 
@@ -83,21 +48,11 @@ export function PlanScreen(): ReactElement {
     <Screen
       backTo="/train"
       title={plan.title}
-      actions={
-        own && (
-          <Tag
-            status
-            tone={STATUS_TONES[own.status]}
-            label={t(`train.plan.status.${own.status}`)}
-          />
-        )
-      }
+      overline={own ? t(`train.plan.status.${own.status}`) : undefined}
       footer={<PlanFooter plan={plan} />}
     >
       {own ? (
-        <Card edge={STATUS_TONES[own.status]}>
-          <PlanStanding progress={own} />
-        </Card>
+        <StandingCard progress={own} />
       ) : (
         <>
           <PlanPosters plan={plan} />
@@ -105,7 +60,9 @@ export function PlanScreen(): ReactElement {
           <PlanFacts plan={plan} />
         </>
       )}
-      <WeekPicker plan={plan} progress={own} chosenWeek={week} onChoose={setPickedWeek} />
+      <Section title={t('train.plan.weeksLabel')}>
+        <WeekPicker plan={plan} progress={own} chosenWeek={week} onChoose={setPickedWeek} />
+      </Section>
       <WeekDays plan={plan} progress={own} week={week} />
       {own && <Results progress={own} />}
     </Screen>

@@ -15,6 +15,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useContent } from '@/hooks/useContent';
 import { useWorkoutFitter } from '@/hooks/useTraining';
+import { DownloadButton } from '../../downloads/DownloadButton';
 import { CoachNote } from '../CoachNote';
 import { DayCard } from './DayCard';
 
@@ -56,6 +57,11 @@ export function WeekDays({ plan, progress, week }: Props): ReactElement {
           <DayCard key={planDayKey(day)} plan={plan} day={day} workout={workout} />
         ))}
       </Column>
+      <DownloadButton
+        id={`${plan.id}-week-${week}`}
+        title={`${plan.title} · ${title}`}
+        workouts={days.flatMap(({ workout }) => workout ?? [])}
+      />
     </Section>
   );
 }

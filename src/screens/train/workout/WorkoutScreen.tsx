@@ -13,6 +13,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useActiveWorkout } from '@/hooks/useActiveWorkout';
 import { useContent } from '@/hooks/useContent';
+import { DownloadButton } from '../../downloads/DownloadButton';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { CoachNote } from '../CoachNote';
 import { LockedScreen } from '../LockedScreen';
@@ -98,6 +99,7 @@ function WorkoutDetail({
         />
       )}
       <SessionOptions session={session} />
+      <DownloadButton id={workout.id} title={workout.title} workouts={[fitted]} />
       <BlockList session={session} />
     </Screen>
   );
