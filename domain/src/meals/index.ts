@@ -3,7 +3,7 @@ export { fillGaps } from './fit/fillGaps';
 export { fitWeek } from './fit/fitWeek';
 export { sizePortions } from './fit/portions';
 export * from './food';
-export { suggestFoods } from './foodNames';
+export { foodNameKey, suggestFoods } from './foodNames';
 export { isSamePlace, leftoversOf, relinkLeftovers, slotAt } from './leftovers';
 export * from './library';
 export * from './mealPlan';

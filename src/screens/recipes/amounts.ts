@@ -1,0 +1,21 @@
+import { displayAmount, type FoodUnit, type UnitSystem, withFraction } from '#domain';
+import { t } from '@/i18n';
+
+type ShownUnit = FoodUnit | 'oz' | 'lb' | 'flOz';
+
+/** English says "½ can" as it says "1 can". */
+function pluralCount(qty: number): number {
+  return Math.max(1, qty);
+}
+
+/** Such as "500 g", "2 cup" or "3 cloves", in the member's units. */
+export function showFoodAmount(qty: number, unit: string, units: UnitSystem): string {
+  const amount = displayAmount(qty, unit, units);
+  const count = pluralCount(amount.qty);
+  return t(`recipes.amount.${amount.unit as ShownUnit}`, { value: amount.text, count });
+}
+
+export function showServings(servings: number): string {
+  const count = pluralCount(servings);
+  return t('recipes.detail.servingCount', { value: withFraction(servings), count });
+}

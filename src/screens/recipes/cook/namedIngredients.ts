@@ -1,0 +1,39 @@
+import { foodNameKey } from '#domain';
+
+function wordsOf(text: string): string[] {
+  return foodNameKey(text.replace(/[^\p{L}]+/gu, ' ')).split(' ');
+}
+
+/** Words of a food's name that, on their own, don't point to it: "brown the mince" needs no rice. */
+const DESCRIBING_WORDS = new Set(
+  wordsOf(`and in of with water canned dried fresh frozen cooked chopped ground roasted smoked
+    baking rolled split plain light low fat free extra firm pressed lean whole mixed sweet hot
+    black brown dark green red white yellow baby spring sauce paste powder juice leaf seeds`),
+);
+
+/**
+ * The ingredients that a step names, since steps hold no amounts. One that shares a word with a
+ * fuller match is left out: "black pepper" doesn't call for the red pepper.
+ */
+export function namedIngredients<Item extends { name: string }>(
+  step: string,
+  ingredients: readonly Item[],
+): Item[] {
+  const said = new Set(wordsOf(step));
+  const matches = ingredients.map((ingredient) => {
+    const name = wordsOf(ingredient.name);
+    const words = name.filter((word) => said.has(word));
+    return { ingredient, words, isWhole: words.length === name.length };
+  });
+  const isOutdone = (words: string[]): boolean =>
+    matches.some(
+      (other) =>
+        other.words.length > words.length && words.every((word) => other.words.includes(word)),
+    );
+  return matches
+    .filter(
+      ({ words, isWhole }) =>
+        isWhole || (words.some((word) => !DESCRIBING_WORDS.has(word)) && !isOutdone(words)),
+    )
+    .map(({ ingredient }) => ingredient);
+}

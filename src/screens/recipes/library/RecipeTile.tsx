@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Heart from 'lucide-react-native/icons/heart';
+import Lock from 'lucide-react-native/icons/lock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { recipeConflict } from '#domain';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Picture } from '@/components/Picture';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { palette, radii, space } from '@/constants/theme';
+import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
+import { showNumber } from '@/i18n/format';
+import { pictureUrl } from '@/services/api/mediaUrl';
+import { showConflict } from '../../eat/wording';
+import type { RecipeProps } from '../RecipeGate';
+import { useIsFavourite } from '../useFavourites';
+
+export function RecipeTile({ recipe }: RecipeProps): ReactElement {
+  const { t } = useTranslation();
+  const eater = useEater();
+  const library = useMealLibrary();
+  const isFavourite = useIsFavourite(recipe.id);
+  const conflict = recipeConflict(recipe, eater);
+  const facts = { kcal: showNumber(recipe.kcal), protein: Math.round(recipe.proteinG) };
+  return (
+    <Card
+      style={styles.tile}
+      onPress={() => router.push(recipe.locked ? '/paywall' : `/recipes/${recipe.id}`)}
+    >
+      <Picture source={pictureUrl(recipe.imageKey, 'full')} style={styles.picture} />
+      <Column gap={space.tight} style={styles.words}>
+        <Text variant="row">{recipe.title}</Text>
+        <Text variant="tag" tone="soft">
+          {t('recipes.facts', facts)}
+        </Text>
+        {conflict?.reason === 'allergen' && (
+          <Row gap={space.tight}>
+            <Icon glyph={TriangleAlert} tone="warning" size={12} />
+            <Text variant="tag" tone="warning" style={styles.warning}>
+              {showConflict(conflict, { eater, library })}
+            </Text>
+          </Row>
+        )}
+      </Column>
+      <Row spread wrap gap={space.tight} style={styles.marks}>
+        <Tag tone="text" glyph={Clock} label={t('units.minutes', { count: recipe.prepMin })} />
+        {recipe.locked && <Tag tone="warning" glyph={Lock} label={t('common.locked')} />}
+        {isFavourite && !recipe.locked && (
+          <View role="img" aria-label={t('recipes.favourite')} style={styles.heart}>
+            <Icon glyph={Heart} tone="action" size={14} filled />
+          </View>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  picture: { width: '100%', aspectRatio: 1.1, borderRadius: 0 },
+  words: { padding: 10 },
+  warning: { flexShrink: 1 },
+  marks: { position: 'absolute', top: space.small, left: space.small, right: space.small },
+  heart: { padding: 5, borderRadius: radii.pill, backgroundColor: palette.page },
+});

@@ -1,0 +1,133 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { buildChecklist, type ChecklistRow, weekStartOf } from '#domain';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { useProfile } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
+import { openPlanner } from '../eat/links';
+import { useDateParam } from '../eat/useDateParam';
+import { SyncNotice } from '../shell/SyncNotice';
+import { ListProgress } from './checklist/ListProgress';
+import { PlanChangeNotice } from './checklist/PlanChangeNotice';
+import { SectionCard } from './checklist/SectionCard';
+import { useHiddenRows } from './checklist/useHiddenRows';
+import { UsesSheet } from './checklist/UsesSheet';
+import { ItemSheet } from './ItemSheet';
+import { NoListYet } from './setup/NoListYet';
+import { SetupSheet } from './setup/SetupSheet';
+import { ShareSheet } from './ShareSheet';
+import { useMakeList } from './useMakeList';
+import { listOfWeek, wholeWeek } from './weekList';
+import { listAsText, sectionsOf, showRange } from './wording';
+
+export function ShoppingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const week = weekStartOf(useDateParam('week'));
+  const makeList = useMakeList(week);
+  const list = listOfWeek(useRecords('shoppingList'), week);
+  const checklist = buildChecklist(list, useRecords('manualItem'), useRecords('shoppingTick'));
+  const sections = sectionsOf(checklist);
+  const hiding = useHiddenRows(sections.flatMap(({ rows }) => rows));
+  const [sheet, setSheet] = useState<'setup' | 'share' | 'newItem' | null>(null);
+  const [openRow, setOpenRow] = useState<ChecklistRow | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const closeRow = (): void => setOpenRow(null);
+
+  const actions = (
+    <>
+      {list && (
+        <IconButton
+          glyph={CalendarDays}
+          label={t('shopping.setup.open')}
+          onPress={() => setSheet('setup')}
+        />
+      )}
+      {sections.length > 0 && (
+        <IconButton
+          glyph={Share}
+          label={t('shopping.share.open')}
+          onPress={() => setSheet('share')}
+        />
+      )}
+    </>
+  );
+  // Notices sit down here, where a signal that comes and goes can't shift the rows.
+  const footer = (
+    <>
+      <SyncNotice />
+      {list && <PlanChangeNotice list={list} onUpdate={() => void makeList(list)} />}
+      <Row>
+        <Button
+          grow
+          kind="secondary"
+          glyph={Plus}
+          label={t('shopping.item.add')}
+          onPress={() => setSheet('newItem')}
+        />
+        {list ? (
+          <Button
+            grow
+            kind="secondary"
+            label={t(hiding.next === 'show' ? 'shopping.showTicked' : 'shopping.hideTicked')}
+            disabled={hiding.next === null}
+            onPress={hiding.toggle}
+          />
+        ) : (
+          <Button
+            grow
+            label={t('shopping.empty.make')}
+            onPress={() => void makeList(wholeWeek(week))}
+          />
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('shopping.title')}
+      overline={list ? showRange(list) : undefined}
+      backTo="/eat"
+      actions={actions}
+      pinned={list && checklist.totalCount > 0 && <ListProgress checklist={checklist} />}
+      footer={footer}
+    >
+      {!list && <NoListYet week={week} onSetUp={() => setSheet('setup')} />}
+      {list?.items.length === 0 && (
+        <EmptyState
+          glyph={ShoppingBasket}
+          title={t('shopping.empty.nothingTitle')}
+          message={t('shopping.empty.nothingMessage')}
+          action={{ label: t('shopping.empty.plan'), onPress: () => openPlanner(list.from) }}
+        />
+      )}
+      {sections.map((section) => (
+        <SectionCard
+          key={section.title}
+          {...section}
+          listId={list?.id ?? null}
+          isHidden={hiding.isHidden}
+          onOpen={setOpenRow}
+        />
+      ))}
+      {sheet === 'setup' && (
+        <SetupSheet week={week} current={list} onMake={makeList} onClose={closeSheet} />
+      )}
+      {sheet === 'share' && (
+        <ShareSheet text={listAsText(checklist, list, units)} onClose={closeSheet} />
+      )}
+      {sheet === 'newItem' && <ItemSheet row={null} onClose={closeSheet} />}
+      {openRow?.manual && <ItemSheet row={openRow} onClose={closeRow} />}
+      {openRow?.manual === false && <UsesSheet row={openRow} onClose={closeRow} />}
+    </Screen>
+  );
+}
