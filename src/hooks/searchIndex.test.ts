@@ -24,6 +24,8 @@ test.each([
   ['chest', ['Chest press', 'Push-up', 'Incline push-up']],
   ['romainan dedlift', ['Romanian deadlift']],
   ['farmers', ['Farmer’s carry']],
+  ['pushups', ['Push-up', 'Incline push-up']],
+  ['tsq', []],
   ['xylophone', []],
 ])('"%s" finds %j', (query, names) => {
   expect(search(query).map(([name]) => name)).toEqual(names);

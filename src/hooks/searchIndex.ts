@@ -10,9 +10,9 @@ interface Entry<Item> {
   item: Item;
   /** Plain words, each with a space before it, so that ` word` finds the start of one. */
   name: string;
+  /** The name's words, and each joined to the next, so that "pushup" finds "Push-up". */
+  nameWords: string;
   everything: string;
-  /** The name with no spaces, so that "pushup" finds "Push-up". */
-  joined: string;
 }
 
 function wordsOf(text: string): string[] {
@@ -22,12 +22,10 @@ function wordsOf(text: string): string[] {
 
 function entryOf<Item>(item: Item, [name = '', ...others]: readonly string[]): Entry<Item> {
   const words = wordsOf(name);
-  return {
-    item,
-    name: ` ${words.join(' ')}`,
-    everything: ` ${[...words, ...others.flatMap(wordsOf)].join(' ')}`,
-    joined: words.join(''),
-  };
+  const joined = words.slice(1).map((word, index) => `${words[index]}${word}`);
+  const nameWords = ` ${[...words, ...joined].join(' ')}`;
+  const everything = [nameWords, ...others.flatMap(wordsOf)].join(' ');
+  return { item, name: ` ${words.join(' ')}`, nameWords, everything };
 }
 
 function withNeighboursSwapped(word: string): string[] {
@@ -38,13 +36,12 @@ function withNeighboursSwapped(word: string): string[] {
 }
 
 /** Lower is better: the whole name, then the name's words, then parts of them, then the rest. */
-function rankOf({ name, joined }: Entry<unknown>, terms: string[][]): number {
-  const inName = (before: string): boolean =>
-    terms.every((spellings) => spellings.some((word) => name.includes(before + word)));
-  const phrase = terms.map(([word]) => word).join('');
-  if (joined === phrase) return 0;
-  if (inName(' ') || joined.startsWith(phrase)) return 1;
-  return inName('') || joined.includes(phrase) ? 2 : 3;
+function rankOf({ name, nameWords }: Entry<unknown>, terms: string[][]): number {
+  const eachTerm = (isIn: (word: string) => boolean): boolean =>
+    terms.every((spellings) => spellings.some(isIn));
+  if (name.replaceAll(' ', '') === terms.map(([word]) => word).join('')) return 0;
+  if (eachTerm((word) => nameWords.includes(` ${word}`))) return 1;
+  return eachTerm((word) => name.includes(word)) ? 2 : 3;
 }
 
 /**
@@ -59,11 +56,13 @@ export function buildSearch<Item>(
   const vocabulary = [...new Set(entries.flatMap(({ everything }) => everything.split(' ')))];
   const nearWords = new Fuse(vocabulary, { threshold: TYPO_THRESHOLD, includeScore: true });
   const holds = (entry: Entry<Item>, word: string): boolean =>
-    entry.everything.includes(` ${word}`) || entry.joined.includes(word);
+    entry.everything.includes(` ${word}`) || entry.name.includes(word);
 
   function spellingsOf(word: string): string[] {
-    const isFound = entries.some((entry) => holds(entry, word));
-    if (isFound || word.length < SHORTEST_CORRECTED_WORD) return [word];
+    const isFound = (spelling: string): boolean => entries.some((entry) => holds(entry, spelling));
+    if (word.length < SHORTEST_CORRECTED_WORD) return [word];
+    const spellings = [word, word.replace(/s$/, '')].filter(isFound);
+    if (spellings.length > 0) return spellings;
     // Fuse counts two swapped letters, the commonest slip, as two mistakes.
     const unswapped = withNeighboursSwapped(word).filter((spelling) =>
       vocabulary.some((known) => known.startsWith(spelling)),

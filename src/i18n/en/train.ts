@@ -72,6 +72,8 @@ export const train = {
     sets_other: 'Sets',
     gain: '{{first}} → {{best}}',
     percent: '+{{percent}}%',
+    method:
+      'Each gain compares your first workout with your best set: by estimated one-rep maximum, or by reps where there is no weight.',
   },
 
   workout: {

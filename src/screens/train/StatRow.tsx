@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
 
 export interface Stat {
   label: string;
@@ -28,5 +29,5 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  stat: { flexGrow: 1, flexBasis: 90, gap: 0 },
+  stat: { flexGrow: 1, flexBasis: 90, gap: 0, paddingRight: space.tight },
 });

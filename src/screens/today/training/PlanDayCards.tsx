@@ -73,7 +73,7 @@ export function RestDay({ progress, day }: Props): ReactElement {
         detail={[due, then].filter(Boolean).join(' · ')}
         onPress={() => openPlan(progress.plan)}
       >
-        <CoachNote note={day.note || t('train.restAdvice')} />
+        <CoachNote note={due || day.note === '' ? t('train.restAdvice') : day.note} />
       </Headline>
       <Button
         kind={due ? 'secondary' : 'primary'}

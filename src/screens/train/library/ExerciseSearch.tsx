@@ -9,16 +9,21 @@ import { space } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
 import { useSearch } from '@/hooks/useSearch';
+import { words } from '@/i18n/en/vocabulary';
 import { ExerciseRow } from '../ExerciseRow';
 import { openExercise } from '../links';
-import { showEquipment, showMuscles } from '../wording';
 import { EquipmentFilter } from './EquipmentFilter';
 import { FilterChip } from './FilterChip';
 import { type EquipmentChoice, matchesEquipment } from './filters';
 import { ResultList } from './ResultList';
 
+// Straight from the strings, since thousands of look-ups through i18next would stall the first key.
 function textsOf({ name, muscles, equipment }: Exercise): string[] {
-  return [name, showMuscles(muscles), showEquipment(equipment)];
+  return [
+    name,
+    ...muscles.map((muscle) => words.muscle[muscle]),
+    ...equipment.map((kind) => words.equipment[kind]),
+  ];
 }
 
 export function ExerciseSearch(): ReactElement {

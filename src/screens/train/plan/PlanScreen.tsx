@@ -25,6 +25,11 @@ function Results({ progress }: { progress: PlanProgress }): ReactElement | null 
   return (
     <Section title={t(progress.current ? 'train.results.soFar' : 'train.results.gained')}>
       <PlanResults summary={summary} mostGains={MOST_GAINS} />
+      {summary.gains.length > 0 && (
+        <Text variant="small" tone="faint">
+          {t('train.results.method')}
+        </Text>
+      )}
     </Section>
   );
 }

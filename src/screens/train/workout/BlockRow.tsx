@@ -41,12 +41,15 @@ function Suggestion({ suggestion }: { suggestion: BlockSuggestion }): ReactEleme
   const { sets, reason, lastTime } = suggestion;
   const counted = sets.filter(({ reps }) => reps > 0);
   const isPersonal = counted.length > 0 && (lastTime !== null || counted[0]?.weightKg !== null);
+  const isLevel = counted.every(({ reps }) => reps === counted[0]?.reps);
   const why = GENERAL_REASONS.includes(reason) ? null : showReason(reason);
   return (
     <>
       {isPersonal && (
         <Text variant="smallStrong" tone="done">
-          {t('train.workout.aim', { sets: showSets(counted, units) })}
+          {t('train.workout.aim', {
+            sets: showSets(isLevel ? counted.slice(0, 1) : counted, units),
+          })}
         </Text>
       )}
       {why !== null && (

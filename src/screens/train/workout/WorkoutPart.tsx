@@ -106,7 +106,7 @@ export function WorkoutPart({
 
 const styles = StyleSheet.create({
   part: { marginTop: space.tight },
-  card: { gap: 10, padding: 10, paddingRight: 2 },
+  card: { gap: space.card, padding: 10, paddingRight: 2 },
   circuit: { paddingTop: 2 },
   folded: { flexDirection: 'row', alignItems: 'center', padding: 10, paddingRight: space.card },
   names: { flex: 1 },
