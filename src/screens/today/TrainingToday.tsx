@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanProgress } from '#domain';
+import { Skeleton } from '@/components/Skeleton';
 import { useActiveWorkout } from '@/hooks/useActiveWorkout';
 import { useContent } from '@/hooks/useContent';
 import { usePlanProgress } from '@/hooks/useTraining';
@@ -8,7 +9,7 @@ import { useIsWeekLocked } from '../train/plan/usePlanActions';
 import { DoneToday } from './training/DoneToday';
 import { InProgress, LockedDay, PausedPlan } from './training/Interruptions';
 import { MainCard } from './training/MainCard';
-import { RestDay, WorkoutDay } from './training/PlanDayCards';
+import { RestDay, TrainingDay } from './training/PlanDayCards';
 import { AfterAPlan, BeforeAPlan } from './training/PlanEnds';
 import { WeekAtAGlance } from './training/WeekAtAGlance';
 
@@ -22,8 +23,10 @@ function CurrentDay({ progress }: { progress: PlanProgress }): ReactElement {
   if (isWeekLocked(day.week) || workout?.locked) {
     return <LockedDay day={day} title={workout?.title ?? t('train.restDay')} />;
   }
-  if (!workout) return <RestDay progress={progress} day={day} />;
-  return <WorkoutDay progress={progress} day={day} workout={workout} />;
+  if (day.isRest) return <RestDay progress={progress} day={day} />;
+  // A changed plan can arrive a moment before its new workout does.
+  if (!workout) return <Skeleton heights={[240]} />;
+  return <TrainingDay progress={progress} day={day} workout={workout} />;
 }
 
 export function TrainingToday(): ReactElement {

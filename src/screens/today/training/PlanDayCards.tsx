@@ -29,7 +29,11 @@ function showDueDate({ currentFrom }: PlanProgress, today: CalendarDate): string
     : showDate(currentFrom, 'weekdayLong');
 }
 
-export function WorkoutDay({ progress, day, workout }: Props & { workout: Workout }): ReactElement {
+export function TrainingDay({
+  progress,
+  day,
+  workout,
+}: Props & { workout: Workout }): ReactElement {
   const { t } = useTranslation();
   const { plan } = progress;
   const { fitted, start } = useSession(workout, { plan, day });

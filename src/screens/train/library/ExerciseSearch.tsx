@@ -61,7 +61,7 @@ export function ExerciseSearch(): ReactElement {
       </Column>
       <ResultList
         items={found}
-        count={t('train.exerciseCount', { count: found.length })}
+        count={t('train.exercisesFound', { count: found.length })}
         searchKey={`${query} ${muscle} ${equipment}`}
         onClear={clear}
         renderItem={(exercise) => (

@@ -14,7 +14,7 @@ import { EquipmentFilter } from './EquipmentFilter';
 import { FilterChip } from './FilterChip';
 import { filterWorkouts, type WorkoutFilters } from './filters';
 import { ResultList } from './ResultList';
-import { WorkoutCard } from './WorkoutCard';
+import { LibraryWorkout } from './LibraryWorkout';
 
 const NO_FILTERS: WorkoutFilters = { type: null, location: null, equipment: null };
 
@@ -65,7 +65,7 @@ export function WorkoutLibrary(): ReactElement {
         count={t('train.workoutCount', { count: found.length })}
         searchKey={Object.values(filters).join()}
         onClear={() => setFilters(NO_FILTERS)}
-        renderItem={(workout) => <WorkoutCard workout={workout} minutes={minutesOf(workout)} />}
+        renderItem={(workout) => <LibraryWorkout workout={workout} minutes={minutesOf(workout)} />}
       />
     </>
   );

@@ -17,7 +17,7 @@ import { useContent } from '@/hooks/useContent';
 import { useWorkoutFitter } from '@/hooks/useTraining';
 import { DownloadButton } from '../../downloads/DownloadButton';
 import { CoachNote } from '../CoachNote';
-import { DayCard } from './DayCard';
+import { PlanDayEntry } from './PlanDayEntry';
 
 interface Props {
   plan: Plan;
@@ -54,7 +54,7 @@ export function WeekDays({ plan, progress, week }: Props): ReactElement {
       )}
       <Column>
         {days.map(({ day, workout }) => (
-          <DayCard key={planDayKey(day)} plan={plan} day={day} workout={workout} />
+          <PlanDayEntry key={planDayKey(day)} plan={plan} day={day} workout={workout} />
         ))}
       </Column>
       <DownloadButton

@@ -29,7 +29,7 @@ interface Props {
   workout: FittedWorkout | null;
 }
 
-export function DayCard({ plan, day, workout }: Props): ReactElement {
+export function PlanDayEntry({ plan, day, workout }: Props): ReactElement {
   const { t } = useTranslation();
   const { state = 'upcoming', doneOn } = day;
   const [open, setOpen] = useState(state === 'current');

@@ -20,7 +20,7 @@ interface Props {
   minutes: number;
 }
 
-export function WorkoutCard({ workout, minutes }: Props): ReactElement {
+export function LibraryWorkout({ workout, minutes }: Props): ReactElement {
   const { t } = useTranslation();
   const library = useExerciseLibrary();
   const lead = workout.blocks.find(({ kind }) => kind === 'main') ?? workout.blocks[0];
