@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -14,6 +14,7 @@ const SHELVES = ['plans', 'workouts', 'exercises'] as const;
 export function TrainScreen(): ReactElement {
   const { t } = useTranslation();
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('plans');
+  const shown = useDeferredValue(shelf);
   return (
     <Screen
       tab
@@ -36,9 +37,9 @@ export function TrainScreen(): ReactElement {
         />
       }
     >
-      {shelf === 'plans' && <PlanList />}
-      {shelf === 'workouts' && <WorkoutLibrary />}
-      {shelf === 'exercises' && <ExerciseSearch />}
+      {shown === 'plans' && <PlanList />}
+      {shown === 'workouts' && <WorkoutLibrary />}
+      {shown === 'exercises' && <ExerciseSearch />}
     </Screen>
   );
 }

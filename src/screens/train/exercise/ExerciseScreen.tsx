@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Exercise } from '#domain';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
@@ -64,15 +65,17 @@ export function ExerciseScreen(): ReactElement {
       <Section title={t('train.exercise.tips')}>
         <FormTips tips={exercise.formTips} />
       </Section>
-      {exercise.muscles.length > 0 && (
-        <Section title={t('train.exercise.muscles')}>
-          <BodyMap worked={exercise} />
+      <AfterFirstPaint>
+        {exercise.muscles.length > 0 && (
+          <Section title={t('train.exercise.muscles')}>
+            <BodyMap worked={exercise} />
+          </Section>
+        )}
+        <Section title={t('train.exercise.history')}>
+          <ExerciseHistory exerciseId={exercise.id} />
         </Section>
-      )}
-      <Section title={t('train.exercise.history')}>
-        <ExerciseHistory exerciseId={exercise.id} />
-      </Section>
-      <Variations exercise={exercise} />
+        <Variations exercise={exercise} />
+      </AfterFirstPaint>
     </Screen>
   );
 }

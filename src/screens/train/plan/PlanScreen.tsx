@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanProgress } from '#domain';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -68,8 +69,10 @@ export function PlanScreen(): ReactElement {
       <Section title={t('train.plan.weeksLabel')}>
         <WeekPicker plan={plan} progress={own} chosenWeek={week} onChoose={setPickedWeek} />
       </Section>
-      <WeekDays plan={plan} progress={own} week={week} />
-      {own && <Results progress={own} />}
+      <AfterFirstPaint>
+        <WeekDays plan={plan} progress={own} week={week} />
+        {own && <Results progress={own} />}
+      </AfterFirstPaint>
     </Screen>
   );
 }

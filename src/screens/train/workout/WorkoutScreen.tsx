@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { planDayKey, type Workout } from '#domain';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -99,8 +100,10 @@ function WorkoutDetail({
         />
       )}
       <SessionOptions session={session} />
-      <DownloadButton id={workout.id} title={workout.title} workouts={[fitted]} />
-      <BlockList session={session} />
+      <AfterFirstPaint>
+        <DownloadButton id={workout.id} title={workout.title} workouts={[fitted]} />
+        <BlockList session={session} />
+      </AfterFirstPaint>
     </Screen>
   );
 }
