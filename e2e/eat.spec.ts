@@ -100,6 +100,29 @@ test('in preview a locked meal opens the paywall, and a bad week falls back', as
   await expect(page).toHaveURL('/paywall');
 });
 
+test('a week that was shopped for holds until the member fits it again', async ({
+  page,
+  joinToEat,
+}) => {
+  await joinToEat({ path: '/eat', hasTargets: true });
+  const screen = screenOf(page);
+  await expect(cells(page)).toHaveCount(28);
+  const shopped = await cells(page).allTextContents();
+  await button(screen, 'Shopping list').click();
+  await button(screen, 'Make my list').click();
+  await button(screen, 'Back').click();
+  await button(screen, /^Fitted to/).click();
+  await button(page, 'Targets and tastes').click();
+  for (let step = 0; step < 4; step++) await button(screen, 'Increase calories').click();
+  await button(screen, 'Back').click();
+
+  await expect(screen).toContainText('Your target is 1,800 kcal a day');
+  await expect(cells(page)).toHaveText(shopped);
+  await button(screen, 'Fit again').click();
+  await expect(screen).toContainText('Fitted to 1,800 kcal a day');
+  await expect(cells(page)).not.toHaveText(shopped);
+});
+
 test('targets are explained and adjustable, and the week follows the settings', async ({
   page,
   joinToEat,

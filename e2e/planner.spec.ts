@@ -104,6 +104,10 @@ test('a slot saved unchanged moves no total, and a removed lunch leaves every on
   await expect(calories(screen)).toHaveAccessibleName(`Calories: ${total}`);
   await openTab(page, 'Eat');
   await expect(button(screen, /^Edit Wednesday/)).toContainText(total);
+  await button(screen, 'Shopping list').click();
+  await button(screen, 'Make my list').click();
+  await expect(screen.getByRole('checkbox', { name: 'spinach' })).toBeVisible();
+  await expect(screen.getByRole('checkbox', { name: 'tuna' })).toBeHidden();
 });
 
 test('servings and the member’s own portion are set per slot', async ({ page, joinToEat }) => {

@@ -11,7 +11,7 @@ import {
   type MealLibrary,
   type MealState,
   type NutritionSettings,
-  type NutritionTargets,
+  type GoalTargets,
   nutritionTargets,
   type Profile,
   resolveCoachWeek,
@@ -63,7 +63,7 @@ export function useLatestWeightKg(): number | null {
 }
 
 /** Null until the member has given their body figures. */
-export function useNutritionTargets(): NutritionTargets | null {
+export function useNutritionTargets(): GoalTargets | null {
   return targetsOf(useProfile(), useLatestWeightKg(), useNutritionSettings(), useToday());
 }
 

@@ -65,7 +65,7 @@ type NoDeficitReason = 'underAge' | 'underweight' | 'pregnantOrBreastfeeding';
 export type KcalReason =
   'deficit' | 'surplus' | 'maintain' | 'floor' | 'targetReached' | NoDeficitReason;
 
-export interface NutritionTargets {
+export interface GoalTargets {
   kcal: number;
   proteinG: number;
   carbsG: number;
@@ -129,7 +129,7 @@ function proteinFor(
   goal: TrainingGoal,
   body: Body,
   kcal: number,
-): { grams: number; reason: NutritionTargets['proteinReason']; min: number; max: number } {
+): { grams: number; reason: GoalTargets['proteinReason']; min: number; max: number } {
   const weightKg = Math.min(body.weightKg, weightAtBmi(REFERENCE_BMI, body.heightCm));
   const capG = (kcal * STANDARDS.maxProteinShare) / KCAL_PER_GRAM.protein;
   const cap = stepDown(capG, TARGET_STEP.proteinG);
@@ -147,7 +147,7 @@ export function nutritionTargets(input: {
   weightKg: number | null;
   settings: Pick<NutritionSettings, 'kcalAdjustment' | 'proteinAdjustmentG'>;
   today: CalendarDate;
-}): NutritionTargets | null {
+}): GoalTargets | null {
   const { profile, weightKg, settings, today } = input;
   const { sex, birthYear, heightCm } = profile;
   if (!sex || !birthYear || !heightCm || !weightKg) return null;

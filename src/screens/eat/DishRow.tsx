@@ -59,14 +59,14 @@ export function DishRow({
   );
 }
 
-interface MealRowProps {
+interface PlannedDishProps {
   meal: Meal;
   planned: PlannedMeal | null;
   onAdd: () => void;
 }
 
 /** One of a day's four meals. It opens the recipe, or offers to add one. */
-export function MealRow({ meal, planned, onAdd }: MealRowProps): ReactElement {
+export function PlannedDishRow({ meal, planned, onAdd }: PlannedDishProps): ReactElement {
   const { t } = useTranslation();
   const overline = t(`words.meal.${meal}`);
   if (!planned) {

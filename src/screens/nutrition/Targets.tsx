@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KG_PER_LB, type NutritionTargets, TARGET_STEP } from '#domain';
+import { KG_PER_LB, type GoalTargets, TARGET_STEP } from '#domain';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Stepper } from '@/components/Stepper';
@@ -10,7 +10,7 @@ import { showNumber, showWeight } from '@/i18n/format';
 import { saveSettings } from './saveSettings';
 
 interface Props {
-  targets: NutritionTargets;
+  targets: GoalTargets;
   weightKg: number;
 }
 

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Scale from 'lucide-react-native/icons/scale';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   cookingMinutes,
@@ -21,6 +21,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { MacroColumns } from '@/components/MacroColumns';
 import { goBack, Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { chosenPlanOf, useNutritionTargets } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
@@ -41,11 +42,14 @@ const SLOT_SHEETS = { choose: MealPicker, servings: ServingsSheet, move: MoveShe
 export function PlannerScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const date = useDateParam('date');
+  const chosenDate = useDateParam('date');
+  // The screen and its day strip answer at once, and the day's meals follow that paint.
+  const isOpen = useDeferredValue(true, false);
+  const date = useDeferredValue(chosenDate);
   const { meal: mealParam } = useLocalSearchParams();
   const linkedMeal = MEALS.find((meal) => meal === mealParam);
   const targets = useNutritionTargets();
-  const planner = usePlanner(date);
+  const planner = usePlanner(weekStartOf(date));
   const [job, setJob] = useState<{ task: SlotTask; meal: Meal } | undefined>(
     linkedMeal && { task: 'choose', meal: linkedMeal },
   );
@@ -85,7 +89,11 @@ export function PlannerScreen(): ReactElement {
       }
       pinned={
         <>
-          <DayStrip week={week} chosen={date} onChoose={(to) => router.setParams({ date: to })} />
+          <DayStrip
+            week={week}
+            chosen={chosenDate}
+            onChoose={(to) => router.setParams({ date: to })}
+          />
           <Card inset>
             <MacroColumns values={totals} targets={targets} />
           </Card>
@@ -116,14 +124,16 @@ export function PlannerScreen(): ReactElement {
           onPress={() => planner.sizeDay(day, targets)}
         />
       )}
-      {MEALS.map((meal) => (
-        <SlotCard
-          key={meal}
-          place={{ day, meal }}
-          planner={planner}
-          onTask={(task) => setJob({ task, meal })}
-        />
-      ))}
+      {!isOpen && <Skeleton heights={MEALS.map(() => 140)} />}
+      {isOpen &&
+        MEALS.map((meal) => (
+          <SlotCard
+            key={meal}
+            place={{ day, meal }}
+            planner={planner}
+            onTask={(task) => setJob({ task, meal })}
+          />
+        ))}
       <Row spread>
         <Text variant="small" tone="soft">
           {t('eat.planner.cooking', { count: minutes })}

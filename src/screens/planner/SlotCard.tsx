@@ -13,7 +13,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette, space, TOUCH_SIZE } from '@/constants/theme';
-import { MealRow } from '../eat/DishRow';
+import { PlannedDishRow } from '../eat/DishRow';
 import { plannedMealAt } from '../eat/plannedMeal';
 import type { Planner } from './usePlanner';
 
@@ -49,7 +49,7 @@ export function SlotCard({ place, planner, onTask }: Props): ReactElement {
   const count = planned?.slot.servings;
   return (
     <Card edge={planned?.warning?.tone} style={planned && styles.withTools}>
-      <MealRow meal={place.meal} planned={planned} onAdd={() => onTask('choose')} />
+      <PlannedDishRow meal={place.meal} planned={planned} onAdd={() => onTask('choose')} />
       {count !== undefined && (
         <Row wrap spread gap={0} style={styles.tools}>
           <Tool

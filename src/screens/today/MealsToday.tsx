@@ -9,7 +9,7 @@ import { MacroColumns } from '@/components/MacroColumns';
 import { Section } from '@/components/Section';
 import { mealWeekOf, useMealState, useNutritionTargets } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
-import { MealRow } from '../eat/DishRow';
+import { PlannedDishRow } from '../eat/DishRow';
 import { openPlanner, openShoppingList } from '../eat/links';
 import { plannedMealAt } from '../eat/plannedMeal';
 
@@ -28,7 +28,7 @@ export function MealsToday(): ReactElement {
     >
       <Card>
         {MEALS.map((meal) => (
-          <MealRow
+          <PlannedDishRow
             key={meal}
             meal={meal}
             planned={plannedMealAt({ day, meal }, week, state)}
