@@ -63,6 +63,7 @@ export const motions: kit.Motions = {
     keys: rep({}, { ...onTiptoe, legL: { heel: 48 } }, raiseTempo),
   },
   'dumbbell-calf-raise': {
+    figure: 'female',
     view: [110, 4],
     props: [kit.dumbbells()],
     base: [feetParallel, { arms: atSides }],

@@ -47,7 +47,7 @@ const bandOverBack = kit.band(
 
 export const motions: kit.Motions = {
   'bodyweight-good-morning': {
-    view: [118, 16],
+    view: [96, 3],
     base: [
       standing,
       {
@@ -110,6 +110,7 @@ export const motions: kit.Motions = {
     }),
   },
   'dumbbell-romanian-deadlift': {
+    figure: 'female',
     view: [110, 8],
     props: [kit.dumbbells()],
     base: standing,

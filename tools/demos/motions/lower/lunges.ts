@@ -49,6 +49,7 @@ export const motions: kit.Motions = {
     keys: splitSquat,
   },
   'bulgarian-split-squat': {
+    figure: 'female',
     view: [-74, 8],
     props: [chairBehind],
     base: [standing, { arms: handsOnHips }],
@@ -67,6 +68,7 @@ export const motions: kit.Motions = {
     keys: kit.reverseLunge(),
   },
   'kettlebell-goblet-reverse-lunge': {
+    figure: 'female',
     view: [-58, 8],
     props: [bellByHorns],
     base: [standing, { arms: onHorns }],
@@ -86,6 +88,7 @@ export const motions: kit.Motions = {
       back: 1.3,
       via: [pose(strideAhead, { at: [0, 0.8, 0.43], legL: { heel: -14 }, legR: { heel: 26 } })],
     }),
+    poster: 0,
   },
   'lateral-lunge': {
     view: [18, 8],

@@ -30,6 +30,7 @@ export const motions: kit.Motions = {
     poster: 0,
   },
   'sumo-squat': {
+    figure: 'female',
     view: [22, 8],
     base: [sumoStance, { arms: kit.handsClasped }],
     keys: rep({}, { at: [0, 0.5, -0.13], pitch: 17, nod: -8 }, { out: 1.4 }),
@@ -95,6 +96,7 @@ export const motions: kit.Motions = {
     keys: uprightSquat,
   },
   'kettlebell-goblet-squat': {
+    figure: 'female',
     view: [44, 8],
     props: [bellByHorns],
     base: [squatStance, { arms: onHorns }],
