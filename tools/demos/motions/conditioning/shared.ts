@@ -5,13 +5,6 @@ export const runnersArms: kit.Pose = { arms: { raise: 0, spread: 8, bend: 88, cu
 /** The arms of a stride with the left knee forward. */
 export const leftStride: kit.Pose = { armL: { raise: -42 }, armR: { raise: 48 } };
 
-/** Fists by the cheeks. */
-export const fistsUp: kit.Arm = {
-  in: 'chest',
-  at: [0.11, 0.1, 0.24],
-  turn: 10,
-  pole: [0.25, -1, 0.1],
-  curl: 1,
-};
+export const onRightLeg: kit.Pose = { at: [-0.05, 0.92, 0], knees: 8 };
 
 export const reachingUp: kit.Pose = { arms: kit.armsOverhead };
