@@ -3,6 +3,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { runExpo } from './expo';
 import { filesAt } from './files';
+import { stampServiceWorker } from './stampServiceWorker';
 
 const OUTPUT = 'dist';
 const STAMP_FILE = `${OUTPUT}/.built-from`;
@@ -35,6 +36,7 @@ const stamp = hashOfInputs();
 if (!existsSync(STAMP_FILE) || readFileSync(STAMP_FILE, 'utf8') !== stamp) {
   console.log('Building the web app…');
   runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]);
+  stampServiceWorker(OUTPUT, stamp);
   precompress();
   writeFileSync(STAMP_FILE, stamp);
 }

@@ -70,7 +70,7 @@ export function useStartWorkout(): (
   workout: FittedWorkout,
   options?: StartOptions,
 ) => Promise<void> {
-  const { level, location: usualLocation, equipment, units } = useProfile();
+  const { units } = useProfile();
   const library = useExerciseLibrary();
   const history = useTrainingHistory();
   const today = useToday();
@@ -81,7 +81,7 @@ export function useStartWorkout(): (
     setActiveWorkout({
       logId: newId(),
       player: startPlayer({ workout, suggestions, planDay }, Date.now()),
-      setup: { level, location: location ?? usualLocation, equipment },
+      location,
     });
     router.push('/player');
   };

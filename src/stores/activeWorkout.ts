@@ -1,14 +1,37 @@
 import { create } from 'zustand';
-import { type PlayerState, restorePlayer, type TrainingSetup } from '#domain';
+import {
+  type LogEntry,
+  type PlayerState,
+  restorePlayer,
+  type TrainingLocation,
+  type UnitSystem,
+} from '#domain';
 import type { Folder } from '@/services/storage/folder';
+
+/** A set as it stands in the log form, valid or not, with the entry that it started from. */
+export interface TypedSet {
+  entry: LogEntry;
+  weight: string;
+  /** Reps, or seconds for a timed set. */
+  amount: string;
+}
+
+export interface TypedLog {
+  /** What the weights were typed in. */
+  units: UnitSystem;
+  sets: TypedSet[];
+  rpe: number | null;
+}
 
 /** The one workout that is under way on this device, or finished and waiting to be logged. */
 export interface ActiveWorkout {
   /** Fixed from the start, so that saving twice can only make one log. */
   logId: string;
   player: PlayerState;
-  /** Today's place and equipment, which swaps must fit. */
-  setup: TrainingSetup;
+  /** Today's place, which swaps must fit, if it isn't the usual one. */
+  location?: TrainingLocation;
+  /** Set once the log form has been changed. */
+  typed?: TypedLog;
 }
 
 const STORED_NAME = 'active';

@@ -1,4 +1,4 @@
-import type { LogEntry, SuggestionReason, UnitSystem } from '#domain';
+import type { LogEntry, SetInView, SuggestionReason, UnitSystem } from '#domain';
 import { t } from '@/i18n';
 import { showWeight } from '@/i18n/format';
 
@@ -35,4 +35,18 @@ export function showSets(sets: readonly SetFigures[], units: UnitSystem): string
     else runs.push([set]);
   }
   return runs.map((run) => showAtOneWeight(run, units)).join(' · ');
+}
+
+/** What a set asks for, such as "20 kg × 12" or "30 s each side". */
+export function showTarget({ block, target }: SetInView, units: UnitSystem): string {
+  const amount = showSet({ ...target, workSec: block.workSec ?? undefined }, units);
+  return block.perSide ? t('player.eachSide', { amount }) : amount;
+}
+
+/** "0:40", "12:05" or "1:02:05". */
+export function showClock(seconds: number): string {
+  const twoDigits = (value: number): string => String(Math.floor(value) % 60).padStart(2, '0');
+  const hours = Math.floor(seconds / 3600);
+  const start = hours > 0 ? `${hours}:${twoDigits(seconds / 60)}` : Math.floor(seconds / 60);
+  return `${start}:${twoDigits(seconds)}`;
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ToastHost } from '@/components/toast';
 import { t } from '@/i18n';
 import { loadFonts } from '@/services/fonts';
+import { keepAppForOffline } from '@/services/offlineShell';
 import { resumeSignIn } from '@/stores/accountLifecycle';
 import { useConfirmationStore } from '@/stores/confirmation';
 import { useSessionStore } from '@/stores/session';
@@ -28,6 +29,7 @@ export function RootLayout(): ReactElement | null {
     void Promise.allSettled([loadFonts(), resumeSignIn()]).then(() => {
       setReady(true);
       SplashScreen.hide();
+      keepAppForOffline();
     });
   }, []);
 

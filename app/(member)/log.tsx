@@ -1,0 +1,1 @@
+export { LogSessionScreen as default } from '@/screens/log/LogSessionScreen';

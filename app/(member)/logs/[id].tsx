@@ -1,0 +1,1 @@
+export { SavedLogScreen as default } from '@/screens/log/SavedLogScreen';

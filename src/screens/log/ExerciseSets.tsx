@@ -1,0 +1,95 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { type LogEntry, MAX_SETS_PER_EXERCISE, type UnitSystem } from '#domain';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Picture } from '@/components/Picture';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/toast';
+import { space } from '@/constants/theme';
+import { useExerciseLibrary } from '@/hooks/useTraining';
+import { pictureUrl } from '@/services/api/mediaUrl';
+import type { TypedSet } from '@/stores/activeWorkout';
+import { typedSet } from './logForm';
+import { SetRow } from './SetRow';
+
+interface Props {
+  /** What a first set of this exercise starts as. */
+  template: LogEntry;
+  /** The whole log's, of which this card shows its own. */
+  sets: readonly TypedSet[];
+  units: UnitSystem;
+  isChecked: boolean;
+  onEdit: (edit: (sets: TypedSet[]) => TypedSet[]) => void;
+}
+
+export function ExerciseSets({ template, sets, units, isChecked, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const exercise = useExerciseLibrary().byId.get(template.exerciseId);
+  const [wasRefused, setWasRefused] = useState(false);
+  const name = exercise?.name ?? t('player.log.unknownExercise');
+  const own = sets.filter(({ entry }) => entry.exerciseId === template.exerciseId);
+  const isFull = own.length >= MAX_SETS_PER_EXERCISE;
+  const sides = exercise?.perSide ? t('player.log.perSide') : undefined;
+
+  function add(): void {
+    setWasRefused(isFull);
+    if (!isFull) onEdit((all) => [...all, { ...(own.at(-1) ?? typedSet(template, units)) }]);
+  }
+
+  function remove(set: TypedSet): void {
+    const place = sets.indexOf(set);
+    onEdit((all) => all.filter((other) => other !== set));
+    showToast(t('player.log.setRemoved'), {
+      onUndo: () => onEdit((all) => [...all.slice(0, place), set, ...all.slice(place)]),
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={name}
+        detail={own.length === 0 ? t('player.log.noSets') : sides}
+        leading={<Picture source={pictureUrl(exercise?.posterKey ?? null, 'small')} size={44} />}
+        trailing={
+          <Button
+            kind="quiet"
+            compact
+            glyph={Plus}
+            label={t('player.log.addSet')}
+            aria-label={t('player.log.addSetTo', { name })}
+            onPress={add}
+            style={styles.add}
+          />
+        }
+      />
+      {wasRefused && isFull && (
+        <Text role="alert" variant="small" tone="danger">
+          {t('player.log.tooManySets', { most: MAX_SETS_PER_EXERCISE })}
+        </Text>
+      )}
+      {own.map((set, index) => (
+        <SetRow
+          key={index}
+          name={name}
+          number={index + 1}
+          set={set}
+          units={units}
+          isChecked={isChecked}
+          onChange={(changed) =>
+            onEdit((all) => all.map((other) => (other === set ? changed : other)))
+          }
+          onRemove={() => remove(set)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.small },
+  add: { marginRight: -space.gap, gap: space.tight },
+});

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  MAX_REPS,
+  nextLoadDown,
+  nextLoadUp,
+  type PlayerView,
+  type Rack,
+  type SetInView,
+  type SetTarget,
+} from '#domain';
+import { Column } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { showWeight } from '@/i18n/format';
+import { sendToPlayer } from '@/stores/workoutRunner';
+import { BigFigure } from './BigFigure';
+import { FigureStepper } from './FigureStepper';
+import { showClock } from './setWording';
+
+function editing(values: Partial<SetTarget>): () => void {
+  return () => sendToPlayer({ type: 'editSet', ...values });
+}
+
+function RepCount({ current, onType }: { current: SetInView; onType: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { reps } = current.target;
+  const unit = t('player.repsUnit', { count: reps });
+  const words = current.block.perSide ? t('player.eachSide', { amount: unit }) : unit;
+  return (
+    <FigureStepper
+      what={t('player.log.reps').toLowerCase()}
+      figure={`${reps} ${words}`}
+      onDown={reps > 0 ? editing({ reps: reps - 1 }) : null}
+      onUp={reps < MAX_REPS ? editing({ reps: reps + 1 }) : null}
+      onType={onType}
+    >
+      <BigFigure size={72}>{reps}</BigFigure>
+      <Text variant="section" tone="soft" style={styles.unit}>
+        {words}
+      </Text>
+    </FigureStepper>
+  );
+}
+
+interface WeightProps {
+  weightKg: number | null;
+  rack: Rack;
+  onType: () => void;
+}
+
+function Weight({ weightKg, rack, onType }: WeightProps): ReactElement {
+  const { t } = useTranslation();
+  const kg = weightKg ?? 0;
+  const [down, up] = [nextLoadDown(kg, rack), nextLoadUp(kg, rack)];
+  const figure = weightKg === null ? t('player.addWeight') : showWeight(weightKg, rack.units);
+  return (
+    <FigureStepper
+      what={t('player.log.weight').toLowerCase()}
+      figure={figure}
+      onDown={down === kg ? null : editing({ weightKg: down })}
+      onUp={up === kg ? null : editing({ weightKg: up })}
+      onType={onType}
+    >
+      <BigFigure size={weightKg === null ? 22 : 36} tone={weightKg === null ? 'warning' : 'text'}>
+        {figure}
+      </BigFigure>
+    </FigureStepper>
+  );
+}
+
+/** The clock of a timed set or the count of a counted one, and its weight. */
+export function WorkPanel({
+  view,
+  onType,
+}: {
+  view: PlayerView;
+  onType: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { current, remainingSec, step, status } = view;
+  const { rack } = current.suggestion;
+  const caption =
+    status === 'paused' ? t('player.paused') : step.side && t(`player.sides.${step.side}`);
+  return (
+    <Column gap={0}>
+      {remainingSec === null ? (
+        <RepCount current={current} onType={onType} />
+      ) : (
+        <>
+          <BigFigure role="timer" size={96} tone={status === 'paused' ? 'soft' : 'action'}>
+            {showClock(remainingSec)}
+          </BigFigure>
+          {!!caption && (
+            <Text variant="section" centred aria-live="polite" style={styles.caption}>
+              {caption}
+            </Text>
+          )}
+        </>
+      )}
+      {rack && <Weight weightKg={current.target.weightKg} rack={rack} onType={onType} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { flexShrink: 1 },
+  caption: { marginTop: -space.small },
+});
