@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface Props<Value> extends OptionsProps<Value> {
   label: string;
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

@@ -1,4 +1,5 @@
 export * from './checklist';
 export * from './generate';
+export { leftoversCookedBefore } from './lines';
 export * from './merge';
 export * from './records';

@@ -33,6 +33,18 @@ export function cookingsInRange(weeks: readonly PlannedWeek[], range: ListRange)
     .filter(({ use }) => use.date >= range.from && use.date <= range.to);
 }
 
+/** Meals eaten within the range but cooked before it, for which its list buys nothing. */
+export function leftoversCookedBefore(range: ListRange, week: PlannedWeek): MealSlot[] {
+  const dateOf = (day: number): CalendarDate => addDays(week.weekStart, day - 1);
+  return week.slots.filter(
+    ({ day, leftoverOf }) =>
+      leftoverOf &&
+      dateOf(leftoverOf.day) < range.from &&
+      dateOf(day) >= range.from &&
+      dateOf(day) <= range.to,
+  );
+}
+
 interface Need extends Ingredient {
   unroundedQty: number;
   use: LineUse;

@@ -39,6 +39,7 @@ export const shopping = {
     pickLast: 'Now tap the last day.',
     planFor: 'Plan for the week of {{date}}',
     planHint: 'The week will follow the plan that you shop for.',
+    unbought: 'Not on this list, as they are leftovers of an earlier day: {{meals}}.',
     preset: {
       week: 'Whole week',
       rest: 'From today',

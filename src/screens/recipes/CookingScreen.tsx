@@ -10,7 +10,7 @@ import { goBack, listPadding, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
-import { showServings } from './amounts';
+import { showServings, showStep } from './amounts';
 import { servingsIn } from './batch';
 import { namedIngredients } from './cook/namedIngredients';
 import { IngredientList } from './IngredientList';
@@ -58,7 +58,7 @@ function Cooking({ recipe }: RecipeProps): ReactElement {
         <Text role="status" variant="section" tone="action">
           {step ? t('recipes.cook.step', { number: page, total }) : t('recipes.cook.getReady')}
         </Text>
-        {!!step && <Text style={styles.step}>{step}</Text>}
+        {!!step && <Text style={styles.step}>{showStep(step)}</Text>}
         {needed.length > 0 && (
           <Card style={styles.amounts}>
             <Text variant="label" tone="soft">

@@ -19,3 +19,8 @@ export function showServings(servings: number): string {
   const count = pluralCount(servings);
   return t('recipes.detail.servingCount', { value: withFraction(servings), count });
 }
+
+/** A step's words, with no line break between a temperature and its unit. */
+export function showStep(step: string): string {
+  return step.replaceAll(' °', '\u00a0°');
+}

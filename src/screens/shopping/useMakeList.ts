@@ -3,6 +3,7 @@ import {
   type CalendarDate,
   generateShoppingList,
   type ListRange,
+  type MealState,
   type MealWeekChoice,
   weekStartOf,
   type WithId,
@@ -18,6 +19,11 @@ import { touchesWeek } from './weekList';
 /** `newChoices` are weeks whose plan changes along with the list. */
 export type MakeList = (range: ListRange, newChoices?: WithId<MealWeekChoice>[]) => Promise<void>;
 
+export function withChoices(state: MealState, newChoices: WithId<MealWeekChoice>[]): MealState {
+  const kept = state.choices.filter((choice) => !newChoices.some(({ id }) => id === choice.id));
+  return { ...state, choices: [...kept, ...newChoices] };
+}
+
 /** Makes or remakes a list and shows it, from the screen of `shownWeek`. A refusal saves nothing. */
 export function useMakeList(shownWeek: CalendarDate): MakeList {
   const state = useMealState();
@@ -25,7 +31,7 @@ export function useMakeList(shownWeek: CalendarDate): MakeList {
 
   return async (range, newChoices = []) => {
     const lists = recordsOf('shoppingList').all();
-    const chosen = { ...state, choices: [...newChoices, ...state.choices] };
+    const chosen = withChoices(state, newChoices);
     const result = generateShoppingList(range, chosen, { lists, now: Date.now() });
     if (result.status === 'locked' && !fullAccess) return router.push('/paywall');
     // A new subscriber's recipes also read as locked until they have been fetched.

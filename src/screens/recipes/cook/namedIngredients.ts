@@ -19,11 +19,11 @@ export function namedIngredients<Item extends { name: string }>(
   step: string,
   ingredients: readonly Item[],
 ): Item[] {
-  const said = new Set(wordsOf(step));
+  const said = ` ${wordsOf(step).join(' ')} `;
   const matches = ingredients.map((ingredient) => {
     const name = wordsOf(ingredient.name);
-    const words = name.filter((word) => said.has(word));
-    return { ingredient, words, isWhole: words.length === name.length };
+    const words = name.filter((word) => said.includes(` ${word} `));
+    return { ingredient, words, isCertain: said.includes(` ${name.slice(-2).join(' ')} `) };
   });
   const isOutdone = (words: string[]): boolean =>
     matches.some(
@@ -32,8 +32,8 @@ export function namedIngredients<Item extends { name: string }>(
     );
   return matches
     .filter(
-      ({ words, isWhole }) =>
-        isWhole || (words.some((word) => !DESCRIBING_WORDS.has(word)) && !isOutdone(words)),
+      ({ words, isCertain }) =>
+        isCertain || (words.some((word) => !DESCRIBING_WORDS.has(word)) && !isOutdone(words)),
     )
     .map(({ ingredient }) => ingredient);
 }

@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { radii, space, tintOf } from '@/constants/theme';
+import { showStep } from '../amounts';
 
 export function Method({ steps }: { steps: readonly string[] }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function Method({ steps }: { steps: readonly string[] }): ReactElement {
                 {index + 1}
               </Text>
             </View>
-            <Text style={styles.words}>{step}</Text>
+            <Text style={styles.words}>{showStep(step)}</Text>
           </Row>
         ))}
       </Column>

@@ -41,8 +41,8 @@ export function RecipeTile({ recipe }: RecipeProps): ReactElement {
         </Text>
         {conflict?.reason === 'allergen' && (
           <Row gap={space.tight}>
-            <Icon glyph={TriangleAlert} tone="warning" size={12} />
-            <Text variant="tag" tone="warning" style={styles.warning}>
+            <Icon glyph={TriangleAlert} tone="danger" size={12} />
+            <Text variant="tag" tone="danger" style={styles.warning}>
               {showConflict(conflict, { eater, library })}
             </Text>
           </Row>
@@ -50,9 +50,13 @@ export function RecipeTile({ recipe }: RecipeProps): ReactElement {
       </Column>
       <Row spread wrap gap={space.tight} style={styles.marks}>
         <Tag tone="text" glyph={Clock} label={t('units.minutes', { count: recipe.prepMin })} />
-        {recipe.locked && <Tag tone="warning" glyph={Lock} label={t('common.locked')} />}
+        {recipe.locked && (
+          <View role="img" aria-label={t('common.locked')} style={styles.disc}>
+            <Icon glyph={Lock} tone="warning" size={14} />
+          </View>
+        )}
         {isFavourite && !recipe.locked && (
-          <View role="img" aria-label={t('recipes.favourite')} style={styles.heart}>
+          <View role="img" aria-label={t('recipes.favourite')} style={styles.disc}>
             <Icon glyph={Heart} tone="action" size={14} filled />
           </View>
         )}
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
   words: { padding: 10 },
   warning: { flexShrink: 1 },
   marks: { position: 'absolute', top: space.small, left: space.small, right: space.small },
-  heart: { padding: 5, borderRadius: radii.pill, backgroundColor: palette.page },
+  disc: { padding: 5, borderRadius: radii.pill, backgroundColor: palette.page },
 });

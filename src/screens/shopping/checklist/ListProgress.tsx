@@ -8,8 +8,9 @@ import { isBought } from '../wording';
 
 export function ListProgress({ checklist }: { checklist: Checklist }): ReactElement {
   const { t } = useTranslation();
-  const { aisles, checkedCount: done, totalCount: total } = checklist;
+  const { aisles, totalCount: total } = checklist;
   const count = aisles.flatMap(({ rows }) => rows).filter((row) => !isBought(row)).length;
+  const done = total - count;
   const tone = count === 0 ? 'done' : 'action';
   return (
     <>

@@ -7,9 +7,9 @@ import {
   MAX_LIST_DAYS,
   weekStartOf,
 } from '#domain';
-import { ChooseOne } from '@/components/Choose';
 import { DayGrid } from '@/components/DayGrid';
 import { Field } from '@/components/Field';
+import { Segments } from '@/components/Segments';
 import { useToday } from '@/hooks/useProfile';
 import { showRange } from '../wording';
 import { presetsFor } from './presets';
@@ -45,8 +45,7 @@ export function RangePicker({ week, range, error, onChange }: Props): ReactEleme
 
   return (
     <>
-      <ChooseOne
-        hideLabel
+      <Segments
         label={t('shopping.setup.days')}
         options={presets.map(({ name }) => name)}
         labelOf={(name) => t(`shopping.setup.preset.${name}`)}

@@ -4,16 +4,19 @@ import {
   type CalendarDate,
   datesInRange,
   type ListRange,
+  leftoversCookedBefore,
   listRangeSchema,
   weekStartOf,
 } from '#domain';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChooseOne } from '@/components/Choose';
 import { Sheet } from '@/components/Sheet';
-import { chosenPlanOf, useMealState } from '@/hooks/useMealWeek';
+import { chosenPlanOf, mealWeekOf, useMealState } from '@/hooks/useMealWeek';
 import { showDate } from '@/i18n/format';
 import { fieldErrors } from '@/i18n/validation';
-import type { MakeList } from '../useMakeList';
+import { showList, showPlace } from '../../eat/wording';
+import { type MakeList, withChoices } from '../useMakeList';
 import { wholeWeek } from '../weekList';
 import { RangePicker } from './RangePicker';
 
@@ -40,10 +43,15 @@ export function SetupSheet({ week, current, onMake, onClose }: Props): ReactElem
     return { monday, followed, ownIds, chosen: picked[monday] ?? followed };
   });
 
+  const newChoices = weeks
+    .filter(({ chosen, followed }) => chosen !== followed)
+    .map(({ monday, chosen }) => ({ id: monday, mealPlanId: chosen === COACH ? null : chosen }));
+  const firstWeek = mealWeekOf(range.from, withChoices(state, newChoices));
+  const unbought = leftoversCookedBefore(range, firstWeek).map((slot) =>
+    showPlace(firstWeek.weekStart, slot),
+  );
+
   function make(): void {
-    const newChoices = weeks
-      .filter(({ chosen, followed }) => chosen !== followed)
-      .map(({ monday, chosen }) => ({ id: monday, mealPlanId: chosen === COACH ? null : chosen }));
     onClose();
     void onMake(range, newChoices);
   }
@@ -66,6 +74,9 @@ export function SetupSheet({ week, current, onMake, onClose }: Props): ReactElem
             onChange={(planId) => setPicked({ ...picked, [monday]: planId })}
           />
         ))}
+      {unbought.length > 0 && (
+        <Banner tone="soft" message={t('shopping.setup.unbought', { meals: showList(unbought) })} />
+      )}
       <Button
         label={t(current ? 'shopping.update' : 'shopping.empty.make')}
         disabled={error !== undefined}
