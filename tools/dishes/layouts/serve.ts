@@ -43,6 +43,10 @@ function place(scene: Scene, portion: Portion, at: Point, placing?: Placing): vo
   });
 }
 
+function isBroad(portion: Portion): boolean {
+  return portion.width > 36 && portion.length > 60;
+}
+
 /** Tosses several foods together over an area, sharing `coverage` by their amounts. */
 export function scatter(
   scene: Scene,
@@ -56,9 +60,8 @@ export function scatter(
   const drops = portions.flatMap((portion) => {
     const count = piecesToCover(scene, portion, area, (coverage * (portion.amount ?? 1)) / total);
     const room = inset(area, clearance(scene, portion) * 0.8);
-    // Leaves go down first and the leading food last, so that neither hides nor is hidden.
-    const priority =
-      portion.width > 36 && portion.length > 60 ? -0.5 : portion === portions[0] ? 0.4 : 0;
+    // Broad pieces go down first and the leading food last, so that neither hides nor is hidden.
+    const priority = portion === portions[0] ? 0.4 : isBroad(portion) ? -0.5 : 0;
     return spacedPoints(room, count, scene.dice, taken).map((at) => ({
       portion,
       at,
