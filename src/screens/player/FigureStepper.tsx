@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
-import { space, TOUCH_SIZE } from '@/constants/theme';
+import { TOUCH_SIZE } from '@/constants/theme';
 
 interface Props {
   what: string;
@@ -42,7 +42,7 @@ export function FigureStepper({
         onPress={onType}
         style={styles.figure}
       >
-        {children}
+        <Row style={styles.words}>{children}</Row>
       </Touchable>
       <IconButton
         raised
@@ -59,9 +59,7 @@ const styles = StyleSheet.create({
   figure: {
     flex: 1,
     minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'baseline',
     justifyContent: 'center',
-    gap: space.small,
   },
+  words: { alignItems: 'baseline', justifyContent: 'center' },
 });

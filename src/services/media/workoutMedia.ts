@@ -7,7 +7,7 @@ import {
 } from '#domain';
 
 /** The starter files' average sizes. */
-const USUAL_BYTES = { demo: 80_000, cue: 15_000 };
+const USUAL_BYTES = { demo: 85_000, cue: 15_000 };
 
 function commonCueKey(name: string): string {
   return `cues/common/${name}.mp3`;
