@@ -17,3 +17,8 @@ export function failureMessage(failure: unknown): string {
   if (failure instanceof StoreUnreachable) return t('errors.storeUnreachable');
   return t('errors.unexpected');
 }
+
+/** True for a fault in the app, as against bad input, no signal or a full device. */
+export function isUnexpected(failure: unknown): boolean {
+  return failureMessage(failure) === t('errors.unexpected');
+}

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { showToast } from '@/components/toast';
-import { failureMessage } from './failureMessage';
+import { reportFailure } from '@/services/crash/crashReports';
+import { failureMessage, isUnexpected } from './failureMessage';
 
 /** Runs a save or a request, and tells the member if it fails. Resolves to whether it worked. */
 export async function attempt(work: () => Promise<unknown>): Promise<boolean> {
@@ -8,6 +9,7 @@ export async function attempt(work: () => Promise<unknown>): Promise<boolean> {
     await work();
     return true;
   } catch (failure) {
+    if (isUnexpected(failure)) reportFailure(failure);
     showToast(failureMessage(failure), { tone: 'danger' });
     return false;
   }

@@ -8,17 +8,21 @@ import { closeActiveWorkout, openActiveWorkout } from './activeWorkout';
 import { closeCatalogue, openCatalogue } from './catalogue';
 import { useConnectionStore } from './connection';
 import { closeDownloads, openDownloads } from './downloads';
+import { closePhotoQueue, openPhotoQueue } from './photoQueue';
 import { closeRecords, openRecords } from './records';
+import { followReminderTime } from './reminder';
 import { currentAccount, currentFolders, useSessionStore } from './session';
 import { startSyncLoop } from './syncLoop';
 import { openVoiceSettings } from './voiceSettings';
 
 let stopSyncLoop: (() => void) | null = null;
+let stopReminder: (() => void) | null = null;
 
 async function openAccount(token: string, account: Account): Promise<void> {
   const folders = accountFolders(account.user.id);
   await Promise.all([
     openRecords(folders),
+    openPhotoQueue(folders.bulk.within('photos')),
     openCatalogue(folders.bulk.within('catalogue')),
     openActiveWorkout(folders.bulk.within('workout')),
     openVoiceSettings(folders.bulk.within('workout')),
@@ -29,10 +33,13 @@ async function openAccount(token: string, account: Account): Promise<void> {
   useConnectionStore.setState({ online: true, syncFailure: null });
   useSessionStore.setState({ status: 'signedIn', account, storeReached: false });
   stopSyncLoop = startSyncLoop();
+  stopReminder = followReminderTime();
 }
 
 async function closeAccount(): Promise<void> {
   stopSyncLoop?.();
+  stopReminder?.();
+  closePhotoQueue();
   setCredentials(null);
   closeRecords();
   closeCatalogue();
@@ -42,6 +49,8 @@ async function closeAccount(): Promise<void> {
 
 /** Opens the account that was last signed in, from the device alone. */
 export async function resumeSignIn(): Promise<void> {
+  // The root layout mounts again after a crash, with the account still open.
+  if (useSessionStore.getState().status === 'signedIn') return;
   try {
     const saved = await readSignIn();
     if (saved) await openAccount(saved.token, saved.account);

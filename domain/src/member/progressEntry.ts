@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { boundedNumber, dateSchema, mediaKeySchema, optionalText } from '../primitives';
+import {
+  boundedNumber,
+  type CalendarDate,
+  dateSchema,
+  mediaKeySchema,
+  optionalText,
+} from '../primitives';
 import { bodyWeightSchema } from './profile';
 
 export const MEASUREMENT_CM = { min: 20, max: 250 } as const;
@@ -22,4 +28,28 @@ export function latestWeightKg(entries: readonly ProgressEntry[]): number | null
     if (entry.weightKg !== null && (!latest || entry.date >= latest.date)) latest = entry;
   }
   return latest?.weightKg ?? null;
+}
+
+export const BODY_MEASURES = ['weightKg', 'waistCm', 'hipsCm', 'chestCm'] as const;
+export type BodyMeasure = (typeof BODY_MEASURES)[number];
+
+export interface Reading {
+  date: CalendarDate;
+  value: number;
+}
+
+/** One a day, oldest first. Of two on one day the later in `entries` counts. */
+export function readingsOf(entries: readonly ProgressEntry[], measure: BodyMeasure): Reading[] {
+  const byDate = new Map<CalendarDate, number>();
+  for (const { date, [measure]: value } of entries) {
+    if (value !== null) byDate.set(date, value);
+  }
+  return [...byDate]
+    .map(([date, value]) => ({ date, value }))
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
+/** The schema allows a blank entry, since its photo may still be waiting to upload. */
+export function isBlankEntry(entry: ProgressEntry): boolean {
+  return !entry.photoKey && !entry.note && BODY_MEASURES.every((name) => entry[name] === null);
 }

@@ -1,12 +1,94 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useStreak } from '@/hooks/useTraining';
+import { showNumber } from '@/i18n/format';
+import { SyncNotice } from '../shell/SyncNotice';
+import { StatRow } from '../train/StatRow';
+import { NoEntries, NoWorkouts } from './emptyStates';
+import { GoalCard } from './GoalCard';
+import { MeasureChart } from './MeasureChart';
+import { PhotoGallery } from './PhotoGallery';
+import { EntryRow, LogRow } from './rows';
+import { useNewestEntries, useNewestLogs } from './useTimeline';
+
+const RECENT_ROWS = 3;
+
+function Recent({
+  title,
+  allAt,
+  children,
+}: {
+  title: string;
+  allAt: string;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section
+      title={title}
+      action={{ label: t('progress.seeAll'), onPress: () => router.push(allAt) }}
+    >
+      <Card>{children}</Card>
+    </Section>
+  );
+}
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
+  const entries = useNewestEntries();
+  const logs = useNewestLogs();
+  const streak = useStreak();
   return (
-    <Screen tab title={t('tabs.progress')}>
-      {null}
+    <Screen
+      tab
+      title={t('tabs.progress')}
+      actions={
+        <Button
+          compact
+          glyph={Plus}
+          label={t('progress.add')}
+          onPress={() => router.push('/entries/new')}
+        />
+      }
+    >
+      <SyncNotice />
+      <StatRow
+        stats={[
+          { label: t('progress.stats.workouts'), value: showNumber(logs.length) },
+          { label: t('progress.stats.streak'), value: showNumber(streak.current) },
+          { label: t('progress.stats.longest'), value: showNumber(streak.longest) },
+        ]}
+      />
+      <GoalCard />
+      {entries.length > 0 ? <MeasureChart /> : <NoEntries />}
+      <AfterFirstPaint>
+        {entries.length > 0 && (
+          <>
+            <PhotoGallery entries={entries} />
+            <Recent title={t('progress.entries.title')} allAt="/entries">
+              {entries.slice(0, RECENT_ROWS).map((entry) => (
+                <EntryRow key={entry.id} entry={entry} />
+              ))}
+            </Recent>
+          </>
+        )}
+        {logs.length > 0 ? (
+          <Recent title={t('progress.history.recent')} allAt="/history">
+            {logs.slice(0, RECENT_ROWS).map((log) => (
+              <LogRow key={log.id} log={log} />
+            ))}
+          </Recent>
+        ) : (
+          <NoWorkouts />
+        )}
+      </AfterFirstPaint>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ToastHost } from '@/components/toast';
 import { t } from '@/i18n';
+import { startCrashReports } from '@/services/crash/crashReports';
 import { loadFonts } from '@/services/fonts';
 import { keepAppForOffline } from '@/services/offlineShell';
 import { resumeSignIn } from '@/stores/accountLifecycle';
@@ -13,6 +14,7 @@ import { useConfirmationStore } from '@/stores/confirmation';
 import { useSessionStore } from '@/stores/session';
 import { NAVIGATION_THEME, STACK_OPTIONS } from './navigationTheme';
 
+startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 function ConfirmationHost(): ReactElement | null {

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { space } from '@/constants/theme';
 import { requestSignInCode } from '@/services/api/account';
+import { AppleButton } from './AppleButton';
 import { useSubmit } from './useSubmit';
 
 interface Props {
@@ -58,6 +59,7 @@ export function EmailStep({ knownEmail, onSent }: Props): ReactElement {
           enterKeyHint="send"
         />
         <Button label={t('signIn.sendCode')} busy={busy} onPress={sendCode} />
+        <AppleButton />
       </Column>
     </>
   );

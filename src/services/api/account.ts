@@ -1,4 +1,4 @@
-import type { Account, CodeReply, SignInReply } from '#domain';
+import type { Account, AppleSignIn, CodeReply, SignInMethods, SignInReply } from '#domain';
 import { http } from './client';
 
 export async function requestSignInCode(email: string): Promise<CodeReply> {
@@ -15,4 +15,24 @@ export async function revokeToken(): Promise<void> {
 
 export async function fetchAccount(): Promise<Account> {
   return (await http.get<Account>('/me')).data;
+}
+
+export async function fetchSignInMethods(): Promise<SignInMethods> {
+  return (await http.get<SignInMethods>('/auth/methods')).data;
+}
+
+export async function verifyAppleSignIn(proof: AppleSignIn): Promise<SignInReply> {
+  return (await http.post<SignInReply>('/auth/apple', proof)).data;
+}
+
+export async function renameAccount(displayName: string): Promise<Account> {
+  return (await http.patch<Account>('/me', { displayName })).data;
+}
+
+export async function fetchDataExport(): Promise<object> {
+  return (await http.get<object>('/me/export')).data;
+}
+
+export async function eraseAccount(): Promise<void> {
+  await http.delete('/me');
 }

@@ -1,0 +1,1 @@
+export { AllEntriesScreen as default } from '@/screens/progress/historyScreens';

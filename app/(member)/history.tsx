@@ -1,0 +1,1 @@
+export { WorkoutHistoryScreen as default } from '@/screens/progress/historyScreens';

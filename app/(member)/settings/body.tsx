@@ -1,0 +1,1 @@
+export { BodySettingsScreen as default } from '@/screens/settings/BodySettingsScreen';

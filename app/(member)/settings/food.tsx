@@ -1,0 +1,1 @@
+export { FoodSettingsScreen as default } from '@/screens/settings/FoodSettingsScreen';

@@ -1,0 +1,1 @@
+export { TrainingSettingsScreen as default } from '@/screens/settings/TrainingSettingsScreen';

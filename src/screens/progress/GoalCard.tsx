@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goalStatus } from '#domain';
+import { Card } from '@/components/Card';
+import { Column } from '@/components/Layout';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { useNutritionTargets } from '@/hooks/useMealWeek';
+import { useProfile, useToday } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
+import { showWeight } from '@/i18n/format';
+
+export function GoalCard(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const entries = useRecords('progressEntry');
+  const logs = useRecords('sessionLog');
+  const kcalReason = useNutritionTargets()?.kcalReason ?? null;
+  const { recentWorkouts, target, guidance } = goalStatus(
+    { profile, entries, logs, kcalReason },
+    useToday(),
+  );
+  const standing = target
+    ? t(target.remainingKg > 0 ? 'progress.goal.toGo' : 'progress.goal.reached', {
+        remaining: showWeight(target.remainingKg, profile.units),
+        target: showWeight(target.targetKg, profile.units),
+      })
+    : t('progress.goal.recent', { count: recentWorkouts });
+  return (
+    <Card edge={guidance === 'losingFast' ? 'warning' : 'action'}>
+      <Column gap={2}>
+        <Text variant="label" tone="soft">
+          {t('progress.goal.label')}
+        </Text>
+        <Text variant="section">{t(`words.goal.${profile.goal}`)}</Text>
+        <Text variant="smallStrong" tone="action">
+          {standing}
+        </Text>
+      </Column>
+      {target && <ProgressBar share={target.share} />}
+      <Text tone="soft">{t(`progress.guidance.${guidance}`)}</Text>
+    </Card>
+  );
+}

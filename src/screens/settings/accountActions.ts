@@ -1,0 +1,50 @@
+import type { CalendarDate } from '#domain';
+import { showToast } from '@/components/toast';
+import { t } from '@/i18n';
+import { eraseAccount, fetchDataExport } from '@/services/api/account';
+import { saveJsonFile } from '@/services/saveJsonFile';
+import { leaveAccount } from '@/stores/accountLifecycle';
+import { useActiveWorkoutStore } from '@/stores/activeWorkout';
+import { askToConfirm } from '@/stores/confirmation';
+import { usePhotoQueueStore } from '@/stores/photoQueue';
+import { syncRecords, useRecordsStore } from '@/stores/records';
+
+export async function exportMyData(today: CalendarDate): Promise<void> {
+  await syncRecords();
+  const json = JSON.stringify(await fetchDataExport(), null, 2);
+  await saveJsonFile(`home-workout-meal-plan-${today}.json`, json);
+}
+
+/** What signing out would lose, in words; empty if nothing. */
+function describeUnsentWork(): string {
+  const { unsent, refused } = useRecordsStore.getState();
+  const count = unsent + refused.length + Object.keys(usePhotoQueueStore.getState().waiting).length;
+  const losses: string[] = [];
+  if (count > 0) losses.push(t('settings.signOut.unsent', { count }));
+  if (useActiveWorkoutStore.getState().active) losses.push(t('settings.signOut.workout'));
+  return losses.join(' ');
+}
+
+export async function signOutWithCare(): Promise<void> {
+  const message = describeUnsentWork();
+  const question = {
+    title: t('settings.signOut.question'),
+    message,
+    confirmLabel: t('settings.signOut.confirm'),
+    destructive: true,
+  };
+  if (!message || (await askToConfirm(question))) await leaveAccount();
+}
+
+export async function deleteMyAccount(): Promise<void> {
+  const isSure = await askToConfirm({
+    title: t('settings.delete.question'),
+    message: t('settings.delete.message'),
+    confirmLabel: t('settings.delete.confirm'),
+    destructive: true,
+  });
+  if (!isSure) return;
+  await eraseAccount();
+  await leaveAccount();
+  showToast(t('settings.delete.done'));
+}
