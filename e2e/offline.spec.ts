@@ -134,3 +134,15 @@ test('one reload brings a new release, which then opens with the server gone', a
   await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
   await expect(page.getByLabel('Email')).toBeVisible();
 });
+
+test('signing out takes the downloads with it', async ({ page, join }) => {
+  const member = await join({ path: WORKOUT });
+  const shelf = `downloads-${member.signIn.user.id}`;
+  await button(page, /^Download About/).click();
+  await expect(page.getByText(/^Ready offline/)).toBeVisible();
+  expect(await cacheNames(page)).toContain(shelf);
+
+  await page.goto('/settings');
+  await button(page, /^Sign out/).click();
+  await expect.poll(() => cacheNames(page)).not.toContain(shelf);
+});

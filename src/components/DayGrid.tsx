@@ -15,6 +15,8 @@ interface Props {
   /** The chosen days; one day is both. */
   from: CalendarDate;
   to: CalendarDate;
+  /** Dims the days after today, where it would dim those before. */
+  looksBack?: boolean;
   onPick: (date: CalendarDate) => void;
 }
 
@@ -22,11 +24,18 @@ function weekFrom(monday: CalendarDate): CalendarDate[] {
   return datesInRange(monday, addDays(monday, 6));
 }
 
-function Day({ date, today, from, to, onPick }: Props & { date: CalendarDate }): ReactElement {
+function Day({
+  date,
+  today,
+  from,
+  to,
+  looksBack,
+  onPick,
+}: Props & { date: CalendarDate }): ReactElement {
   const isChosen = date >= from && date <= to;
   const isEnd = date === from || date === to;
   const dayOfMonth = Number(date.slice(-2));
-  const restingTone = date < today ? 'faint' : 'text';
+  const restingTone = (looksBack ? date > today : date < today) ? 'faint' : 'text';
   return (
     <Touchable
       role="checkbox"

@@ -1,1 +1,1 @@
-export { ProgressScreen as default } from '@/screens/progress/ProgressScreen';
+export { ProgressTab as default } from '@/screens/progress/ProgressTab';

@@ -1,7 +1,7 @@
 export const progress = {
   add: 'Add entry',
   seeAll: 'See all',
-  stats: { workouts: 'Workouts', streak: 'Day streak', longest: 'Longest streak' },
+  stats: { workouts: 'Workouts', streak: 'Day streak', longest: 'Best streak' },
   goal: {
     label: 'Your goal',
     recent_one: '1 workout in the last 7 days',

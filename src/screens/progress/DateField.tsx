@@ -47,6 +47,7 @@ function PastDays({ date, onChange }: Props): ReactElement {
         />
       </Row>
       <DayGrid
+        looksBack
         label={label}
         firstMonday={firstDay}
         weekCount={PAGE_WEEKS}

@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { space } from '@/constants/theme';
 import { useStreak } from '@/hooks/useTraining';
 import { showNumber } from '@/i18n/format';
 import { SyncNotice } from '../shell/SyncNotice';
@@ -40,7 +42,7 @@ function Recent({
   );
 }
 
-export function ProgressScreen(): ReactElement {
+export function ProgressTab(): ReactElement {
   const { t } = useTranslation();
   const entries = useNewestEntries();
   const logs = useNewestLogs();
@@ -53,6 +55,7 @@ export function ProgressScreen(): ReactElement {
         <Button
           compact
           glyph={Plus}
+          style={styles.add}
           label={t('progress.add')}
           onPress={() => router.push('/entries/new')}
         />
@@ -92,3 +95,5 @@ export function ProgressScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ add: { marginRight: space.small } });
