@@ -17,6 +17,9 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-router',
+    'expo-video',
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false, cameraPermission: false }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOUR },

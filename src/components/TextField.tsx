@@ -19,6 +19,8 @@ export const InputContext = createContext<{ Input: InputComponent }>({ Input: Te
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   unit?: string;
+  /** A multiline field that starts low, as in a message bar. */
+  compact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -31,6 +33,7 @@ export function TextField({
   error,
   grow,
   unit,
+  compact,
   leading,
   trailing,
   onFocus,
@@ -58,7 +61,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && [styles.multiline, compact && styles.compact]]}
           {...input}
         />
         {!!unit && <Text tone="soft">{unit}</Text>}
@@ -89,7 +92,10 @@ const styles = StyleSheet.create({
     minHeight: 48,
     fontSize: 16,
     color: palette.text,
+    // The box around it shows the focus. Browsers ignore the width of an `auto` outline.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, paddingVertical: space.gap, textAlignVertical: 'top' },
+  compact: { minHeight: 48, maxHeight: 140 },
 });

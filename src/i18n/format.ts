@@ -1,4 +1,4 @@
-import { type CalendarDate, lengthFromCm, type UnitSystem, weightFromKg } from '#domain';
+import { type CalendarDate, lengthFromCm, localDate, type UnitSystem, weightFromKg } from '#domain';
 import { t } from './index';
 
 const DATE_STYLES = {
@@ -28,6 +28,18 @@ export function showDate(date: CalendarDate, style: DateStyle): string {
     timeZone: 'UTC',
   });
   return dateFormats[style].format(new Date(date));
+}
+
+const timeFormats: Partial<Record<string, Intl.DateTimeFormat>> = {};
+
+/** The time for something that happened today, and the date for anything older. */
+export function showMoment(instant: string, today: CalendarDate, timeZone: string): string {
+  const date = localDate(instant, timeZone);
+  if (date !== today) {
+    return showDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'withYear');
+  }
+  timeFormats[timeZone] ??= new Intl.DateTimeFormat(LOCALE, { timeStyle: 'short', timeZone });
+  return timeFormats[timeZone].format(new Date(instant));
 }
 
 export function showNumber(value: number): string {

@@ -6,6 +6,7 @@ import { tickClock } from './clock';
 import { useConnectionStore } from './connection';
 import { syncRecords, useRecordsStore } from './records';
 import { refreshAccount, useSessionStore } from './session';
+import { refreshSupportUnread } from './supportUnread';
 
 const TICK_MS = 5000;
 const AFTER_SAVE_MS = 300;
@@ -41,7 +42,7 @@ export async function refreshEverything(): Promise<void> {
     // In grace the device keeps the content that it has.
     return storeReached || !hasCatalogue ? refreshCatalogue() : undefined;
   });
-  await Promise.all([syncNow(), content]);
+  await Promise.all([syncNow(), content, refreshSupportUnread()]);
 }
 
 /** Keeps the device in step with the server until the returned function is called. */
@@ -56,7 +57,7 @@ export function startSyncLoop(): () => void {
     const { online, syncFailure } = useConnectionStore.getState();
     const isBehind = !online || (syncFailure ?? useCatalogueStore.getState().failure) !== null;
     if (isBehind || ticks % REFRESH_EVERY_TICKS === 0) void refreshEverything();
-    else if (ticks % SYNC_EVERY_TICKS === 0) void syncNow();
+    else if (ticks % SYNC_EVERY_TICKS === 0) void syncNow().then(refreshSupportUnread);
   }, TICK_MS);
 
   const stopFollowingSaves = useRecordsStore.subscribe((state, before) => {

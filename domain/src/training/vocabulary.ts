@@ -9,7 +9,14 @@ export const HOME_EQUIPMENT = ['dumbbells', 'band', 'kettlebell', 'bench', 'pull
 export const EQUIPMENT = [...HOME_EQUIPMENT, 'barbell', 'cable', 'machine'] as const;
 export type EquipmentKind = (typeof EQUIPMENT)[number];
 
-export const MAJOR_MUSCLES = ['chest', 'back', 'shoulders', 'quads', 'hamstrings', 'glutes'] as const;
+export const MAJOR_MUSCLES = [
+  'chest',
+  'back',
+  'shoulders',
+  'quads',
+  'hamstrings',
+  'glutes',
+] as const;
 export const MUSCLES = [
   ...MAJOR_MUSCLES,
   'biceps',

@@ -24,11 +24,27 @@ export const common = {
   skip: 'Skip',
   today: 'Today',
   undo: 'Undo',
+  unread: 'Unread',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered here has not been saved.',
   notFoundTitle: 'Nothing here',
   notFoundMessage: 'This page may have been moved or removed.',
   goToToday: 'Go to Today',
+};
+
+export const photos = {
+  add: 'Add a photo',
+  remove: 'Remove photo',
+  chosen: 'Your photo',
+  unreadable: 'That file isn’t a picture this device can open. Choose a JPEG or PNG.',
+  notLoaded: 'The photo didn’t load.',
+  deniedTitle: 'Photo access is off',
+  deniedOnPhone:
+    'To add a photo, open Settings, choose Photos and allow access. Everything else works without it.',
+  deniedInBrowser:
+    'Your browser blocked the photo picker. Allow file access for this site in its settings, then try again. Everything else works without it.',
+  openSettings: 'Open Settings',
+  notNow: 'Not now',
 };
 
 export const tabs = {

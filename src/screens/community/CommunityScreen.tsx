@@ -1,12 +1,64 @@
+import { router } from 'expo-router';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useFullAccess } from '@/hooks/useAccount';
+import { useOnline } from '@/hooks/useOnline';
+import { usePagedList } from '@/hooks/usePagedList';
+import { FEED } from '@/services/api/community';
+import { ServerList } from '../shell/ServerList';
+import { SupportRow } from '../support/SupportRow';
+import { OfflineNotice, ReadOnlyNotice } from './notices';
+import { PostCard } from './PostCard';
 
 export function CommunityScreen(): ReactElement {
   const { t } = useTranslation();
+  const feed = usePagedList(FEED);
+  const fullAccess = useFullAccess();
+  const online = useOnline();
+  const write = (): void => router.push(fullAccess ? '/posts/new' : '/paywall');
   return (
-    <Screen tab title={t('tabs.community')}>
-      {null}
+    <Screen
+      tab
+      scroll={false}
+      title={t('tabs.community')}
+      actions={
+        <Button
+          kind="quiet"
+          compact
+          glyph={SquarePen}
+          label={t('community.write')}
+          disabled={!online}
+          onPress={write}
+        />
+      }
+    >
+      <ServerList
+        list={feed}
+        renderItem={(post) => <PostCard post={post} />}
+        header={
+          <>
+            {!online && <OfflineNotice />}
+            {!fullAccess && <ReadOnlyNotice />}
+            <Card>
+              <SupportRow />
+            </Card>
+          </>
+        }
+        empty={
+          <EmptyState
+            glyph={Users}
+            title={t('community.emptyTitle')}
+            message={t('community.emptyMessage')}
+            action={online ? { label: t('community.writeFirst'), onPress: write } : undefined}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -8,7 +8,13 @@ export function MemberLayout(): ReactElement {
   const hasProfile = useHasProfile();
   return (
     <FirstLoad>
-      {hasProfile ? <Stack screenOptions={STACK_OPTIONS} /> : <Redirect href="/onboarding" />}
+      {hasProfile ? (
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      ) : (
+        <Redirect href="/onboarding" />
+      )}
     </FirstLoad>
   );
 }

@@ -10,7 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { UnreadDot } from '@/components/UnreadDot';
 import { COLUMN_WIDTH, palette, space } from '@/constants/theme';
+import { useSupportUnread } from '@/hooks/useSupportUnread';
 import { STACK_OPTIONS } from './navigationTheme';
 
 const TABS = [
@@ -25,6 +27,7 @@ type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>
 
 function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
   const { t } = useTranslation();
+  const unread = useSupportUnread();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -40,6 +43,7 @@ function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
               style={styles.tab}
             >
               <Icon glyph={glyph} tone={tone} size={22} />
+              {name === 'community' && unread > 0 && <UnreadDot style={styles.dot} />}
               <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
                 {t(`tabs.${name}`)}
               </Text>
@@ -64,5 +68,6 @@ export function TabsLayout(): ReactElement {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: palette.line, backgroundColor: palette.page },
   tabs: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', flexDirection: 'row' },
+  dot: { position: 'absolute', top: space.tight, left: '60%' },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.small },
 });

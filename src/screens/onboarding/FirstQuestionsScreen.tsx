@@ -98,7 +98,7 @@ function Steps(): ReactElement {
   );
 }
 
-export function OnboardingScreen(): ReactElement {
+export function FirstQuestionsScreen(): ReactElement {
   return (
     <FirstLoad>
       <Steps />

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { PostComment } from '#domain';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { palette, radii, tintOf } from '@/constants/theme';
+import { useProfile, useToday } from '@/hooks/useProfile';
+import { showMoment } from '@/i18n/format';
+
+interface Props {
+  item: Pick<PostComment, 'authorName' | 'authorIsStaff' | 'createdAt'>;
+  action?: ReactNode;
+}
+
+export function Byline({ item, action = null }: Props): ReactElement {
+  const { t } = useTranslation();
+  const when = showMoment(item.createdAt, useToday(), useProfile().timeZone);
+  return (
+    <ListRow
+      title={item.authorName}
+      detail={item.authorIsStaff ? `${t('community.coachTeam')} · ${when}` : when}
+      trailing={action}
+      leading={
+        <View aria-hidden style={[styles.avatar, item.authorIsStaff && styles.staff]}>
+          <Text variant="row" tone={item.authorIsStaff ? 'onAction' : 'action'}>
+            {[...item.authorName][0]?.toUpperCase()}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: tintOf('action'),
+  },
+  staff: { backgroundColor: palette.action },
+});
