@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { STAFF_EMAIL } from '../tools/testing/apiMember';
 import { button, expect, test } from './testing/fixtures';
 
 test('changes in Settings reach the server', async ({ page, join }) => {
@@ -50,14 +49,8 @@ test('changes in Settings reach the server', async ({ page, join }) => {
       },
     ]);
   expect(await member.records('foodRestrictions')).toMatchObject([{ allergens: ['peanut'] }]);
-  await expect(button(page, 'Staff console')).toHaveCount(0);
   await page.goto('/progress');
   await expect(page.getByText('6 kg to your target of 74 kg')).toBeVisible();
-});
-
-test('staff get a link to their console', async ({ page, join }) => {
-  await join({ path: '/settings', email: STAFF_EMAIL, access: 'none' });
-  await expect(button(page, 'Staff console')).toBeVisible();
 });
 
 test('a lapsed member exports their data', async ({ page, join }) => {

@@ -10,7 +10,6 @@ export * from './recipes';
 export * from './settings';
 export * from './shopping';
 export * from './signIn';
-export * from './staff';
 export * from './support';
 export * from './today';
 export * from './train';

@@ -28,7 +28,6 @@ export const settings = {
     ringTitle: 'Time for today’s plan',
     ringBody: 'See today’s training and meals.',
   },
-  staff: 'Staff console',
   export: {
     title: 'Export my data',
     detail: 'Everything the server holds, as a JSON file',

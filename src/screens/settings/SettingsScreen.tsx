@@ -6,7 +6,6 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Flame from 'lucide-react-native/icons/flame';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Ruler from 'lucide-react-native/icons/ruler';
-import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -86,11 +85,6 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('common.settings')} backTo="/">
       <SyncNotice />
-      {user.role === 'staff' && (
-        <Card edge="action">
-          <LinkRow to="/staff" glyph={Shield} title={t('settings.staff')} />
-        </Card>
-      )}
       <Group title={t('settings.sections.you')}>
         <LinkRow
           to="/settings/profile"
