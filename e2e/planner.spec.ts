@@ -101,6 +101,7 @@ test('a slot saved unchanged moves no total, and a removed lunch leaves every on
 
   const total = `${after.toLocaleString('en-GB')} kcal`;
   await button(screen, 'Back').click();
+  await openTab(page, 'Today');
   await expect(calories(screen)).toHaveAccessibleName(`Calories: ${total}`);
   await openTab(page, 'Eat');
   await expect(button(screen, /^Edit Wednesday/)).toContainText(total);

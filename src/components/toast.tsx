@@ -21,6 +21,11 @@ interface ToastOptions {
 
 const container = createRef<ToastContainer>();
 
+/** Not `hideAll`: when its fade ends it writes back an old list, which can drop the next toast. */
+function clearToasts(): void {
+  container.current?.setState({ toasts: [] });
+}
+
 function ToastBody({
   message,
   tone = 'done',
@@ -28,7 +33,7 @@ function ToastBody({
 }: ToastOptions & { message: string }): ReactElement {
   const { t } = useTranslation();
   function undo(): void {
-    container.current?.hideAll();
+    clearToasts();
     onUndo?.();
   }
 
@@ -43,7 +48,7 @@ function ToastBody({
 
 /** One toast at a time. An error or an Undo stays longer. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  container.current?.hideAll();
+  clearToasts();
   container.current?.show(<ToastBody message={message} {...options} />, {
     duration: options.onUndo || options.tone === 'danger' ? 6000 : 2500,
   });
