@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-export const CONTENT_DIR = path.dirname(fileURLToPath(import.meta.url));
+/** Spelled from the parent folder, so that it also holds for the bundled server in build/. */
+export const CONTENT_DIR = fileURLToPath(new URL('../content', import.meta.url));
 
 export function readJsonFile(relativePath: string): unknown {
   const text = readFileSync(path.join(CONTENT_DIR, relativePath), 'utf8');

@@ -13,7 +13,7 @@ if (!address) {
 }
 
 const port = process.env.PORT ?? '3000';
-const server = spawn(process.execPath, ['--import', 'tsx', 'scripts/startLocal.ts'], {
+const server = spawn(process.execPath, ['--import', 'tsx', 'scripts/command.ts'], {
   stdio: ['ignore', 'inherit', 'inherit'],
   env: { ...process.env, HOST: '0.0.0.0', PORT: port },
 });

@@ -19,11 +19,16 @@ export interface ServerProcess {
   stop(): Promise<void>;
 }
 
+const FROM_SOURCE = { nodeArgs: ['--import', 'tsx', 'backend/src/main.ts'], cwd: PROJECT_ROOT };
+
 /** The real server as its own process: in local mode, on a free port, with empty data. */
-export async function startServerProcess(env: Record<string, string> = {}): Promise<ServerProcess> {
+export async function startServerProcess(
+  env: Record<string, string | undefined> = {},
+  { nodeArgs, cwd } = FROM_SOURCE,
+): Promise<ServerProcess> {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'hwmp-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/main.ts'], {
-    cwd: PROJECT_ROOT,
+  const child = spawn(process.execPath, nodeArgs, {
+    cwd,
     env: {
       ...process.env,
       ...{ APP_MODE: 'local', HOST: '127.0.0.1', PORT: '0', DATABASE_URL: undefined },
