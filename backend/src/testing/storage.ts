@@ -29,26 +29,32 @@ async function withLock<Result>(
   }
 }
 
+/** An empty folder for SQLite and uploads, whatever services the tests were given. */
+export async function createFolderStorage(): Promise<TestStorage> {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'workout-test-'));
+  return {
+    settings: { DATA_DIR: dataDir },
+    whileNothingIsDropped: (work) => work(),
+    remove: () => rm(dataDir, { recursive: true, force: true }),
+  };
+}
+
 /** An empty folder, and an empty PostgreSQL schema when TEST_DATABASE_URL is set. */
 export async function createTestStorage(): Promise<TestStorage> {
-  const dataDir = await mkdtemp(path.join(tmpdir(), 'workout-test-'));
-  const removeFolder = (): Promise<void> => rm(dataDir, { recursive: true, force: true });
+  const folder = await createFolderStorage();
   const serverUrl = process.env.TEST_DATABASE_URL;
-  if (!serverUrl) {
-    const settings = { DATA_DIR: dataDir };
-    return { settings, whileNothingIsDropped: (work) => work(), remove: removeFolder };
-  }
+  if (!serverUrl) return folder;
 
   const schema = `test_${randomBytes(6).toString('hex')}`;
   await withLock(serverUrl, 'lock_shared', (client) => client.query(`create schema ${schema}`));
   const url = new URL(serverUrl);
   url.searchParams.set('options', `-c search_path=${schema}`);
   return {
-    settings: { DATA_DIR: dataDir, DATABASE_URL: url.toString() },
+    settings: { ...folder.settings, DATABASE_URL: url.toString() },
     whileNothingIsDropped: (work) => withLock(serverUrl, 'lock_shared', work),
     async remove() {
       await withLock(serverUrl, 'lock', (client) => client.query(`drop schema ${schema} cascade`));
-      await removeFolder();
+      await folder.remove();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import type { SignInReply, User } from '#domain';
 import { LOCAL_STAFF_EMAIL, readConfig } from '../config';
 import { startServer, type RunningServer } from '../server';
@@ -46,9 +46,11 @@ export class TestServer {
   readonly lines: string[] = [];
   readonly nobody = createClient(() => this.url);
   private running?: RunningServer;
-  private storage?: TestStorage;
   private ownsStorage = true;
   private clockOffset = 0;
+
+  /** It makes its own storage unless it is given one. */
+  constructor(private storage?: TestStorage) {}
 
   get url(): string {
     return this.started().url;
@@ -78,8 +80,7 @@ export class TestServer {
 
   /** A second server on the same database and files. */
   startAnother(options?: TestServerOptions): Promise<TestServer> {
-    const other = new TestServer();
-    other.storage = this.storage;
+    const other = new TestServer(this.storage);
     other.ownsStorage = false;
     return other.start(options);
   }
@@ -136,5 +137,12 @@ export function serverForFile(options?: TestServerOptions): TestServer {
   const server = new TestServer();
   beforeAll(() => server.start(options));
   afterAll(() => server.close());
+  return server;
+}
+
+/** A server that is closed when the test ends. It has yet to be started. */
+export function serverForTest(storage?: TestStorage): TestServer {
+  const server = new TestServer(storage);
+  onTestFinished(() => server.close());
   return server;
 }
