@@ -1,11 +1,14 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join as joinPath } from 'node:path';
 import type { Page } from '@playwright/test';
+import { DAY_MS } from '#domain';
 import { PROJECT_ROOT, startServerProcess } from '../tools/testing/serverProcess';
+import { cutOffApi } from './testing/deviceStore';
 import { button, expect, screenOf, test } from './testing/fixtures';
 import { expectDemoToPlay, finishEarly, listen, saveWorkout } from './testing/workout';
 
 const WORKOUT = '/workouts/first-strength-session';
+const planWorkout = (day: string) => `/workouts/strength-foundation-a?plan=strength&day=${day}`;
 
 async function untilStoredForOffline(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
@@ -145,4 +148,64 @@ test('signing out takes the downloads with it', async ({ page, join }) => {
   await page.goto('/settings');
   await button(page, /^Sign out/).click();
   await expect.poll(() => cacheNames(page)).not.toContain(shelf);
+});
+
+test('a plan week’s download can be cancelled, and once whole plays offline', async ({
+  page,
+  join,
+}) => {
+  const stalled: string[] = [];
+  await page.route('**/api/media/demos/**', (route) => void stalled.push(route.request().url()));
+  await join({ path: '/plans/strength' });
+  await button(page, /^Download About/).click();
+  await expect.poll(() => stalled.length).toBeGreaterThan(0);
+  const aborted = page.waitForEvent('requestfailed', (request) => stalled.includes(request.url()));
+  await button(page, /^Cancel download of .* · Week 1/).click();
+  await aborted;
+  await page.unrouteAll();
+  await page.reload();
+
+  await button(page, /^Download About/).click();
+  await expect(page.getByText(/^Ready offline/)).toBeVisible();
+  await emptyBrowserCache(page);
+  await cutOffApi(page);
+  await page.goto(planWorkout('w1d1'));
+  await expect(page.getByText('Ready offline, as part of another download')).toBeVisible();
+  await button(page, 'Start workout').click();
+  await expectDemoToPlay(page);
+});
+
+test('offline, stored content locks 72 hours after access ends', async ({ page, join }) => {
+  const member = await join({ path: planWorkout('w2d1') });
+  await button(page, /^Download About/).click();
+  await expect(page.getByText(/^Ready offline/)).toBeVisible();
+  await cutOffApi(page);
+  const end = Date.parse(member.signIn.entitlement.expiresAt ?? '');
+
+  await page.clock.setSystemTime(end + 2.9 * DAY_MS);
+  await page.reload();
+  await expect(page.getByText(/^Ready offline/)).toBeVisible();
+  await page.clock.setSystemTime(end + 3.1 * DAY_MS);
+  await page.reload();
+  await expect(page).toHaveURL(/\/paywall/);
+  await page.goto(planWorkout('w1d1'));
+  await expect(button(page, 'Start workout')).toBeVisible();
+});
+
+test('today’s choices outlast a reload, and end with the day', async ({ page, join }) => {
+  await page.clock.setSystemTime('2025-11-05T12:00:00Z');
+  await join({ path: planWorkout('w1d1') });
+  const gym = page.getByRole('radio', { name: 'Gym today', exact: true });
+  const short = page.getByRole('switch', { name: /^20-minute version/ });
+  await gym.click();
+  await short.click();
+  await expect(short).toBeChecked();
+  await page.reload();
+  await expect(gym).toBeChecked();
+  await expect(short).toBeChecked();
+
+  await page.clock.setSystemTime('2025-11-06T00:01:00Z');
+  await page.reload();
+  await expect(gym).not.toBeChecked();
+  await expect(short).not.toBeChecked();
 });

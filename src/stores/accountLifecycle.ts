@@ -13,6 +13,7 @@ import { closeRecords, openRecords } from './records';
 import { followReminderTime } from './reminder';
 import { currentAccount, currentFolders, useSessionStore } from './session';
 import { startSyncLoop } from './syncLoop';
+import { openTodaysChoices } from './todaysChoices';
 import { openVoiceSettings } from './voiceSettings';
 
 let stopSyncLoop: (() => void) | null = null;
@@ -25,6 +26,7 @@ async function openAccount(token: string, account: Account): Promise<void> {
     openPhotoQueue(folders.bulk.within('photos')),
     openCatalogue(folders.bulk.within('catalogue')),
     openActiveWorkout(folders.bulk.within('workout')),
+    openTodaysChoices(folders.bulk.within('workout')),
     openVoiceSettings(folders.bulk.within('workout')),
   ]);
   // A 401 ends the sign-in and keeps the data, so unsent work goes out when the member is back.

@@ -43,11 +43,15 @@ export const useActiveWorkoutStore = create<{ active: ActiveWorkout | null }>(()
 let folder: Folder | null = null;
 let lastWrite: Promise<unknown> = Promise.resolve();
 
+function isReadable(stored: ActiveWorkout | undefined): stored is ActiveWorkout {
+  return Array.isArray(stored?.player?.steps) && Array.isArray(stored.player.workout?.blocks);
+}
+
 export async function openActiveWorkout(accountFolder: Folder): Promise<void> {
   const stored = await accountFolder.read<ActiveWorkout>(STORED_NAME);
   folder = accountFolder;
   useActiveWorkoutStore.setState({
-    active: stored ? { ...stored, player: restorePlayer(stored.player) } : null,
+    active: isReadable(stored) ? { ...stored, player: restorePlayer(stored.player) } : null,
   });
 }
 

@@ -68,7 +68,9 @@ function fetchInTurn(account: OpenDownloads, order: DownloadOrder): void {
 }
 
 async function storedOrders({ folder }: Pick<OpenDownloads, 'folder'>): Promise<DownloadOrder[]> {
-  return (await folder.readAll<DownloadOrder>()).flatMap(([, order]) => order ?? []);
+  return (await folder.readAll<DownloadOrder>()).flatMap(([, order]) =>
+    Array.isArray(order?.keys) ? order : [],
+  );
 }
 
 function tidy(account: OpenDownloads): void {

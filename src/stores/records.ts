@@ -23,6 +23,8 @@ interface RecordsState {
   refused: QueuedChange[];
   /** Unsent saves that could not be read back from the device. */
   damaged: number;
+  /** False while the device won't store what the server sends. */
+  isCopyStored: boolean;
   /** Counts saves, so that the sync loop can follow them. */
   saves: number;
 }
@@ -43,17 +45,19 @@ export const useRecordsStore = create<RecordsState>(() => ({
   unsent: 0,
   refused: [],
   damaged: 0,
+  isCopyStored: true,
   saves: 0,
 }));
 
 function publish(types: Iterable<string> = []): void {
   if (!replica) return;
-  const { hasPulled, outbox } = replica;
+  const { hasPulled, isCopyStored, outbox } = replica;
   const queued = outbox.all();
   const refused = queued.filter((change) => change.refusal);
   useRecordsStore.setState((state) => ({
     tables: { ...state.tables, ...readTables(types) },
     hasPulled,
+    isCopyStored,
     unsent: queued.length - refused.length,
     refused: refused.length === 0 && state.refused.length === 0 ? state.refused : refused,
     damaged: outbox.damaged,
@@ -78,6 +82,15 @@ export function closeRecords(): void {
 
 export async function syncRecords(): Promise<void> {
   await replica?.sync().finally(publish);
+}
+
+/** Shows what another browser tab has saved, sent or discarded. */
+export async function catchUpRecords(): Promise<void> {
+  await replica?.catchUp();
+}
+
+export function isRecordDeleted(type: RecordType, id: string): boolean {
+  return replica?.isDeleted(type, id) ?? false;
 }
 
 /** For event handlers. Components read through `useRecords` and `useRecord`. */
@@ -116,6 +129,8 @@ export function deleteRecord(type: RecordType, id: string): Promise<void> {
 }
 
 export async function retryRefused(): Promise<void> {
+  // A value that the device failed to read may read well now.
+  await catchUpRecords();
   await replica?.outbox.retryRefused();
   publish(Object.keys(recordSchemas));
   await syncRecords();

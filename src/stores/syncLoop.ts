@@ -1,25 +1,29 @@
 import { AppState } from 'react-native';
 import { ApiError } from '@/services/api/apiError';
 import { watchConnection } from '@/services/connection';
+import { watchOtherTabs } from '@/services/storage/otherTabs';
 import { refreshCatalogue, useCatalogueStore } from './catalogue';
 import { tickClock } from './clock';
 import { useConnectionStore } from './connection';
-import { syncRecords, useRecordsStore } from './records';
+import { catchUpRecords, closeRecords, syncRecords, useRecordsStore } from './records';
 import { refreshAccount, useSessionStore } from './session';
 import { refreshSupportUnread } from './supportUnread';
 
 const TICK_MS = 5000;
 const AFTER_SAVE_MS = 300;
+const AFTER_OTHER_TAB_MS = 50;
 const SYNC_EVERY_TICKS = 12;
 const REFRESH_EVERY_TICKS = 120;
 
 let syncsUnderWay = 0;
+let failuresInARow = 0;
 
 /** Never rejects: a failure is kept in the connection store, and the loop tries again. */
 export async function syncNow(): Promise<void> {
   syncsUnderWay += 1;
   try {
     await syncRecords();
+    failuresInARow = 0;
     useConnectionStore.setState(({ syncs }) => ({
       online: true,
       syncFailure: null,
@@ -27,6 +31,7 @@ export async function syncNow(): Promise<void> {
     }));
   } catch (syncFailure) {
     const online = !(syncFailure instanceof ApiError && syncFailure.status === null);
+    failuresInARow = online ? failuresInARow + 1 : 0;
     useConnectionStore.setState({ online, syncFailure });
   } finally {
     syncsUnderWay -= 1;
@@ -45,9 +50,16 @@ export async function refreshEverything(): Promise<void> {
   await Promise.all([syncNow(), content, refreshSupportUnread()]);
 }
 
+/** Doubles while the server answers with errors, so that an overloaded one can recover. */
+function ticksBeforeRetry(): number {
+  return Math.min(2 ** (failuresInARow - 1), SYNC_EVERY_TICKS);
+}
+
 /** Keeps the device in step with the server until the returned function is called. */
 export function startSyncLoop(): () => void {
   let ticks = 0;
+  let ticksBehind = 0;
+  let afterOtherTab: ReturnType<typeof setTimeout> | undefined;
   let afterSave: ReturnType<typeof setTimeout> | undefined;
 
   const timer = setInterval(() => {
@@ -56,6 +68,9 @@ export function startSyncLoop(): () => void {
     if (syncsUnderWay > 0) return;
     const { online, syncFailure } = useConnectionStore.getState();
     const isBehind = !online || (syncFailure ?? useCatalogueStore.getState().failure) !== null;
+    ticksBehind = isBehind ? ticksBehind + 1 : 0;
+    if (isBehind && ticksBehind < ticksBeforeRetry()) return;
+    ticksBehind = 0;
     if (isBehind || ticks % REFRESH_EVERY_TICKS === 0) void refreshEverything();
     else if (ticks % SYNC_EVERY_TICKS === 0) void syncNow().then(refreshSupportUnread);
   }, TICK_MS);
@@ -69,6 +84,13 @@ export function startSyncLoop(): () => void {
     if (!connected) useConnectionStore.setState({ online: false });
     else if (!useConnectionStore.getState().online) void refreshEverything();
   });
+  const stopWatchingTabs = watchOtherTabs({
+    onQueueChange() {
+      clearTimeout(afterOtherTab);
+      afterOtherTab = setTimeout(() => catchUpRecords().catch(() => undefined), AFTER_OTHER_TAB_MS);
+    },
+    onSignInChange: closeRecords,
+  });
   const appState = AppState.addEventListener('change', (state) => {
     void (state === 'active' ? refreshEverything() : syncNow());
   });
@@ -78,7 +100,9 @@ export function startSyncLoop(): () => void {
     clearInterval(timer);
     clearTimeout(afterSave);
     stopFollowingSaves();
+    clearTimeout(afterOtherTab);
     stopWatching();
+    stopWatchingTabs();
     appState.remove();
   };
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import type { ExerciseSwap, TrainingLocation } from '#domain';
+import type { CalendarDate, ExerciseSwap, TrainingLocation } from '#domain';
+import type { Folder } from '@/services/storage/folder';
 
 /** How a member wants one workout done, for one day only. */
 export interface TodaysChoices {
@@ -8,9 +9,37 @@ export interface TodaysChoices {
   swapsForToday?: readonly ExerciseSwap[];
 }
 
-/** Keyed by member, date and workout. It lasts until the app closes. */
-export const useTodaysChoicesStore = create<Record<string, TodaysChoices>>(() => ({}));
+interface ChoicesOfDay {
+  date: CalendarDate | null;
+  byWorkout: Partial<Record<string, TodaysChoices>>;
+}
 
-export function changeTodaysChoices(key: string, changed: TodaysChoices): void {
-  useTodaysChoicesStore.setState((state) => ({ [key]: { ...state[key], ...changed } }));
+const STORED_NAME = 'choices';
+const NONE: ChoicesOfDay = { date: null, byWorkout: {} };
+
+export const useTodaysChoicesStore = create<ChoicesOfDay>(() => NONE);
+
+let folder: Folder | null = null;
+
+export async function openTodaysChoices(accountFolder: Folder): Promise<void> {
+  const stored = await accountFolder.read<ChoicesOfDay>(STORED_NAME);
+  folder = accountFolder;
+  useTodaysChoicesStore.setState(stored?.byWorkout ? stored : NONE);
+}
+
+export function choicesOn(day: ChoicesOfDay, date: CalendarDate): ChoicesOfDay['byWorkout'] {
+  return day.date === date ? day.byWorkout : NONE.byWorkout;
+}
+
+/** The first choice of a day drops those of the day before. */
+export function changeTodaysChoices(
+  date: CalendarDate,
+  workoutId: string,
+  changed: TodaysChoices,
+): void {
+  const held = choicesOn(useTodaysChoicesStore.getState(), date);
+  const day = { date, byWorkout: { ...held, [workoutId]: { ...held[workoutId], ...changed } } };
+  useTodaysChoicesStore.setState(day);
+  // On a full device they still hold until the app closes.
+  folder?.write(STORED_NAME, day).catch(() => undefined);
 }

@@ -86,7 +86,14 @@ export const sync = {
   problems_other: '{{count}} changes could not be synced.',
   review: 'Review',
   problemsTitle: 'Changes that did not sync',
-  damaged: 'A change waiting on this device was damaged and can’t be read.',
+  damaged:
+    'A change waiting on this device can’t be read. It is damaged, or a newer version of the app saved it.',
+  damagedPhoto: 'A progress photo waiting on this device can’t be read. Add it to its entry again.',
+  serverWaiting_one: 'The server has a problem. 1 change is on this device and will sync later.',
+  serverWaiting_other:
+    'The server has a problem. {{count}} changes are on this device and will sync later.',
+  noCopy:
+    'This device is out of space or blocks storage, so the app needs a connection to open up to date.',
   kinds: {
     profile: 'Profile',
     foodRestrictions: 'Diet and allergens',

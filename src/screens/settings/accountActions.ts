@@ -6,7 +6,7 @@ import { saveJsonFile } from '@/services/saveJsonFile';
 import { leaveAccount } from '@/stores/accountLifecycle';
 import { useActiveWorkoutStore } from '@/stores/activeWorkout';
 import { askToConfirm } from '@/stores/confirmation';
-import { usePhotoQueueStore } from '@/stores/photoQueue';
+import { catchUpPhotos, usePhotoQueueStore } from '@/stores/photoQueue';
 import { syncRecords, useRecordsStore } from '@/stores/records';
 
 export async function exportMyData(today: CalendarDate): Promise<void> {
@@ -17,8 +17,9 @@ export async function exportMyData(today: CalendarDate): Promise<void> {
 
 /** What signing out would lose, in words; empty if nothing. */
 function describeUnsentWork(): string {
-  const { unsent, refused } = useRecordsStore.getState();
-  const count = unsent + refused.length + Object.keys(usePhotoQueueStore.getState().waiting).length;
+  const { unsent, refused, damaged } = useRecordsStore.getState();
+  const photos = Object.keys(usePhotoQueueStore.getState().waiting).length;
+  const count = unsent + refused.length + damaged + photos;
   const losses: string[] = [];
   if (count > 0) losses.push(t('settings.signOut.unsent', { count }));
   if (useActiveWorkoutStore.getState().active) losses.push(t('settings.signOut.workout'));
@@ -26,6 +27,8 @@ function describeUnsentWork(): string {
 }
 
 export async function signOutWithCare(): Promise<void> {
+  // Another browser tab may have queued one.
+  await catchUpPhotos();
   const message = describeUnsentWork();
   const question = {
     title: t('settings.signOut.question'),

@@ -10,21 +10,37 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { attempt } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useOnline';
+import { useConnectionStore } from '@/stores/connection';
+import { discardLostPhotos, usePhotoQueueStore } from '@/stores/photoQueue';
 import { discardSyncProblems, retryRefused, useRecordsStore } from '@/stores/records';
 
-function OfflineBanner(): ReactElement {
-  const { t } = useTranslation();
-  const count = useRecordsStore((state) => state.unsent);
-  const message = count > 0 ? t('sync.offlineWaiting', { count }) : t('sync.offline');
-  return <Banner tone="soft" glyph={CloudOff} message={message} />;
-}
-
-/** Says when the device is offline, and shows any change that the server refused. */
-export function SyncNotice(): ReactElement | null {
+function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
+  const count = useRecordsStore((state) => state.unsent);
+  const isCopyStored = useRecordsStore((state) => state.isCopyStored);
+  const isFailing = useConnectionStore((state) => state.syncFailure !== null);
+  if (!online) {
+    const message = count > 0 ? t('sync.offlineWaiting', { count }) : t('sync.offline');
+    return <Banner tone="soft" glyph={CloudOff} message={message} />;
+  }
+  if (isFailing && count > 0) {
+    return <Banner tone="soft" glyph={CloudOff} message={t('sync.serverWaiting', { count })} />;
+  }
+  return isCopyStored ? null : <Banner message={t('sync.noCopy')} />;
+}
+
+async function discardProblems(): Promise<void> {
+  await discardSyncProblems();
+  await discardLostPhotos();
+}
+
+/** Says why changes are waiting, and shows any that the server refused or the device can't read. */
+export function SyncNotice(): ReactElement | null {
+  const { t } = useTranslation();
   const refused = useRecordsStore((state) => state.refused);
   const damaged = useRecordsStore((state) => state.damaged);
+  const damagedPhotos = usePhotoQueueStore((state) => state.damaged.length);
   const [reviewing, setReviewing] = useState(false);
 
   function resolveBy(work: () => Promise<void>): void {
@@ -32,8 +48,8 @@ export function SyncNotice(): ReactElement | null {
     void attempt(work);
   }
 
-  const count = refused.length + damaged;
-  if (count === 0) return online ? null : <OfflineBanner />;
+  const count = refused.length + damaged + damagedPhotos;
+  if (count === 0) return <ConnectionBanner />;
   return (
     <>
       <Banner
@@ -51,12 +67,13 @@ export function SyncNotice(): ReactElement | null {
             />
           ))}
           {damaged > 0 && <Text tone="soft">{t('sync.damaged')}</Text>}
+          {damagedPhotos > 0 && <Text tone="soft">{t('sync.damagedPhoto')}</Text>}
           <Row>
             <Button
               grow
               kind="danger"
               label={t('common.discard')}
-              onPress={() => resolveBy(discardSyncProblems)}
+              onPress={() => resolveBy(discardProblems)}
             />
             <Button grow label={t('common.retry')} onPress={() => resolveBy(retryRefused)} />
           </Row>

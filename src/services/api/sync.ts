@@ -1,5 +1,5 @@
 import type { PullReply, PushReply } from '#domain';
-import type { SyncTransport } from '../sync/replica';
+import type { SyncTransport } from '../sync/transport';
 import { http } from './client';
 
 export const syncTransport: SyncTransport = {

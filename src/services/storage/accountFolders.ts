@@ -1,5 +1,6 @@
 import { bulkStore } from './bulkStore';
 import { Folder } from './folder';
+import { emptyWhenMissing } from './keyValue';
 import { queueStore } from './queueStore';
 
 /** Everything that one account keeps on this device. */
@@ -10,5 +11,8 @@ export interface AccountFolders {
 
 export function accountFolders(userId: string): AccountFolders {
   const prefix = `account/${userId}/`;
-  return { queue: new Folder(queueStore, prefix), bulk: new Folder(bulkStore, prefix) };
+  return {
+    queue: new Folder(queueStore, prefix),
+    bulk: new Folder(emptyWhenMissing(bulkStore), prefix),
+  };
 }

@@ -28,14 +28,21 @@ export class Folder {
   }
 
   async read<Value>(name: string): Promise<Value | undefined> {
-    return decode(await this.store.get(this.prefix + name));
+    return decode(await this.textOf(name));
+  }
+
+  async names(): Promise<string[]> {
+    const keys = await this.store.keys(this.prefix);
+    return keys.map((key) => key.slice(this.prefix.length)).sort();
   }
 
   /** In name order. An unreadable value is listed as undefined. */
   async readAll<Value>(): Promise<[name: string, value: Value | undefined][]> {
-    const keys = await this.store.keys(this.prefix);
-    const names = keys.map((key) => key.slice(this.prefix.length)).sort();
-    return Promise.all(names.map(async (name) => [name, await this.read<Value>(name)]));
+    const texts = await Promise.all(
+      (await this.names()).map(async (name) => ({ name, text: await this.textOf(name) })),
+    );
+    // A value that another tab removed meanwhile is gone, not damaged.
+    return texts.filter(({ text }) => text !== null).map(({ name, text }) => [name, decode(text)]);
   }
 
   async write(name: string, value: unknown): Promise<void> {
@@ -46,11 +53,20 @@ export class Folder {
     }
   }
 
-  remove(...names: string[]): Promise<void> {
-    return this.store.remove(names.map((name) => this.prefix + name));
+  async remove(...names: string[]): Promise<void> {
+    try {
+      await this.store.remove(names.map((name) => this.prefix + name));
+    } catch (cause) {
+      throw new StorageFailed('The device could not remove a value.', { cause });
+    }
   }
 
   async clear(): Promise<void> {
-    await this.store.remove(await this.store.keys(this.prefix));
+    await this.remove(...(await this.names()));
+  }
+
+  /** One value that the device can't read counts as damaged, and doesn't take the rest with it. */
+  private textOf(name: string): Promise<string | null> {
+    return this.store.get(this.prefix + name).catch(() => '');
   }
 }

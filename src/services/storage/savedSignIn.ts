@@ -3,7 +3,7 @@ import { Folder } from './folder';
 import { queueStore } from './queueStore';
 import { secretStore } from './secretStore';
 
-const TOKEN_KEY = 'token';
+export const TOKEN_KEY = 'token';
 const device = new Folder(queueStore, 'device/');
 
 export async function readSignIn(): Promise<{ token: string; account: Account } | null> {
@@ -11,17 +11,19 @@ export async function readSignIn(): Promise<{ token: string; account: Account } 
     secretStore.get(TOKEN_KEY),
     device.read<Account>('account'),
   ]);
-  return token && account ? { token, account } : null;
+  return token && account?.user?.id && account.entitlement ? { token, account } : null;
 }
 
-export function storeAccount(account: Account): Promise<void> {
-  return device.write('account', account);
+/** Only refreshes it: another tab may since have signed in as someone else, with their token. */
+export async function storeAccount(account: Account): Promise<void> {
+  const held = await device.read<Account>('account');
+  if (held?.user?.id === account.user.id) await device.write('account', account);
 }
 
 export async function storeSignIn(token: string, account: Account): Promise<void> {
   // The old token goes first, so that a kill in between can't pair it with another account.
   await secretStore.remove([TOKEN_KEY]);
-  await storeAccount(account);
+  await device.write('account', account);
   await secretStore.set(TOKEN_KEY, token);
 }
 

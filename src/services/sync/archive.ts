@@ -1,14 +1,24 @@
 import type { Change } from '#domain';
 import type { Folder } from '../storage/folder';
-import { ChangeSet } from './changeSet';
+import { ChangeSet, isChange } from './changeSet';
 
 interface Segment {
   changes: Change[];
   cursor: string | undefined;
   clockOffset: number;
+  /** How many records its writer held, which shows when an earlier segment has gone missing. */
+  recordCount?: number;
 }
 
 const MAX_SEGMENTS = 40;
+
+function isReadable(segment: Segment | undefined): segment is Segment {
+  return (
+    Array.isArray(segment?.changes) &&
+    segment.changes.every(isChange) &&
+    Number.isFinite(segment.clockOffset)
+  );
+}
 
 /**
  * What the server has confirmed, kept as segments that are only ever added and merged. A kill
@@ -20,7 +30,10 @@ export class Archive {
   cursor: string | undefined;
   /** The server's clock minus this device's. */
   clockOffset = 0;
-  private segmentNames: string[] = [];
+  /** False from a failed write until one works. The stored cursor stays behind meanwhile. */
+  isStored = true;
+  private unstored = new ChangeSet();
+  private readonly segmentNames = new Set<string>();
 
   constructor(
     private readonly folder: Folder,
@@ -28,44 +41,67 @@ export class Archive {
   ) {}
 
   async load(): Promise<void> {
-    const segments = await this.folder.readAll<Segment>();
-    this.segmentNames = segments.map(([name]) => name);
-    let damaged = false;
-    for (const [, segment] of segments) {
-      if (!Array.isArray(segment?.changes)) {
-        damaged = true;
-        continue;
+    const stored = await this.folder.readAll<Segment>();
+    for (const [name] of stored) this.segmentNames.add(name);
+    const segments = stored.map(([, segment]) => segment).filter(isReadable);
+    for (const { changes } of segments) for (const change of changes) this.records.add(change);
+    const { cursor, clockOffset = 0, recordCount = 0 } = segments.at(-1) ?? {};
+    this.clockOffset = clockOffset;
+    const isWhole = segments.length === stored.length && this.records.size >= recordCount;
+    // The server still has whatever was lost, so with no cursor the next pull brings it back.
+    if (isWhole) this.cursor = cursor;
+    else await this.compact();
+  }
+
+  /** Takes in the segments that other tabs have written, and returns what was news. */
+  async catchUp(): Promise<Change[]> {
+    const news: Change[] = [];
+    for (const name of await this.folder.names()) {
+      if (this.segmentNames.has(name)) continue;
+      const segment = await this.folder.read<Segment>(name);
+      if (!isReadable(segment)) continue;
+      this.segmentNames.add(name);
+      for (const change of segment.changes) {
+        if (this.records.isNews(change)) news.push(change);
+        this.records.add(change);
       }
-      for (const change of segment.changes) this.records.add(change);
-      ({ cursor: this.cursor, clockOffset: this.clockOffset } = segment);
     }
-    if (!damaged) return;
-    // The server still has whatever was lost, so the next pull starts from nothing.
-    this.cursor = undefined;
-    await this.compact().catch(() => undefined);
+    return news;
   }
 
-  /** Resolves once the changes are on disk, and only then shows them in `records`. */
+  /** The server holds these changes, so on a full device they stay in memory and sync goes on. */
   async append(changes: Change[], cursor = this.cursor): Promise<void> {
-    if (changes.length === 0 && cursor === this.cursor) return;
-    await this.writeSegment(changes, cursor);
-    for (const change of changes) this.records.add(change);
+    if (changes.length === 0 && cursor === this.cursor && this.isStored) return;
+    for (const change of changes) {
+      this.records.add(change);
+      this.unstored.add(change);
+    }
     this.cursor = cursor;
-    // Merging needs room for a second copy, and can wait if there is none.
-    if (this.segmentNames.length > MAX_SEGMENTS) await this.compact().catch(() => undefined);
+    this.isStored = await this.writeSegment(this.unstored.all());
+    if (!this.isStored) return;
+    this.unstored = new ChangeSet();
+    if (this.segmentNames.size > MAX_SEGMENTS) await this.compact();
   }
 
-  private async writeSegment(changes: Change[], cursor: string | undefined): Promise<void> {
-    const position = (parseInt(this.segmentNames.at(-1) ?? '', 10) || 0) + 1;
-    const name = `${String(position).padStart(10, '0')}-${this.device}`;
-    await this.folder.write(name, { changes, cursor, clockOffset: this.clockOffset });
-    this.segmentNames.push(name);
+  /** Resolves to whether the device stored it. */
+  private async writeSegment(changes: Change[]): Promise<boolean> {
+    const position = Math.max(0, ...[...this.segmentNames].map((held) => parseInt(held, 10) || 0));
+    const name = `${String(position + 1).padStart(10, '0')}-${this.device}`;
+    const { cursor, clockOffset, records } = this;
+    try {
+      await this.folder.write(name, { changes, cursor, clockOffset, recordCount: records.size });
+    } catch {
+      return false;
+    }
+    this.segmentNames.add(name);
+    return true;
   }
 
+  /** Merging needs room for a second copy, and can wait if there is none. */
   private async compact(): Promise<void> {
     const merged = [...this.segmentNames];
-    await this.writeSegment(this.records.all(), this.cursor);
-    await this.folder.remove(...merged);
-    this.segmentNames = this.segmentNames.slice(merged.length);
+    if (!(await this.writeSegment(this.records.all()))) return;
+    await this.folder.remove(...merged).catch(() => undefined);
+    for (const name of merged) this.segmentNames.delete(name);
   }
 }

@@ -2,6 +2,12 @@ import type { Change } from '#domain';
 
 type RecordRef = Pick<Change, 'type' | 'id'>;
 
+/** A quick look at the shape, for what is read back from the device. */
+export function isChange(stored: Partial<Change> | null): boolean {
+  const { type, id, stamp, data } = stored ?? {};
+  return [type, id, stamp].every((text) => typeof text === 'string') && typeof data === 'object';
+}
+
 /** The latest change of each record. Adding is safe in any order and any number of times. */
 export class ChangeSet<Item extends Change = Change> {
   private readonly byType = new Map<string, Map<string, Item>>();
@@ -18,6 +24,10 @@ export class ChangeSet<Item extends Change = Change> {
     if (!this.isNews(change)) return;
     const records = this.byType.get(change.type) ?? new Map<string, Item>();
     this.byType.set(change.type, records.set(change.id, change));
+  }
+
+  get size(): number {
+    return [...this.byType.values()].reduce((sum, records) => sum + records.size, 0);
   }
 
   ofType(type: string): Iterable<Item> {

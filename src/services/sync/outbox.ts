@@ -1,6 +1,6 @@
-import type { Change } from '#domain';
+import { type Change, stampSchema } from '#domain';
 import type { Folder } from '../storage/folder';
-import { ChangeSet } from './changeSet';
+import { ChangeSet, isChange } from './changeSet';
 
 export interface QueuedChange extends Change {
   /** By the device's own clock, so that the stamp can be corrected if that was wrong. */
@@ -9,6 +9,19 @@ export interface QueuedChange extends Change {
   overwrote: string[];
   /** The server's reason. A refused change waits here until the member discards it. */
   refusal?: string;
+}
+
+function isReadable(group: QueuedChange[] | undefined): group is QueuedChange[] {
+  return (
+    Array.isArray(group) &&
+    group.every(
+      (change) =>
+        isChange(change) &&
+        stampSchema.safeParse(change.stamp).success &&
+        Number.isFinite(change.editedAt) &&
+        Array.isArray(change.overwrote),
+    )
+  );
 }
 
 /** Unsent edits. Those made together are stored as one value, so all are saved or none. */
@@ -24,10 +37,19 @@ export class Outbox {
     private readonly device: string,
   ) {}
 
+  /** Reads what is stored now, apart from whatever this tab changes while it reads. */
   async load(): Promise<void> {
-    for (const [name, group] of await this.folder.readAll<QueuedChange[]>()) {
-      if (Array.isArray(group)) this.groups.set(name, group);
-      else this.damaged += 1;
+    const before = new Map(this.groups);
+    const notYetStored = new Set(this.beingStored);
+    const stored = new Map(await this.folder.readAll<QueuedChange[]>());
+    this.damaged = 0;
+    for (const name of new Set([...before.keys(), ...stored.keys()])) {
+      const [held, group] = [this.groups.get(name), stored.get(name)];
+      if (notYetStored.has(name) || held !== before.get(name)) continue;
+      if (!stored.has(name)) this.groups.delete(name);
+      else if (!isReadable(group)) this.damaged += held ? 0 : 1;
+      // A request on its way knows its changes by identity, so an equal copy replaces nothing.
+      else if (JSON.stringify(group) !== JSON.stringify(held)) this.groups.set(name, group);
     }
   }
 
@@ -64,7 +86,10 @@ export class Outbox {
     }
   }
 
-  /** Replaces each given change with its revision, or drops it for null. */
+  /**
+   * Replaces each given change with its revision, or drops it for null. A full device doesn't hold
+   * up a sync: the value that stays stored is only sent again after the next launch.
+   */
   async revise(revisions: Map<QueuedChange, QueuedChange | null>): Promise<void> {
     const writes = [...this.groups]
       .filter(([, group]) => group.some((change) => revisions.has(change)))
@@ -76,7 +101,7 @@ export class Outbox {
         else this.groups.set(name, kept);
         return kept.length === 0 ? this.folder.remove(name) : this.folder.write(name, kept);
       });
-    await Promise.all(writes);
+    await Promise.allSettled(writes);
   }
 
   /** Keeps the queue small when one record is edited again and again with no signal. */
@@ -98,9 +123,9 @@ export class Outbox {
   async discardProblems(): Promise<void> {
     const refused = this.all().filter((change) => change.refusal);
     await this.revise(new Map(refused.map((change) => [change, null])));
-    const stored = await this.folder.readAll();
+    const stored = await this.folder.readAll<QueuedChange[]>();
     await this.folder.remove(
-      ...stored.filter(([, group]) => !Array.isArray(group)).map(([name]) => name),
+      ...stored.filter(([, group]) => !isReadable(group)).map(([name]) => name),
     );
     this.damaged = 0;
   }

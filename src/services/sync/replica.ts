@@ -2,20 +2,22 @@ import {
   type Change,
   MAX_CLOCK_LEAD_MS,
   nextStamp,
-  type PullReply,
-  PUSH_BATCH_LIMIT,
+  pullReplySchema,
   type PushReply,
+  pushReplySchema,
   type PushResult,
   stampTime,
 } from '#domain';
 import type { AccountFolders } from '../storage/accountFolders';
 import { Archive } from './archive';
 import { Outbox, type QueuedChange } from './outbox';
-
-export interface SyncTransport {
-  push(changes: Change[]): Promise<PushReply>;
-  pull(cursor: string | undefined): Promise<PullReply>;
-}
+import {
+  checkedReply,
+  isAboutContent,
+  onTheWire,
+  type SyncTransport,
+  takeBatch,
+} from './transport';
 
 export interface ReplicaOptions {
   folders: AccountFolders;
@@ -29,23 +31,7 @@ export interface ReplicaOptions {
 
 export type Edit = Omit<Change, 'stamp'>;
 
-// Well under the server's limit on a request body.
-const PUSH_BATCH_CHARACTERS = 200_000;
 const STAMPS_KEPT = 8;
-
-/** Removes one request's worth from the front of `changes`. */
-function takeBatch<Item extends Change>(changes: Item[]): Item[] {
-  let size = 0;
-  const fitting = changes.slice(0, PUSH_BATCH_LIMIT).filter((change, index) => {
-    size += JSON.stringify(change).length;
-    return index === 0 || size <= PUSH_BATCH_CHARACTERS;
-  });
-  return changes.splice(0, fitting.length);
-}
-
-function onTheWire({ type, id, stamp, data }: Change): Change {
-  return { type, id, stamp, data };
-}
 
 /** One account's records on this device: what the server confirmed, under what is unsent. */
 export class Replica {
@@ -70,6 +56,24 @@ export class Replica {
   /** False until everything that the server holds has been fetched once. */
   get hasPulled(): boolean {
     return this.archive.cursor !== undefined;
+  }
+
+  /** False while confirmed records are only in memory, because the device won't store them. */
+  get isCopyStored(): boolean {
+    return this.archive.isStored;
+  }
+
+  /** True for a record that was deleted, as against one that is refused or not fetched yet. */
+  isDeleted(type: string, id: string): boolean {
+    return this.read(type).get(id)?.data === null;
+  }
+
+  /** Takes in what other browser tabs have saved, sent or discarded. */
+  async catchUp(): Promise<void> {
+    const before = this.outbox.all();
+    await this.outbox.load();
+    const confirmed = await this.archive.catchUp();
+    this.announce([...before, ...this.outbox.all(), ...confirmed]);
   }
 
   /** The winning change of each record of the type, deletions included, by id. */
@@ -102,8 +106,7 @@ export class Replica {
       this.announce(changes);
       throw failure;
     }
-    // The edits are saved whether or not the tidying is.
-    await this.outbox.dropOverwritten().catch(() => undefined);
+    await this.outbox.dropOverwritten();
   }
 
   /** Sends what is queued, then fetches what is new. Calls run one after another. */
@@ -136,12 +139,29 @@ export class Replica {
     for (let round = 0; round < 2; round += 1) {
       await this.outbox.dropOverwritten();
       const waiting = this.outbox.sendable();
-      while (waiting.length > 0 && !this.closed) {
-        const batch = takeBatch(waiting);
-        const reply = await this.options.transport.push(batch.map(onTheWire));
-        if (!this.closed) await this.settle(batch, reply);
-      }
+      while (waiting.length > 0 && !this.closed) await this.send(takeBatch(waiting));
     }
+  }
+
+  private async send(batch: QueuedChange[]): Promise<void> {
+    if (this.closed) return;
+    try {
+      const reply = await this.options.transport.push(batch.map(onTheWire));
+      if (!this.closed) await this.settle(batch, checkedReply(pushReplySchema, reply));
+    } catch (failure) {
+      if (!isAboutContent(failure) || this.closed) throw failure;
+      await this.findRefused(batch, failure.message);
+    }
+  }
+
+  /** Halves a request that was refused whole, until the change at fault stands alone. */
+  private async findRefused(batch: QueuedChange[], refusal: string): Promise<void> {
+    if (batch.length > 1) {
+      await this.send(batch.slice(0, batch.length >> 1));
+      return this.send(batch.slice(batch.length >> 1));
+    }
+    await this.outbox.revise(new Map(batch.map((change) => [change, { ...change, refusal }])));
+    this.announce(batch);
   }
 
   private async settle(batch: QueuedChange[], { results, serverTime }: PushReply): Promise<void> {
@@ -178,13 +198,15 @@ export class Replica {
   /** Gives back to the server whatever it lost by going back to a backup. */
   private async sendArchive(): Promise<void> {
     const held = this.archive.records.all();
-    while (held.length > 0 && !this.closed) await this.options.transport.push(takeBatch(held));
+    while (held.length > 0 && !this.closed) {
+      checkedReply(pushReplySchema, await this.options.transport.push(takeBatch(held)));
+    }
   }
 
   private async pull(): Promise<void> {
     let { cursor } = this.archive;
     for (let more = true; more && !this.closed;) {
-      const page = await this.options.transport.pull(cursor);
+      const page = checkedReply(pullReplySchema, await this.options.transport.pull(cursor));
       if (page.restarted) await this.sendArchive();
       if (this.closed) return;
       ({ cursor, more } = page);

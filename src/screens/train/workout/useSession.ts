@@ -9,7 +9,6 @@ import {
   type TrainingLocation,
   type Workout,
 } from '#domain';
-import { useAccount } from '@/hooks/useAccount';
 import { useStartWorkout } from '@/hooks/useActiveWorkout';
 import { useProfile, useToday } from '@/hooks/useProfile';
 import { useFittedWorkout, usePlanProgress } from '@/hooks/useTraining';
@@ -17,6 +16,7 @@ import { t } from '@/i18n';
 import { askToConfirm } from '@/stores/confirmation';
 import {
   changeTodaysChoices,
+  choicesOn,
   type TodaysChoices,
   useTodaysChoicesStore,
 } from '@/stores/todaysChoices';
@@ -59,8 +59,8 @@ export function useSession(workout: Workout, dayOfPlan: DayOfPlan | null): Sessi
   const profile = useProfile();
   const progress = usePlanProgress();
   const startWorkout = useStartWorkout();
-  const key = `${useAccount().user.id} ${useToday()} ${workout.id}`;
-  const choices = useTodaysChoicesStore((state) => state[key]) ?? {};
+  const today = useToday();
+  const choices = useTodaysChoicesStore((day) => choicesOn(day, today)[workout.id]) ?? {};
   const location = choices.location ?? usualLocationFor(workout, profile);
   const week = dayOfPlan ? planWeekOf(dayOfPlan.plan, dayOfPlan.day.week) : undefined;
   const fitted = useFittedWorkout(workout, { ...choices, location, week });
@@ -77,7 +77,7 @@ export function useSession(workout: Workout, dayOfPlan: DayOfPlan | null): Sessi
 
   return {
     ...{ fitted, choices, location, dueIn },
-    change: (changed) => changeTodaysChoices(key, changed),
+    change: (changed) => changeTodaysChoices(today, workout.id, changed),
     start: () => void start(),
   };
 }
