@@ -40,6 +40,13 @@ export interface Config {
 /** A fault that the operator can mend. It is shown as it is, without a stack. */
 export class SetupError extends Error {}
 
+/** The words of an error and of its causes. Some network errors have only a code. */
+export function reasonOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const reason = error.message || ('code' in error ? String(error.code) : error.name);
+  return error.cause ? `${reason} (${reasonOf(error.cause)})` : reason;
+}
+
 const MAIL_SETTINGS = ['SMTP_URL', 'MAIL_FROM'] as const;
 const S3_SETTINGS = ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 const APPLE_SETTINGS = [
@@ -118,13 +125,13 @@ const settingsSchema = z.object({
 });
 type Settings = z.infer<typeof settingsSchema>;
 
-function missingSettings(given: Record<string, unknown>): string[] {
+function missingSettings(given: Record<string, unknown>, needsMail: boolean): string[] {
   const problems = [MAIL_SETTINGS, S3_SETTINGS, APPLE_SETTINGS].flatMap((group) => {
     const present = group.find((name) => name in given);
     const absent = group.filter((name) => !(name in given));
     return present ? absent.map((name) => `${name} must be set, since ${present} is.`) : [];
   });
-  if ((given.APP_MODE ?? 'production') === 'production' && !given.SMTP_URL) {
+  if (needsMail && (given.APP_MODE ?? 'production') === 'production' && !given.SMTP_URL) {
     problems.push(
       'Production mode emails sign-in codes, so it needs SMTP_URL and MAIL_FROM. To try the app without mail, set APP_MODE=local.',
     );
@@ -146,11 +153,14 @@ function appleFrom(settings: Settings): AppleConfig | null {
 }
 
 /** Throws a `SetupError` that lists every problem. An empty variable counts as unset. */
-export function readConfig(environment: Record<string, string | undefined>): Config {
+export function readConfig(
+  environment: Record<string, string | undefined>,
+  { needsMail = true } = {},
+): Config {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { data: settings, error } = settingsSchema.safeParse(given);
   const invalid = error?.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`) ?? [];
-  const problems = [...invalid, ...missingSettings(given)];
+  const problems = [...invalid, ...missingSettings(given, needsMail)];
   if (!settings || problems.length > 0) throw new SetupError(problems.join('\n'));
 
   const isLocal = settings.APP_MODE === 'local';

@@ -1,43 +1,24 @@
-import { networkInterfaces } from 'node:os';
-import { LOCAL_STAFF_EMAIL, readConfig, SetupError, type Config } from './config';
-import { startServer, type RunningServer } from './server';
-import { loadStarterContent } from './starterContent';
+import { runCommand } from './commands/run';
+import { reasonOf, SetupError } from './config';
+import { storageFaultOf } from './db/faults';
+import { ApiError } from './errors';
 
 function print(line: string): void {
   process.stdout.write(`${line}\n`);
 }
 
-function printLocalHelp({ host }: Config, port: number): void {
-  print(`Local mode: sign-in codes appear here. ${LOCAL_STAFF_EMAIL} is staff.`);
-  if (host !== '0.0.0.0' && host !== '::') return;
-  for (const entry of Object.values(networkInterfaces()).flat()) {
-    if (entry?.family === 'IPv4' && !entry.internal) {
-      print(`On this network: http://${entry.address}:${port}`);
-    }
-  }
+/** Only a fault in this program is shown with its stack. */
+function describe(error: unknown): unknown {
+  if (error instanceof SetupError) return error.message;
+  const isSystemError = error instanceof Error && 'syscall' in error;
+  const isOutside = isSystemError || error instanceof ApiError || storageFaultOf(error);
+  return isOutside ? reasonOf(error) : error;
 }
 
-function fail(error: unknown): never {
-  console.error(error instanceof SetupError ? `The server can't start.\n${error.message}` : error);
+// A log on a full disk, or one whose reader has gone, must not end the server.
+process.stdout.on('error', () => undefined);
+
+runCommand(process.argv.slice(2), process.env, print).catch((error: unknown) => {
+  console.error(describe(error));
   process.exit(1);
-}
-
-// A terminal and a parent process may both pass the same signal on, so repeats are ignored.
-function closeOnSignals(server: RunningServer): void {
-  let closing: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => {
-      closing ??= server.close().then(() => process.exit(0), fail);
-    });
-  }
-}
-
-async function main(): Promise<void> {
-  const config = readConfig(process.env);
-  const server = await startServer({ config, starter: loadStarterContent(), now: Date.now, print });
-  closeOnSignals(server);
-  print(`Ready at ${server.url}`);
-  if (config.mode === 'local') printLocalHelp(config, server.port);
-}
-
-main().catch(fail);
+});

@@ -1,19 +1,16 @@
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { addRoutes, createApp } from './app';
-import { SetupError, type Config } from './config';
-import { openDatabase, type Database } from './db/database';
-import { migrate } from './db/migrate';
+import { reasonOf, SetupError, type Config } from './config';
+import type { Database } from './db/database';
 import { createCodeSender } from './mail/codeSender';
-import { createDiskStore } from './media/diskStore';
-import { createS3Store } from './media/s3Store';
 import { createAppleClient } from './services/appleClient';
 import { createCatalogueCache } from './services/catalogue';
 import { scheduleCleanUp } from './services/cleanUp';
 import type { ContentLists } from './services/contentRows';
 import type { Context } from './services/context';
 import { seedContent } from './services/seeding';
+import { createMediaStore, prepareDatabase } from './storage';
 
 /** How long requests under way get to finish when the server stops. */
 const DRAIN_MS = 8000;
@@ -34,25 +31,6 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-function reasonOf(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  return error.message || ('code' in error ? String(error.code) : error.name);
-}
-
-async function prepareDatabase(config: Config): Promise<Database> {
-  let database: Database | undefined;
-  try {
-    database = openDatabase(config);
-    await migrate(database);
-    return database;
-  } catch (cause) {
-    await database?.db.destroy();
-    if (cause instanceof SetupError) throw cause;
-    const place = config.databaseUrl ? 'at DATABASE_URL' : `in ${config.dataDir} (DATA_DIR)`;
-    throw new SetupError(`The database ${place} can't be opened: ${reasonOf(cause)}`, { cause });
-  }
-}
-
 function createContext(options: ServerOptions, database: Database, app: FastifyInstance): Context {
   const { config, now, print } = options;
   return {
@@ -60,13 +38,22 @@ function createContext(options: ServerOptions, database: Database, app: FastifyI
     config,
     now,
     codeSender: createCodeSender(config.mail, print),
-    mediaStore: config.s3
-      ? createS3Store(config.s3)
-      : createDiskStore(path.join(config.dataDir, 'media')),
+    mediaStore: createMediaStore(config),
     catalogueAt: createCatalogueCache(database.db),
     apple: config.apple && createAppleClient(config.apple, now),
     warn: (error, message) => app.log.warn({ err: error }, message),
   };
+}
+
+/** Wrong settings stop the start. A service that is only away doesn't, as most routes work without it. */
+async function checkServices({ mediaStore, codeSender, warn }: Context): Promise<void> {
+  await mediaStore.check().catch((error: unknown) => {
+    if (error instanceof SetupError) throw error;
+    warn(error, "The media store can't be reached. Check S3_URL.");
+  });
+  void codeSender.check().catch((error: unknown) => {
+    warn(error, "The mail server can't be used, so nobody can get a sign-in code. Check SMTP_URL.");
+  });
 }
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<number> {
@@ -103,6 +90,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await seedContent(database.db, options.starter, options.now());
     const app = createApp(config, options.print);
     const context = createContext(options, database, app);
+    await checkServices(context);
     await addRoutes(app, context);
     const port = await listen(app, config);
     const stopCleanUp = scheduleCleanUp(context);

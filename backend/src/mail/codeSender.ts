@@ -9,6 +9,8 @@ const SMTP_TIMEOUT_MS = 10_000;
 export interface CodeSender {
   delivery: CodeReply['delivery'];
   send(email: string, code: string): Promise<void>;
+  /** Connects and signs in to the mail server, sending nothing. */
+  check(): Promise<unknown>;
 }
 
 function emailSender({ url, from }: NonNullable<Config['mail']>): CodeSender {
@@ -20,6 +22,7 @@ function emailSender({ url, from }: NonNullable<Config['mail']>): CodeSender {
   });
   return {
     delivery: 'email',
+    check: () => transport.verify(),
     async send(email, code) {
       await transport.sendMail({
         from,
@@ -39,6 +42,7 @@ export function createCodeSender(mail: Config['mail'], print: (line: string) => 
   if (mail) return emailSender(mail);
   return {
     delivery: 'terminal',
+    check: async () => undefined,
     send: async (email, code) => print(`Sign-in code for ${email}: ${code}`),
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { reasonOf, SetupError } from '../config';
 import type { MediaStore } from './store';
 
 async function writeDurably(filePath: string, bytes: Buffer): Promise<void> {
@@ -14,7 +15,7 @@ async function writeDurably(filePath: string, bytes: Buffer): Promise<void> {
 }
 
 // A rename only survives a power cut once its folder is synced. Windows has no such call.
-async function syncFolder(folderPath: string): Promise<void> {
+export async function syncFolder(folderPath: string): Promise<void> {
   if (process.platform === 'win32') return;
   const folder = await open(folderPath, 'r');
   await folder.sync().finally(() => folder.close());
@@ -39,6 +40,19 @@ export function createDiskStore(folder: string): MediaStore {
       await syncFolder(path.dirname(filePath));
     },
     open: async () => ({ folder }),
+    read: (key) =>
+      readFile(path.join(folder, key)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+      }),
+    async check() {
+      try {
+        await mkdir(folder, { recursive: true, mode: 0o700 });
+        await access(folder, constants.W_OK);
+      } catch (cause) {
+        throw new SetupError(`Uploads can't be kept in DATA_DIR: ${reasonOf(cause)}`, { cause });
+      }
+    },
     async remove(key) {
       await rm(path.join(folder, key), { force: true });
       // A crash in mid-write leaves a partial copy.

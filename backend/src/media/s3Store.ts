@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
-import type { S3Config } from '../config';
-import { unavailable } from '../errors';
+import { SetupError, type S3Config } from '../config';
+import { ApiError, unavailable } from '../errors';
 import type { MediaStore } from './store';
 
 const CONTENT_TYPES: Record<string, string> = {
@@ -11,6 +12,24 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 const FORWARDED_HEADERS = ['range', 'if-range', 'if-none-match', 'if-modified-since'] as const;
 const REPLY_TIMEOUT_MS = 30_000;
+
+/** A reply that wasn't expected, with S3's own code for it, such as SignatureDoesNotMatch. */
+class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    xml: string,
+  ) {
+    const code = /<Code>(\w+)<\/Code>/.exec(xml)?.[1];
+    super(`It answered ${[status, code].filter(Boolean).join(' ')}.`);
+  }
+}
+
+function asSetupError(error: unknown): unknown {
+  const cause = error instanceof ApiError ? error.cause : null;
+  if (!(cause instanceof Refusal) || cause.status >= 500 || cause.status === 429) return error;
+  const advice = 'Check S3_URL, S3_REGION and the two keys, and that the bucket exists.';
+  return new SetupError(`The media store refused a test file. ${cause.message} ${advice}`);
+}
 
 export function createS3Store({ url, ...credentials }: S3Config): MediaStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
@@ -22,8 +41,7 @@ export function createS3Store({ url, ...credentials }: S3Config): MediaStore {
     try {
       const response = await client.fetch(`${url}/${key}`, { ...init, signal: timeout.signal });
       if (response.ok || expected.includes(response.status)) return response;
-      await response.body?.cancel();
-      throw new Error(`The media store answered a ${init.method} with ${response.status}.`);
+      throw new Refusal(response.status, await response.text());
     } catch (cause) {
       throw unavailable('The media store', cause);
     } finally {
@@ -31,7 +49,7 @@ export function createS3Store({ url, ...credentials }: S3Config): MediaStore {
     }
   }
 
-  return {
+  const store: MediaStore = {
     async put(key, bytes) {
       const type = CONTENT_TYPES[path.extname(key)] ?? 'application/octet-stream';
       const init = { headers: { 'content-type': type }, body: new Uint8Array(bytes) };
@@ -43,10 +61,28 @@ export function createS3Store({ url, ...credentials }: S3Config): MediaStore {
         const value = requestHeaders[name];
         if (typeof value === 'string') headers.set(name, value);
       }
-      return { response: await send(key, { method: 'GET', headers }, [304, 404, 416]) };
+      // Stores refuse a range that they can't parse with 400 or 416.
+      const badRange = headers.has('range') ? [400, 416] : [];
+      return { response: await send(key, { method: 'GET', headers }, [304, 404, ...badRange]) };
+    },
+    async read(key) {
+      const response = await send(key, { method: 'GET' }, [404]);
+      const bytes = Buffer.from(await response.arrayBuffer());
+      return response.ok ? bytes : null;
+    },
+    async check() {
+      const key = `check-${randomUUID()}`;
+      try {
+        await store.put(key, Buffer.from('check'));
+        await store.read(key);
+        await store.remove(key);
+      } catch (error) {
+        throw asSetupError(error);
+      }
     },
     async remove(key) {
       await (await send(key, { method: 'DELETE' }, [404])).body?.cancel();
     },
   };
+  return store;
 }

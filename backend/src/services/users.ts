@@ -18,7 +18,10 @@ export function toInstant(time: number): string {
 }
 
 /** Worked out on each request, so the local coach is not staff once the data is in production. */
-export function isStaff({ config }: Context, row: Pick<UserRow, 'email' | 'role'>): boolean {
+export function isStaff(
+  { config }: Pick<Context, 'config'>,
+  row: Pick<UserRow, 'email' | 'role'>,
+): boolean {
   return row.role === 'staff' || (row.email !== null && config.staffEmails.has(row.email));
 }
 
@@ -41,7 +44,10 @@ export function toAccount(context: Context, row: UserFields & { entitlement: str
 }
 
 /** Other members see the name, so it never comes from the address. */
-export function newUserRow(context: Context, email: string | null): UserRow {
+export function newUserRow(
+  context: Pick<Context, 'config' | 'now'>,
+  email: string | null,
+): UserRow {
   const named = isStaff(context, { email, role: 'member' });
   return {
     id: randomUUID(),

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import { SQLITE_FILE } from '../db/database';
 import type { Context } from '../services/context';
+import { keysInBucket } from './bucket';
 
 async function tableNames({ db, engine }: Context): Promise<string[]> {
   const query =
@@ -16,7 +17,7 @@ async function tableNames({ db, engine }: Context): Promise<string[]> {
 
 /** Every row of every table, the name of every file, and the raw bytes of SQLite's files. */
 export async function everythingStored(context: Context): Promise<string> {
-  const parts: string[] = [];
+  const parts = context.config.s3 ? await keysInBucket(context.config.s3) : [];
   for (const name of await tableNames(context)) {
     const { rows } = await sql`select * from ${sql.table(name)}`.execute(context.db);
     parts.push(JSON.stringify(rows));

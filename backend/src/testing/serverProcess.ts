@@ -1,33 +1,55 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { onTestFinished } from 'vitest';
+import { mustExist } from './samples';
 import type { TestStorage } from './storage';
 
-const ENTRY_POINT = path.join(import.meta.dirname, '..', 'main.ts');
+const ENTRY = ['--import', 'tsx', path.join(import.meta.dirname, '..', 'main.ts')];
 
 export interface ServerProcess {
-  /** As its first line gave it. */
   url: string;
+  pid: number;
+  /** Everything that it has printed or logged. */
+  lines: string[];
   /** Resolves with the exit code, which is null when the signal ended it outright. */
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
 
-/** The server as an operator runs it, in local mode and a process of its own. */
-export function spawnServer(storage: TestStorage): Promise<ServerProcess> {
+interface SpawnOptions {
+  /** Environment variables, over those of local mode. */
+  settings?: Record<string, string>;
+  /** A command that sets something up, and then becomes the server. */
+  through?: string[];
+}
+
+/** The server as an operator runs it, in a process of its own. */
+export function spawnServer(
+  storage: TestStorage,
+  { settings, through = [] }: SpawnOptions = {},
+): Promise<ServerProcess> {
   return storage.whileNothingIsDropped(async () => {
-    const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT], {
-      env: { ...storage.settings, APP_MODE: 'local', PORT: '0' },
+    const [program = '', ...args] = [...through, process.execPath, ...ENTRY];
+    const local = { PATH: process.env.PATH, APP_MODE: 'local', HOST: '127.0.0.1', PORT: '0' };
+    const child = spawn(program, args, {
+      env: { ...local, ...storage.settings, ...settings },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     onTestFinished(() => void child.kill('SIGKILL'));
     const exit = once(child, 'exit');
-    const [first] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);
-    const url = /^Ready at (http:\S+)$/.exec(String(first))?.[1];
-    if (!url) throw new Error(`The server did not start: ${String(first)}`);
+    const lines: string[] = [];
+    const url = await new Promise<string>((resolve, reject) => {
+      createInterface(child.stdout).on('line', (line) => {
+        lines.push(line);
+        if (line.startsWith('Ready at ')) resolve(line.slice('Ready at '.length));
+      });
+      exit.then(() => reject(new Error(`The server did not start: ${lines.join('\n')}`)), reject);
+    });
     return {
       url,
+      pid: mustExist(child.pid),
+      lines,
       async stop(signal) {
         child.kill(signal);
         await exit;
@@ -35,4 +57,12 @@ export function spawnServer(storage: TestStorage): Promise<ServerProcess> {
       },
     };
   });
+}
+
+/** Runs the entry point to its end, with only these environment variables. */
+export function runEntryPoint(
+  args: string[],
+  env: Record<string, string>,
+): { status: number | null; stdout: string; stderr: string } {
+  return spawnSync(process.execPath, [...ENTRY, ...args], { env, encoding: 'utf8' });
 }
