@@ -16,14 +16,18 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved input is left. After saving, call the result and then leave. */
-export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
+export function useLeaveGuard(hasUnsavedInput: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const signedIn = useSessionStore((state) => state.status === 'signedIn');
   const released = useRef(false);
 
   usePreventRemove(hasUnsavedInput && signedIn, ({ data }) => {
-    if (released.current) navigation.dispatch(data.action);
-    else void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
+    if (released.current) return navigation.dispatch(data.action);
+    void confirmDiscard().then((discard) => {
+      if (!discard) return;
+      navigation.dispatch(data.action);
+      onDiscard?.();
+    });
   });
 
   return () => {

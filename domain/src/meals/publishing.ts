@@ -48,7 +48,10 @@ function foodProblems(food: Food, { foods }: PublishedMealContent): string[] {
 }
 
 function recipeProblems(recipe: Recipe, { foods }: PublishedMealContent): string[] {
-  const problems = unknownFoodIds(recipe, foods).map((id) => `"${id}" isn't in the food table.`);
+  const unknown = unknownFoodIds(recipe, foods);
+  const problems = recipe.ingredients
+    .filter(({ foodId }) => unknown.includes(foodId))
+    .map(({ name }) => `"${name}" isn't in the food table.`);
   if (recipe.ingredients.length === 0) problems.push('Add at least one ingredient.');
   if (recipe.steps.length === 0) problems.push('Add at least one step.');
   return problems;

@@ -1,5 +1,6 @@
 export const settings = {
   sections: { you: 'You', workouts: 'Workouts', membership: 'Membership', account: 'Account' },
+  staff: { title: 'Staff console', detail: 'Content, reported posts and support' },
   profile: {
     title: 'Profile and units',
     name: 'Display name',

@@ -6,6 +6,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Flame from 'lucide-react-native/icons/flame';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Ruler from 'lucide-react-native/icons/ruler';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -85,6 +86,16 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('common.settings')} backTo="/">
       <SyncNotice />
+      {user.role === 'staff' && (
+        <Card>
+          <LinkRow
+            to="/staff"
+            glyph={ShieldCheck}
+            title={t('settings.staff.title')}
+            detail={t('settings.staff.detail')}
+          />
+        </Card>
+      )}
       <Group title={t('settings.sections.you')}>
         <LinkRow
           to="/settings/profile"

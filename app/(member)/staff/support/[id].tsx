@@ -1,0 +1,1 @@
+export { MemberThreadScreen as default } from '@/screens/staff/supportScreens';

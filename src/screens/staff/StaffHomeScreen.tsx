@@ -1,0 +1,101 @@
+import { router, useIsFocused } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Carrot from 'lucide-react-native/icons/carrot';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Flag from 'lucide-react-native/icons/flag';
+import Gift from 'lucide-react-native/icons/gift';
+import Inbox from 'lucide-react-native/icons/inbox';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ContentKind, StaffSummary } from '#domain';
+import { Card } from '@/components/Card';
+import type { Glyph } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { UnreadDot } from '@/components/UnreadDot';
+import { useContent } from '@/hooks/useContent';
+import { useOnline } from '@/hooks/useOnline';
+import { fetchStaffSummary } from '@/services/api/staff';
+import { SyncNotice } from '../shell/SyncNotice';
+
+const POLL_MS = 30_000;
+
+/** Null while the server hasn't answered, so that no stale count is shown as current. */
+function useStaffSummary(): StaffSummary | null {
+  const [summary, setSummary] = useState<StaffSummary | null>(null);
+  const focused = useIsFocused();
+  const online = useOnline();
+  useEffect(() => {
+    if (!focused) return undefined;
+    const refresh = (): void => void fetchStaffSummary().then(setSummary, () => setSummary(null));
+    refresh();
+    const timer = setInterval(refresh, POLL_MS);
+    return () => clearInterval(timer);
+  }, [focused, online]);
+  return summary;
+}
+
+function ContentRow({ kind, glyph }: { kind: ContentKind; glyph: Glyph }): ReactElement {
+  const { t } = useTranslation();
+  const count = useContent(kind).items.length;
+  return (
+    <ListRow
+      glyph={glyph}
+      title={t(`staff.kinds.${kind}.many`)}
+      detail={t('staff.home.published', { count })}
+      onPress={() => router.push(`/staff/${kind}`)}
+    />
+  );
+}
+
+export function StaffHomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const summary = useStaffSummary();
+  return (
+    <Screen title={t('staff.home.title')} backTo="/settings">
+      <SyncNotice />
+      <Section title={t('staff.home.members')}>
+        <Card>
+          <ListRow
+            glyph={Inbox}
+            title={t('staff.inbox.title')}
+            detail={summary ? t('staff.home.unread', { count: summary.unreadThreads }) : ''}
+            trailing={summary?.unreadThreads ? <UnreadDot /> : undefined}
+            onPress={() => router.push('/staff/support')}
+          />
+          <ListRow
+            glyph={Flag}
+            title={t('staff.reports.title')}
+            detail={summary ? t('staff.home.toReview', { count: summary.postsToReview }) : ''}
+            trailing={summary?.postsToReview ? <UnreadDot /> : undefined}
+            onPress={() => router.push('/staff/reports')}
+          />
+          <ListRow
+            glyph={Gift}
+            title={t('staff.grant.title')}
+            detail={t('staff.grant.detail')}
+            onPress={() => router.push('/staff/access')}
+          />
+        </Card>
+      </Section>
+      <Section title={t('staff.home.meals')}>
+        <Card>
+          <ContentRow kind="meal-plans" glyph={CalendarDays} />
+          <ContentRow kind="recipes" glyph={CookingPot} />
+          <ContentRow kind="foods" glyph={Carrot} />
+        </Card>
+      </Section>
+      <Section title={t('staff.home.training')}>
+        <Card>
+          <ContentRow kind="plans" glyph={ClipboardList} />
+          <ContentRow kind="workouts" glyph={Dumbbell} />
+          <ContentRow kind="exercises" glyph={PersonStanding} />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

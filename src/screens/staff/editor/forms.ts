@@ -1,0 +1,65 @@
+import type { ZodSafeParseResult } from 'zod';
+import type { CalendarDate, ContentByKind, ContentKind, ExerciseLibrary } from '#domain';
+import * as meals from '../meals/mealForms';
+import * as training from '../training/trainingForms';
+
+export interface FormByKind {
+  recipes: meals.RecipeForm;
+  foods: meals.FoodForm;
+  'meal-plans': meals.WeekForm;
+  exercises: training.ExerciseForm;
+  workouts: training.WorkoutForm;
+  plans: training.PlanForm;
+}
+
+interface FormRules<Item, Form> {
+  blank: (id: string, today: CalendarDate) => Form;
+  asForm: (item: Item, today: CalendarDate) => Form;
+  /** The draft that the server takes, or what is wrong with each field. */
+  read: (form: Form, library: ExerciseLibrary) => ZodSafeParseResult<{ id: string }>;
+  /** What a duplicate doesn't take over from its original. */
+  notCopied?: Partial<Form>;
+}
+
+export const FORM_RULES: {
+  [Kind in ContentKind]: FormRules<ContentByKind[Kind], FormByKind[Kind]>;
+} = {
+  recipes: { blank: meals.blankRecipe, asForm: meals.recipeAsForm, read: meals.readRecipe },
+  foods: {
+    blank: meals.blankFood,
+    asForm: meals.foodAsForm,
+    read: meals.readFood,
+    notCopied: { ndbNo: null },
+  },
+  'meal-plans': {
+    blank: meals.blankWeek,
+    asForm: meals.weekAsForm,
+    read: meals.readWeek,
+    notCopied: { schedule: 'dated', rotation: '' },
+  },
+  exercises: {
+    blank: training.blankExercise,
+    asForm: training.exerciseAsForm,
+    read: training.readExercise,
+    notCopied: training.NO_MEDIA,
+  },
+  workouts: {
+    blank: training.blankWorkout,
+    asForm: training.workoutAsForm,
+    read: training.readWorkout,
+  },
+  plans: { blank: training.blankPlan, asForm: training.planAsForm, read: training.readPlan },
+};
+
+export function nameOf(item: { name: string } | { title: string }): string {
+  return 'name' in item ? item.name : item.title;
+}
+
+export function copyOfForm<Kind extends ContentKind>(
+  kind: Kind,
+  form: FormByKind[Kind],
+  { id, name }: { id: string; name: string },
+): FormByKind[Kind] {
+  const naming = 'name' in form ? { name } : { title: name };
+  return { ...form, ...FORM_RULES[kind].notCopied, ...naming, id };
+}

@@ -1,0 +1,208 @@
+import type { ZodSafeParseResult } from 'zod';
+import {
+  type BlockKind,
+  equipmentUsed,
+  type Exercise,
+  type ExerciseLibrary,
+  exerciseSchema,
+  groupIntoCircuits,
+  type Plan,
+  type PlanDay,
+  type PlanPhase,
+  planSchema,
+  type PlanWeek,
+  planWeekOf,
+  WEEK_DAYS,
+  type Workout,
+  type WorkoutBlock,
+  workoutBlockSchema,
+  workoutSchema,
+  writtenMinutes,
+} from '#domain';
+import { readNumber } from '@/i18n/validation';
+import {
+  linesAsText,
+  numberAsText,
+  readLines,
+  requiredNumber,
+  type Typed,
+} from '../editor/typedText';
+
+export type ExerciseForm = Typed<Exercise, 'formTips'>;
+
+export const NO_MEDIA = { videoKey: null, posterKey: null, audioCueKey: null };
+
+export function blankExercise(id: string): ExerciseForm {
+  return {
+    ...{ id, name: '', cue: '', formTips: '', status: 'draft' },
+    ...{ pattern: 'squat', difficulty: 'beginner', muscles: [], helperMuscles: [], equipment: [] },
+    ...{ perSide: false, timed: false, highImpact: false, easierId: null, harderId: null },
+    ...NO_MEDIA,
+  };
+}
+
+export function exerciseAsForm(exercise: Exercise): ExerciseForm {
+  return { ...exercise, formTips: linesAsText(exercise.formTips), status: 'draft' };
+}
+
+export function readExercise(form: ExerciseForm): ZodSafeParseResult<Exercise> {
+  const resistance = form.equipment.length > 0 ? form.resistance : undefined;
+  return exerciseSchema.safeParse({ ...form, resistance, formTips: readLines(form.formTips) });
+}
+
+export type BlockForm = Omit<
+  Typed<WorkoutBlock, 'sets' | 'reps' | 'repsMax' | 'workSec' | 'restSec'>,
+  'circuit'
+> & { measure: 'reps' | 'time'; joinsPrevious: boolean };
+
+export type WorkoutForm = Omit<Workout, 'blocks' | 'durationMin' | 'equipment' | 'status'> & {
+  blocks: BlockForm[];
+};
+
+export function blankWorkout(id: string): WorkoutForm {
+  return {
+    ...{ id, title: '', summary: '', type: 'strength', location: 'any' },
+    ...{ coverExerciseId: null, planOnly: false, blocks: [] },
+  };
+}
+
+export function newBlock(kind: BlockKind, exercise: Exercise): BlockForm {
+  return {
+    ...{ kind, exerciseId: exercise.id, minLevel: 'beginner', alternativeIds: [] },
+    ...(kind === 'main' ? { sets: '3', restSec: '60' } : { sets: '1', restSec: '10' }),
+    ...{ reps: '10', repsMax: '', workSec: '30', joinsPrevious: false },
+    measure: exercise.timed ? 'time' : 'reps',
+  };
+}
+
+export function workoutAsForm(workout: Workout): WorkoutForm {
+  const { id, title, summary, type, location, coverExerciseId, planOnly } = workout;
+  const blocks = groupIntoCircuits(workout.blocks).flatMap((group) =>
+    group.map(({ kind, exerciseId, minLevel, alternativeIds, ...dose }, place): BlockForm => ({
+      ...{ kind, exerciseId, minLevel, alternativeIds },
+      sets: numberAsText(dose.sets),
+      reps: numberAsText(dose.reps),
+      repsMax: numberAsText(dose.repsMax),
+      workSec: numberAsText(dose.workSec),
+      restSec: numberAsText(dose.restSec),
+      measure: dose.workSec === null ? 'reps' : 'time',
+      joinsPrevious: place > 0,
+    })),
+  );
+  return { id, title, summary, type, location, coverExerciseId, planOnly, blocks };
+}
+
+// Only neighbours are compared, so numbers may come round again.
+const CIRCUIT_NUMBERS = 20;
+
+/** For each block, the number of its circuit, or null for straight sets. */
+export function circuitNumbers(blocks: readonly BlockForm[]): (number | null)[] {
+  const joins = blocks.map(
+    ({ joinsPrevious, kind }, index) => joinsPrevious && blocks[index - 1]?.kind === kind,
+  );
+  let circuit = 0;
+  return joins.map((isJoined, index) => {
+    if (!isJoined && !joins[index + 1]) return null;
+    if (!isJoined) circuit = (circuit % CIRCUIT_NUMBERS) + 1;
+    return circuit;
+  });
+}
+
+function typedBlocks(blocks: readonly BlockForm[]): WorkoutBlock[] {
+  const circuits = circuitNumbers(blocks);
+  return blocks.map((block, index) => ({
+    ...block,
+    sets: requiredNumber(block.sets),
+    restSec: requiredNumber(block.restSec),
+    circuit: circuits[index] ?? null,
+    ...(block.measure === 'reps'
+      ? { reps: requiredNumber(block.reps), repsMax: readNumber(block.repsMax), workSec: null }
+      : { reps: null, repsMax: null, workSec: requiredNumber(block.workSec) }),
+  }));
+}
+
+/** What the blocks add up to, leaving out any that is still half typed. */
+export function workoutFigures(
+  form: WorkoutForm,
+  library: ExerciseLibrary,
+): Pick<Workout, 'durationMin' | 'equipment'> {
+  const blocks = typedBlocks(form.blocks).filter(
+    (block) => workoutBlockSchema.safeParse(block).success,
+  );
+  return {
+    durationMin: writtenMinutes(blocks, library),
+    equipment: equipmentUsed(form.blocks, library),
+  };
+}
+
+export function readWorkout(
+  form: WorkoutForm,
+  library: ExerciseLibrary,
+): ZodSafeParseResult<Workout> {
+  const { durationMin, equipment } = workoutFigures(form, library);
+  return workoutSchema.safeParse({
+    ...form,
+    durationMin: Math.max(1, durationMin),
+    equipment,
+    blocks: typedBlocks(form.blocks),
+    status: 'draft',
+  });
+}
+
+export type PhaseForm = Typed<PlanPhase, 'firstWeek'>;
+
+/** A day without a workout is a rest day. */
+export type PlanWeekForm = Omit<Typed<PlanWeek, 'extraWorkSec'>, 'week'> & {
+  days: Pick<PlanDay, 'workoutId' | 'note'>[];
+};
+
+export type PlanForm = Pick<Plan, 'id' | 'title' | 'summary' | 'goal'> & {
+  phases: PhaseForm[];
+  weeks: PlanWeekForm[];
+};
+
+export function blankPlan(id: string): PlanForm {
+  const days = WEEK_DAYS.map(() => ({ workoutId: null, note: '' }));
+  const week = { note: '', lighter: false, extraWorkSec: '0', days };
+  return { id, title: '', summary: '', goal: 'strength', phases: [], weeks: [week] };
+}
+
+function planWeekAsForm(plan: Plan, week: number): PlanWeekForm {
+  const { note, lighter, extraWorkSec } = planWeekOf(plan, week);
+  const days = WEEK_DAYS.map((day) => {
+    const written = plan.days.find((other) => other.week === week && other.day === day);
+    return { workoutId: written?.workoutId ?? null, note: written?.note ?? '' };
+  });
+  return { note, lighter, extraWorkSec: numberAsText(extraWorkSec), days };
+}
+
+export function planAsForm(plan: Plan): PlanForm {
+  const { id, title, summary, goal } = plan;
+  return {
+    ...{ id, title, summary, goal },
+    phases: plan.phases.map((phase) => ({ ...phase, firstWeek: numberAsText(phase.firstWeek) })),
+    weeks: Array.from({ length: plan.weeks }, (_, index) => planWeekAsForm(plan, index + 1)),
+  };
+}
+
+export function readPlan({ weeks, phases, ...plan }: PlanForm): ZodSafeParseResult<Plan> {
+  return planSchema.safeParse({
+    ...plan,
+    status: 'draft',
+    weeks: weeks.length,
+    phases: phases.map((phase) => ({ ...phase, firstWeek: requiredNumber(phase.firstWeek) })),
+    weekNotes: weeks.map((week, index) => ({
+      ...week,
+      week: index + 1,
+      extraWorkSec: readNumber(week.extraWorkSec) ?? 0,
+    })),
+    days: weeks.flatMap(({ days }, weekIndex) =>
+      days.map((day, dayIndex) => ({
+        ...day,
+        week: weekIndex + 1,
+        day: dayIndex + 1,
+        isRest: day.workoutId === null,
+      })),
+    ),
+  });
+}
