@@ -4,10 +4,11 @@ import { openAs } from '../tools/testing/signedInPage';
 import { cutOffApi, readDeviceStore, writeDeviceStore } from './testing/deviceStore';
 import { button, expect, screenOf, test } from './testing/fixtures';
 import { addPhoto, cameraPhoto } from './testing/photos';
+import { finishEarly, saveWorkout, startAtMainWork } from './testing/workout';
 
 const path = '/progress';
 const NOT_SAVED = /^Not saved: this device is out of space/;
-const NO_COPY = /so the app needs a connection/;
+const NO_COPY = /The app may not work offline/;
 
 const weightField = (page: Page) => page.getByRole('textbox', { name: 'Weight' });
 const entryOf = (page: Page, weight: number) => button(page, new RegExp(`Weight ${weight} kg`));
@@ -32,6 +33,30 @@ function fillLocalStorage() {
     }
   }
 }
+
+test('a log whose reply is lost is sent again: one log, one day advanced', async ({
+  page,
+  join,
+}) => {
+  const member = await join();
+  await button(page, 'Start plan').click();
+  await expect.poll(() => member.records('enrollment')).toHaveLength(1);
+  await page.route('**/api/sync/push', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await startAtMainWork(page);
+  await finishEarly(page);
+  await saveWorkout(page);
+  await expect(screenOf(page)).toContainText('Offline. 2 changes');
+  expect(await member.records('sessionLog')).toHaveLength(1);
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await Promise.all([page.waitForResponse('**/api/sync/push'), page.reload()]);
+  await expect(button(page, /week 1: 1 of 7 days done$/)).toBeVisible();
+  expect(await member.records('sessionLog')).toHaveLength(1);
+  expect(await member.records('planEvent')).toHaveLength(1);
+});
 
 test('with localStorage full, a save says so, keeps the form and works once there is room', async ({
   page,
@@ -59,7 +84,7 @@ test('with IndexedDB full, records sync, and a photo is refused until there is r
   const devTools = await context.newCDPSession(page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
   const member = await join({ path });
-  await expect(page.getByText(NO_COPY)).toBeVisible();
+  await expect(screenOf(page).getByText(NO_COPY)).toBeVisible();
   await typeWeight(page, 71);
   await addPhoto(page, await cameraPhoto());
   await button(page, 'Remove photo').waitFor();
@@ -72,7 +97,7 @@ test('with IndexedDB full, records sync, and a photo is refused until there is r
   await expect
     .poll(() => member.records('progressEntry'))
     .toMatchObject([{ weightKg: 71, photoKey: expect.any(String) }]);
-  await expect(page.getByText(NO_COPY)).toBeHidden();
+  await expect(screenOf(page).getByText(NO_COPY)).toBeHidden();
 });
 
 test('with no IndexedDB, the app opens from the server, saves and deletes', async ({
@@ -81,13 +106,13 @@ test('with no IndexedDB, the app opens from the server, saves and deletes', asyn
 }) => {
   await page.addInitScript(() => Object.defineProperty(window, 'indexedDB', { value: undefined }));
   const member = await join({ path });
-  await expect(page.getByText(NO_COPY)).toBeVisible();
+  await expect(screenOf(page).getByText(NO_COPY)).toBeVisible();
   await addWeight(page, 71);
   await page.reload();
   await entryOf(page, 71).click();
   await expect.poll(() => member.records('progressEntry')).toHaveLength(1);
   await button(page, 'Delete entry').click();
-  await expect(page.getByText('No entries yet')).toBeVisible();
+  await expect(screenOf(page).getByText('No entries yet')).toBeVisible();
   await expect.poll(() => member.records('progressEntry')).toEqual([]);
 });
 
@@ -104,7 +129,7 @@ test('with every stored value damaged, it fetches again and reports the unsent w
   const stored = await readDeviceStore(page);
   const folder = `account/${member.signIn.user.id}/`;
   for (const name of ['photos/entry', 'workout/active', 'downloads/week']) {
-    stored.indexedDB[folder + name] = '{"format":1,"value":{"cut":"short"}}';
+    stored.indexedDB[folder + name] = '{"format":1,"value":{"of":"no use"}}';
   }
   for (const values of [stored.localStorage, stored.indexedDB]) {
     for (const [key, text] of Object.entries(values)) {
@@ -119,8 +144,9 @@ test('with every stored value damaged, it fetches again and reports the unsent w
   await button(page, 'Review').click();
   await expect(page.getByRole('dialog')).toContainText('A change waiting on this device can’t');
   await expect(page.getByRole('dialog')).toContainText('A progress photo waiting on this device');
+  await expect(page.getByRole('dialog')).toContainText('A workout that was in progress');
   await button(page, 'Discard').click();
-  await expect(page.getByText(/could not be synced/)).toBeHidden();
+  await expect(screenOf(page).getByText(/could not be synced/)).toBeHidden();
 });
 
 test('two tabs edit offline, and the one left open sends the work of both', async ({
@@ -157,7 +183,7 @@ test('a tab left open follows another member’s sign-in, and gives them nothing
   const second = await createMember(server);
   await openAs(await context.newPage(), server.url, second, path);
   await page.unrouteAll();
-  await expect(page.getByText('No entries yet')).toBeVisible();
+  await expect(screenOf(page).getByText('No entries yet')).toBeVisible();
   await addWeight(page, 72);
   await expect.poll(() => second.records('progressEntry')).toMatchObject([{ weightKg: 72 }]);
   expect(await first.records('progressEntry')).toEqual([]);
@@ -188,5 +214,5 @@ test('a failing server is asked less and less often, and gets the work when it i
   await page.unrouteAll();
   await passSeconds(60);
   await expect.poll(() => member.records('progressEntry')).toHaveLength(1);
-  await expect(page.getByText(/^The server has a problem/)).toBeHidden();
+  await expect(screenOf(page).getByText(/^The server has a problem/)).toBeHidden();
 });

@@ -36,8 +36,15 @@ export interface ActiveWorkout {
 
 const STORED_NAME = 'active';
 
-export const useActiveWorkoutStore = create<{ active: ActiveWorkout | null }>(() => ({
+interface ActiveWorkoutState {
+  active: ActiveWorkout | null;
+  /** True when one was stored and could not be read back. */
+  isDamaged: boolean;
+}
+
+export const useActiveWorkoutStore = create<ActiveWorkoutState>(() => ({
   active: null,
+  isDamaged: false,
 }));
 
 let folder: Folder | null = null;
@@ -48,10 +55,12 @@ function isReadable(stored: ActiveWorkout | undefined): stored is ActiveWorkout 
 }
 
 export async function openActiveWorkout(accountFolder: Folder): Promise<void> {
-  const stored = await accountFolder.read<ActiveWorkout>(STORED_NAME);
+  const held = new Map(await accountFolder.readAll<ActiveWorkout>());
+  const stored = held.get(STORED_NAME);
   folder = accountFolder;
   useActiveWorkoutStore.setState({
     active: isReadable(stored) ? { ...stored, player: restorePlayer(stored.player) } : null,
+    isDamaged: held.has(STORED_NAME) && !isReadable(stored),
   });
 }
 
@@ -65,7 +74,7 @@ export async function closeActiveWorkout(): Promise<void> {
 export function setActiveWorkout(active: ActiveWorkout | null): void {
   const target = folder;
   if (!target) return;
-  useActiveWorkoutStore.setState({ active });
+  useActiveWorkoutStore.setState({ active, isDamaged: false });
   lastWrite = lastWrite
     .then(() => (active ? target.write(STORED_NAME, active) : target.remove(STORED_NAME)))
     .catch(() => undefined);

@@ -89,11 +89,11 @@ export const sync = {
   damaged:
     'A change waiting on this device can’t be read. It is damaged, or a newer version of the app saved it.',
   damagedPhoto: 'A progress photo waiting on this device can’t be read. Add it to its entry again.',
+  damagedWorkout: 'A workout that was in progress on this device can’t be read.',
   serverWaiting_one: 'The server has a problem. 1 change is on this device and will sync later.',
   serverWaiting_other:
     'The server has a problem. {{count}} changes are on this device and will sync later.',
-  noCopy:
-    'This device is out of space or blocks storage, so the app needs a connection to open up to date.',
+  noCopy: 'This device is out of space or blocks storage. The app may not work offline.',
   kinds: {
     profile: 'Profile',
     foodRestrictions: 'Diet and allergens',

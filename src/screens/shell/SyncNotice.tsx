@@ -10,6 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { attempt } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useOnline';
+import { setActiveWorkout, useActiveWorkoutStore } from '@/stores/activeWorkout';
 import { useConnectionStore } from '@/stores/connection';
 import { discardLostPhotos, usePhotoQueueStore } from '@/stores/photoQueue';
 import { discardSyncProblems, retryRefused, useRecordsStore } from '@/stores/records';
@@ -31,6 +32,7 @@ function ConnectionBanner(): ReactElement | null {
 }
 
 async function discardProblems(): Promise<void> {
+  if (useActiveWorkoutStore.getState().isDamaged) setActiveWorkout(null);
   await discardSyncProblems();
   await discardLostPhotos();
 }
@@ -41,6 +43,7 @@ export function SyncNotice(): ReactElement | null {
   const refused = useRecordsStore((state) => state.refused);
   const damaged = useRecordsStore((state) => state.damaged);
   const damagedPhotos = usePhotoQueueStore((state) => state.damaged.length);
+  const isWorkoutDamaged = useActiveWorkoutStore((state) => state.isDamaged);
   const [reviewing, setReviewing] = useState(false);
 
   function resolveBy(work: () => Promise<void>): void {
@@ -48,7 +51,7 @@ export function SyncNotice(): ReactElement | null {
     void attempt(work);
   }
 
-  const count = refused.length + damaged + damagedPhotos;
+  const count = refused.length + damaged + damagedPhotos + Number(isWorkoutDamaged);
   if (count === 0) return <ConnectionBanner />;
   return (
     <>
@@ -68,6 +71,7 @@ export function SyncNotice(): ReactElement | null {
           ))}
           {damaged > 0 && <Text tone="soft">{t('sync.damaged')}</Text>}
           {damagedPhotos > 0 && <Text tone="soft">{t('sync.damagedPhoto')}</Text>}
+          {isWorkoutDamaged && <Text tone="soft">{t('sync.damagedWorkout')}</Text>}
           <Row>
             <Button
               grow
