@@ -109,6 +109,12 @@ describe('production mode', () => {
     }
   });
 
+  it('warns at start when the mail server refuses its password, without showing it', async () => {
+    await start({ SMTP_URL: mail.settings.SMTP_URL?.replace('p%40ss', 'mistyped') ?? '' });
+    await expect.poll(() => server.lines.join(), { timeout: 15_000 }).toContain('Check SMTP_URL');
+    expect(server.lines.join()).not.toContain('mistyped');
+  });
+
   it.each([
     ['ignores a forwarded address', '', 429],
     ['takes the forwarded address from a trusted proxy', 'loopback', 400],

@@ -10,7 +10,11 @@ const CONTENT_TYPES: Record<string, string> = {
   '.mp4': 'video/mp4',
   '.mp3': 'audio/mpeg',
 };
-const FORWARDED_HEADERS = ['range', 'if-range', 'if-none-match', 'if-modified-since'] as const;
+/** Only well-formed values are passed on, as the store would fail the whole request over others. */
+const FORWARDED_HEADERS = {
+  range: /^bytes=(\d{1,15}-\d{0,15}|-\d{1,15})$/,
+  'if-none-match': /^(W\/)?"[\w-]{1,100}"$/,
+};
 const REPLY_TIMEOUT_MS = 30_000;
 
 /** A reply that wasn't expected, with S3's own code for it, such as SignatureDoesNotMatch. */
@@ -56,14 +60,14 @@ export function createS3Store({ url, ...credentials }: S3Config): MediaStore {
       await (await send(key, { method: 'PUT', ...init }, [])).body?.cancel();
     },
     async open(key, requestHeaders) {
-      const headers = new Headers({ 'accept-encoding': 'identity' });
-      for (const name of FORWARDED_HEADERS) {
+      const headers = new Headers();
+      for (const [name, form] of Object.entries(FORWARDED_HEADERS)) {
         const value = requestHeaders[name];
-        if (typeof value === 'string') headers.set(name, value);
+        if (typeof value === 'string' && form.test(value)) headers.set(name, value);
       }
-      // Stores refuse a range that they can't parse with 400 or 416.
-      const badRange = headers.has('range') ? [400, 416] : [];
-      return { response: await send(key, { method: 'GET', headers }, [304, 404, ...badRange]) };
+      // With a range, fetch adds this itself, and a doubled value would break the signature.
+      if (!headers.has('range')) headers.set('accept-encoding', 'identity');
+      return { response: await send(key, { method: 'GET', headers }, [304, 404, 416]) };
     },
     async read(key) {
       const response = await send(key, { method: 'GET' }, [404]);
