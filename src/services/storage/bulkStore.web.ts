@@ -1,11 +1,20 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, promisifyRequest } from 'idb-keyval';
 import { keyValueStoreOver } from './keyValue';
 
 const database = createStore('home-workout-meal-plan', 'values');
 
+function setItem(key: string, value: string): Promise<void> {
+  return database('readwrite', (store) => {
+    store.put(value, key);
+    // Left to itself, the write waits for a busy page to go idle, and a reload meanwhile undoes it.
+    store.transaction.commit();
+    return promisifyRequest(store.transaction);
+  });
+}
+
 export const bulkStore = keyValueStoreOver({
   getItem: async (key) => (await get<string>(key, database)) ?? null,
-  setItem: (key, value) => set(key, value, database),
+  setItem,
   multiRemove: (names) => delMany(names, database),
   getAllKeys: () => keys<string>(database),
 });
