@@ -88,7 +88,7 @@ export const motions: kit.Motions = {
       back: 1.3,
       via: [pose(strideAhead, { at: [0, 0.8, 0.43], legL: { heel: -14 }, legR: { heel: 26 } })],
     }),
-    poster: 0,
+    poster: 1,
   },
   'lateral-lunge': {
     view: [18, 8],

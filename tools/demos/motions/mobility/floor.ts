@@ -60,13 +60,13 @@ export const motions: kit.Motions = {
     ),
   },
   'scapular-push-up': {
-    view: [70, 18],
+    view: [86, 8],
     props: [mat()],
     base: [kit.highPlank, { arms: { at: [0.19, 0, 0.54] } }],
     keys: rep(
-      { flex: -4, arms: { reach: -0.05 } },
-      { flex: 9, nod: -8, arms: { reach: 0.05 } },
-      { out: 1 },
+      { flex: -6, arms: { reach: -0.065 } },
+      { flex: 10, nod: -9, arms: { reach: 0.065 } },
+      { out: 1, pause: 0.5, rest: 0.5 },
     ),
   },
   'quadruped-thoracic-rotation': {

@@ -8,7 +8,7 @@ export const motions: kit.Motions = {
   'knee-push-up': { view: [62, 14], props: [mat()], base: kit.kneePlank, keys: pushUp, poster: -1 },
   'incline-push-up': {
     view: [105, 10],
-    props: [kit.chair({ z: 0.52, facing: -1 })],
+    props: [kit.chair({ z: 0.52, facing: -1 }), kit.wall({ z: 0.75, height: 1.3 })],
     base: [
       kit.onToes(-0.88),
       {

@@ -115,8 +115,8 @@ export const motions: kit.Motions = {
     props: [pullUpBar()],
     base: hanging(),
     keys: rep(
-      arms({ shrug: 0.05 }),
-      { flex: -7, nod: -4, arms: { shrug: -0.04 } },
+      arms({ shrug: 0.075 }),
+      { flex: -11, nod: -6, arms: { shrug: -0.05 } },
       { out: 0.8, pause: 0.8 },
     ),
   },

@@ -47,32 +47,32 @@ const flatSidedDumbbells = kit.group(
 
 export const motions: kit.Motions = {
   'doorway-row': {
-    view: [118, 8],
-    props: [kit.doorway({ x: -0.435, z: 0.24 })],
-    base: [leaning(0.16), arms({ ...uprightGrip, at: [0.045, 1.16, 0.24] })],
-    keys: rep({ pitch: -15, elbows: 5 }, { pitch: -0.5, arms: { reach: -0.03 } }, squeeze),
+    view: [102, 6],
+    props: [kit.doorway({ x: -0.435, z: 0.04 })],
+    base: [leaning(0.19), arms({ ...uprightGrip, at: [0.045, 1.17, 0.04] })],
+    keys: rep({ pitch: -24, elbows: 5 }, { pitch: -8.5, arms: { reach: -0.03 } }, squeeze),
     poster: -1,
   },
   'single-arm-doorway-row': {
-    view: [122, 8],
-    props: [kit.doorway({ x: -0.315, z: 0.26 })],
+    view: [104, 6],
+    props: [kit.doorway({ x: -0.375, z: 0.04 })],
     base: [
       leaning(0.2),
-      { armL: { ...uprightGrip, at: [0.165, 1.16, 0.26] }, armR: kit.armsHanging },
+      { armL: { ...uprightGrip, at: [0.105, 1.17, 0.04] }, armR: kit.handsOnHips },
     ],
-    keys: rep({ pitch: -15, elbows: 5 }, { pitch: 1, armL: { reach: -0.03 } }, squeeze),
+    keys: rep({ pitch: -24, elbows: 5 }, { pitch: -8.5, armL: { reach: -0.03 } }, squeeze),
     poster: -1,
   },
   'towel-row': {
     view: [112, 8],
     props: [
-      kit.post({ z: 0.5 }),
-      kit.towel('handL', [0.05, 1.27, 0.55], [-0.05, 1.27, 0.55], 'handR'),
+      kit.post({ z: 0.38 }),
+      kit.towel('handL', [0.05, 1.27, 0.43], [-0.05, 1.27, 0.43], 'handR'),
     ],
     base: [leaning(0.14), arms({ ...uprightGrip, curl: 1 })],
     keys: rep(
-      { pitch: -26, elbows: 5, arms: { at: [0.12, 1.2, 0.02] } },
-      { pitch: -5, arms: { at: [0.2, 1.17, 0.04], reach: -0.03 } },
+      { pitch: -32, elbows: 5, arms: { at: [0.12, 1.18, -0.04] } },
+      { pitch: -9, arms: { at: [0.2, 1.16, -0.03], reach: -0.03 } },
       squeeze,
     ),
   },
