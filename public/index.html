@@ -22,6 +22,19 @@
       #root {
         display: flex;
       }
+      /*
+       * A screen behind another keeps its layout and is skipped. Under the navigator's own
+       * display: none, a list measures its rows as flat and draws all of them.
+       */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+        [aria-hidden='true'] [role='main'] {
+          content-visibility: hidden;
+        }
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid #00c9b1;
         outline-offset: 1px;

@@ -1,10 +1,11 @@
-import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { palette, radii } from '@/constants/theme';
+import type { MediaSource } from '@/services/media/mediaSource';
+import { FillingImage } from './FillingImage';
 
 interface Props {
-  source: string | ImageSource | null | undefined;
+  source: string | MediaSource | null | undefined;
   /** Leave it out where the text beside the picture names it. */
   label?: string;
   /** A square of this side; otherwise `style` gives the size. */
@@ -17,13 +18,10 @@ export function Picture({ source, label = '', size, fit = 'cover', style }: Prop
   return (
     <View style={[styles.frame, size !== undefined && { width: size, height: size }, style]}>
       {!!source && (
-        <Image
-          source={source}
-          recyclingKey={typeof source === 'string' ? source : source.uri}
-          accessibilityLabel={label}
-          accessible={label !== ''}
-          contentFit={fit}
-          style={StyleSheet.absoluteFill}
+        <FillingImage
+          source={typeof source === 'string' ? { uri: source } : source}
+          label={label}
+          fit={fit}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 
 export * from './palette';
 
@@ -18,6 +18,12 @@ export function inter(fontWeight: FontWeight): TextStyle {
   return Platform.OS === 'web'
     ? { fontFamily: 'Inter, system-ui, sans-serif', fontWeight }
     : { fontFamily: `Inter${fontWeight}` };
+}
+
+/** Lets a browser leave a block of about this height undrawn until it is scrolled near. */
+export function skippedOffScreen(height: number): ViewStyle {
+  const skipped = { contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px` };
+  return Platform.OS === 'web' ? (skipped as ViewStyle) : {};
 }
 
 export const typeScale = {

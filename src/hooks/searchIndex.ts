@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import { shared } from './shared';
 
 const SHORTEST_CORRECTED_WORD = 4;
 const TYPO_THRESHOLD = 0.34;
@@ -13,6 +14,7 @@ interface Entry<Item> {
   /** The name's words, and each joined to the next, so that "pushup" finds "Push-up". */
   nameWords: string;
   everything: string;
+  unspaced: string;
 }
 
 function wordsOf(text: string): string[] {
@@ -20,12 +22,44 @@ function wordsOf(text: string): string[] {
   return plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-function entryOf<Item>(item: Item, [name = '', ...others]: readonly string[]): Entry<Item> {
+function entryOf<Item>(
+  item: Item,
+  [name = '', ...others]: readonly string[],
+  plainOf: (text: string) => string,
+): Entry<Item> {
   const words = wordsOf(name);
   const joined = words.slice(1).map((word, index) => `${words[index]}${word}`);
-  const nameWords = ` ${[...words, ...joined].join(' ')}`;
-  const everything = [nameWords, ...others.flatMap(wordsOf)].join(' ');
-  return { item, name: ` ${words.join(' ')}`, nameWords, everything };
+  const nameWords = ['', ...words, ...joined].join(' ');
+  const everything = [nameWords, ...others.map(plainOf)].join(' ');
+  return { item, name: ['', ...words].join(' '), nameWords, everything, unspaced: words.join('') };
+}
+
+/** Shortest name first, which is the order among equal matches. */
+function entriesOf<Item>(items: readonly Item[], textsOf: SearchTexts<Item>): Entry<Item>[] {
+  // The same ingredients and muscles come up again and again.
+  const plainTexts = new Map<string, string>();
+  function plainOf(text: string): string {
+    const plain = plainTexts.get(text) ?? wordsOf(text).join(' ');
+    plainTexts.set(text, plain);
+    return plain;
+  }
+  return items
+    .map((item) => entryOf(item, textsOf(item), plainOf))
+    .sort((one, other) => one.name.length - other.name.length);
+}
+
+/** A word of the query, ready to be looked for within a name and at the start of any word. */
+interface Spelling {
+  word: string;
+  start: string;
+}
+
+function spellingOf(word: string): Spelling {
+  return { word, start: ` ${word}` };
+}
+
+function holds(entry: Entry<unknown>, { word, start }: Spelling): boolean {
+  return entry.name.includes(word) || entry.everything.includes(start);
 }
 
 function withNeighboursSwapped(word: string): string[] {
@@ -36,13 +70,20 @@ function withNeighboursSwapped(word: string): string[] {
 }
 
 /** Lower is better: the whole name, then the name's words, then parts of them, then the rest. */
-function rankOf({ name, nameWords }: Entry<unknown>, terms: string[][]): number {
-  const eachTerm = (isIn: (word: string) => boolean): boolean =>
+function rankOf(entry: Entry<unknown>, terms: Spelling[][], unspaced: string): number {
+  const eachTerm = (isIn: (spelling: Spelling) => boolean): boolean =>
     terms.every((spellings) => spellings.some(isIn));
-  if (name.replaceAll(' ', '') === terms.map(([word]) => word).join('')) return 0;
-  if (eachTerm((word) => nameWords.includes(` ${word}`))) return 1;
-  return eachTerm((word) => name.includes(word)) ? 2 : 3;
+  if (entry.unspaced === unspaced) return 0;
+  if (eachTerm(({ start }) => entry.nameWords.includes(start))) return 1;
+  return eachTerm(({ word }) => entry.name.includes(word)) ? 2 : 3;
 }
+
+const vocabularyOf = shared((entries: readonly Entry<unknown>[]) => {
+  const known = new Set<string>();
+  for (const { everything } of entries) for (const word of everything.split(' ')) known.add(word);
+  const words = [...known];
+  return { words, near: new Fuse(words, { threshold: TYPO_THRESHOLD, includeScore: true }) };
+});
 
 /**
  * Finds items that hold every word of a query. Only a word that matches nothing is corrected, and
@@ -52,35 +93,34 @@ export function buildSearch<Item>(
   items: readonly Item[],
   textsOf: SearchTexts<Item>,
 ): (query: string) => readonly Item[] {
-  const entries = items.map((item) => entryOf(item, textsOf(item)));
-  const vocabulary = [...new Set(entries.flatMap(({ everything }) => everything.split(' ')))];
-  const nearWords = new Fuse(vocabulary, { threshold: TYPO_THRESHOLD, includeScore: true });
-  const holds = (entry: Entry<Item>, word: string): boolean =>
-    entry.everything.includes(` ${word}`) || entry.name.includes(word);
+  const entries = entriesOf(items, textsOf);
 
   function spellingsOf(word: string): string[] {
-    const isFound = (spelling: string): boolean => entries.some((entry) => holds(entry, spelling));
+    const isFound = (spelling: string): boolean =>
+      entries.some((entry) => holds(entry, spellingOf(spelling)));
     if (word.length < SHORTEST_CORRECTED_WORD) return [word];
     const spellings = [word, word.replace(/s$/, '')].filter(isFound);
     if (spellings.length > 0) return spellings;
+    const vocabulary = vocabularyOf(entries);
     // Fuse counts two swapped letters, the commonest slip, as two mistakes.
     const unswapped = withNeighboursSwapped(word).filter((spelling) =>
-      vocabulary.some((known) => known.startsWith(spelling)),
+      vocabulary.words.some((known) => known.startsWith(spelling)),
     );
     if (unswapped.length > 0) return unswapped;
-    const near = nearWords.search(word);
+    const near = vocabulary.near.search(word);
     return near.filter(({ score }) => score === near[0]?.score).map(({ item }) => item);
   }
 
   return (query) => {
-    const terms = wordsOf(query).map(spellingsOf);
+    const terms = wordsOf(query).map((word) => spellingsOf(word).map(spellingOf));
     if (terms.length === 0) return items;
-    return entries
-      .filter((entry) => terms.every((spellings) => spellings.some((word) => holds(entry, word))))
-      .map((entry) => ({ entry, rank: rankOf(entry, terms) }))
-      .sort(
-        (one, other) => one.rank - other.rank || one.entry.name.length - other.entry.name.length,
-      )
-      .map(({ entry }) => entry.item);
+    const unspaced = terms.map(([first]) => first?.word).join('');
+    const byRank: Item[][] = [[], [], [], []];
+    for (const entry of entries) {
+      if (terms.every((spellings) => spellings.some((spelling) => holds(entry, spelling)))) {
+        byRank[rankOf(entry, terms, unspaced)]?.push(entry.item);
+      }
+    }
+    return byRank.flat();
   };
 }

@@ -18,7 +18,7 @@ export interface LiveList<Item> extends ListState<Item> {
 
 const LONGEST_LIST_TO_REFRESH = 40;
 
-/** Refreshes when its screen comes to the front or the signal returns, and every `pollMs`. */
+/** Loads at once, and refreshes when its screen comes to the front or the signal returns, and every `pollMs`. */
 export function usePagedList<Item>(list: PagedList<Item>, pollMs?: number): LiveList<Item> {
   const state = usePagedListStore((lists) => stateOf(lists, list));
   const focused = useIsFocused();
@@ -28,8 +28,12 @@ export function usePagedList<Item>(list: PagedList<Item>, pollMs?: number): Live
     if ((state.items?.length ?? 0) <= LONGEST_LIST_TO_REFRESH) void refreshList(list);
   });
 
+  const loadAhead = useEffectEvent(() => {
+    if (!state.items) void refreshList(list);
+  });
+
   useEffect(() => {
-    if (!focused) return undefined;
+    if (!focused) return loadAhead();
     refreshQuietly();
     const timer = pollMs ? setInterval(() => refreshQuietly(), pollMs) : undefined;
     return () => clearInterval(timer);

@@ -6,6 +6,7 @@ import {
   SOLE_RECORD_ID,
 } from '#domain';
 import { useClockStore } from '@/stores/clock';
+import { shared } from './shared';
 import { useRecord } from './useRecords';
 
 export const STARTING_PROFILE: Profile = {
@@ -27,6 +28,8 @@ export const STARTING_PROFILE: Profile = {
 
 const NO_RESTRICTIONS: FoodRestrictions = { dietPref: 'none', allergens: [] };
 
+const dateAt = shared(localDate);
+
 export function deviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
@@ -46,5 +49,5 @@ export function useFoodRestrictions(): FoodRestrictions {
 /** Today in the member's time zone. It turns over at midnight while the app is open. */
 export function useToday(): CalendarDate {
   const { timeZone } = useProfile();
-  return useClockStore(({ now }) => localDate(now, timeZone));
+  return useClockStore(({ now }) => dateAt(now, timeZone));
 }

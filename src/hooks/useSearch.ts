@@ -1,23 +1,19 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
+import { whenIdle } from '@/services/idle';
 import { buildSearch, type SearchTexts } from './searchIndex';
 
 type Search = (query: string) => readonly unknown[];
 
 const searches = new WeakMap<object, { textsOf: unknown; search: Search }>();
 
-/** The index is built at the first query, and kept for as long as the list is. */
-function searchIn<Item>(
-  items: readonly Item[],
-  query: string,
-  textsOf: SearchTexts<Item>,
-): readonly Item[] {
-  if (query.trim() === '') return items;
+/** The index is kept for as long as the list is. */
+function searchOf<Item>(items: readonly Item[], textsOf: SearchTexts<Item>): Search {
   let known = searches.get(items);
   if (known?.textsOf !== textsOf) {
     known = { textsOf, search: buildSearch(items, textsOf) };
     searches.set(items, known);
   }
-  return known.search(query) as readonly Item[];
+  return known.search;
 }
 
 /**
@@ -29,5 +25,7 @@ export function useSearch<Item>(
   query: string,
   textsOf: SearchTexts<Item>,
 ): readonly Item[] {
-  return searchIn(items, useDeferredValue(query), textsOf);
+  const sought = useDeferredValue(query);
+  useEffect(() => whenIdle(() => searchOf(items, textsOf)), [items, textsOf]);
+  return sought.trim() === '' ? items : (searchOf(items, textsOf)(sought) as readonly Item[]);
 }

@@ -56,8 +56,22 @@ export function coachWeekFor(date: CalendarDate, library: MealLibrary): Listed<C
   return turns.at((daysBetween(ROTATION_START, weekStart) / 7) % turns.length) ?? null;
 }
 
+/** Works a fact about a recipe out once for each library, since every fit reads thousands. */
+export function perRecipe<Fact>(
+  factOf: (recipe: Listed<Recipe>, library: MealLibrary) => Fact,
+): (recipe: Listed<Recipe>, library: MealLibrary) => Fact {
+  const byLibrary = new WeakMap<MealLibrary, WeakMap<Recipe, Fact>>();
+  return (recipe, library) => {
+    let facts = byLibrary.get(library);
+    if (!facts) byLibrary.set(library, (facts = new WeakMap()));
+    let fact = facts.get(recipe);
+    if (fact === undefined) facts.set(recipe, (fact = factOf(recipe, library)));
+    return fact;
+  };
+}
+
 /** The foods of a recipe that take a line on the list, which staples don't. */
-export function foodsToBuy(recipe: Recipe, library: MealLibrary): string[] {
+export const foodsToBuy = perRecipe((recipe, library): readonly string[] => {
   const foodIds = new Set(recipe.ingredients.map(({ foodId }) => foodId));
   return [...foodIds].filter((foodId) => !library.foods.get(foodId)?.staple);
-}
+});

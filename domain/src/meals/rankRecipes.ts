@@ -92,5 +92,7 @@ export function rankRecipes(
       proteinChangeG: Math.round(recipe.proteinG * portion - now.proteinG),
       extraLines: foodsToBuy(recipe, library).filter((foodId) => !onList.has(foodId)).length,
     }))
-    .sort((first, second) => costOf(first) - costOf(second));
+    .map((ranked) => ({ ranked, cost: costOf(ranked) }))
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ ranked }) => ranked);
 }

@@ -1,4 +1,4 @@
-import { daysBetween } from '../dates';
+import { addDays, daysBetween } from '../dates';
 import type { KcalReason } from '../meals/targets';
 import { clamp } from '../numbers';
 import type { CalendarDate } from '../primitives';
@@ -60,7 +60,8 @@ function targetProgress(weights: Reading[], { profile }: GoalFacts): TargetProgr
 
 /** The share of body weight lost a week lately; null with too few weights to tell. */
 function weeklyLoss(weights: Reading[], today: CalendarDate): number | null {
-  const recent = weights.filter(({ date }) => daysBetween(date, today) <= TREND_DAYS.most);
+  const since = addDays(today, -TREND_DAYS.most);
+  const recent = weights.filter(({ date }) => date >= since);
   const [first, latest] = [recent[0], recent.at(-1)];
   if (!first || !latest) return null;
   const days = daysBetween(first.date, latest.date);
@@ -77,9 +78,8 @@ export function goalStatus(facts: GoalFacts, today: CalendarDate): GoalStatus {
   const { profile, logs } = facts;
   const weights = readingsOf(facts.entries, 'weightKg');
   const loss = weeklyLoss(weights, today);
-  const recentWorkouts = logs.filter(
-    ({ date }) => date <= today && daysBetween(date, today) < WEEK_DAYS,
-  ).length;
+  const weekAgo = addDays(today, -WEEK_DAYS);
+  const recentWorkouts = logs.filter(({ date }) => date <= today && date > weekAgo).length;
   const mustNotLose = profile.pregnantOrBreastfeeding || NO_DEFICIT.includes(facts.kcalReason);
   const aimsLower =
     profile.goal === 'fatLoss' || (profile.targetWeightKg ?? Infinity) < (weights[0]?.value ?? 0);

@@ -1,4 +1,3 @@
-import { indexById } from '../meals/recipe';
 import { AISLES, type Aisle } from '../meals/vocabulary';
 import { withoutFloatNoise } from '../numbers';
 import type { WithId } from '../sync/records';
@@ -34,7 +33,8 @@ export interface Checklist {
   totalCount: number;
 }
 
-type Ticks = ReadonlyMap<string, ShoppingTick>;
+/** Looked up by id, since years of shopping leave thousands. */
+type Ticks = Pick<ReadonlyMap<string, ShoppingTick>, 'get'>;
 
 function lineRow(line: ListLine, listId: string, ticks: Ticks): ChecklistRow {
   const tickId = `${listId}|${lineKey(line)}`;
@@ -74,9 +74,8 @@ function manualRows(item: WithId<ManualItem>, listId: string | null, ticks: Tick
 export function buildChecklist(
   list: WithId<ShoppingList> | null,
   manualItems: readonly WithId<ManualItem>[],
-  tickRecords: readonly WithId<ShoppingTick>[],
+  ticks: Ticks,
 ): Checklist {
-  const ticks = indexById(tickRecords);
   const rowsOf = (staple: boolean): ChecklistRow[] =>
     list?.items
       .filter((line) => line.staple === staple)

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { indexById } from '../meals/recipe';
 import { addDays } from '../dates';
 import { relinkLeftovers } from '../meals/leftovers';
 import { WEEK_PLACES, type MealSlot } from '../meals/mealPlan';
@@ -195,13 +196,13 @@ describe('regenerating', () => {
   const list = generate(before);
   const typed = { name: '5 spice powder', qty: null, unit: '', aisle: 'pantry' };
   const manualItems = [{ id: 'spice', ...manualItemSchema.parse(typed) }];
-  const checklist = buildChecklist(list, manualItems, []);
+  const checklist = buildChecklist(list, manualItems, new Map());
   const ticks = [ticked(list, rowOf(checklist, 'spinach'))];
 
   it('groups by aisle, with staples apart', () => {
     expect(checklist.aisles.map(({ aisle }) => aisle)).toEqual(['produce', 'protein', 'pantry']);
     expect(checklist.staples).toMatchObject([{ name: 'salt', qty: 0.75 }]);
-    expect(buildChecklist(list, manualItems, ticks)).toMatchObject({
+    expect(buildChecklist(list, manualItems, indexById(ticks))).toMatchObject({
       checkedCount: 1,
       totalCount: 4,
     });
@@ -211,7 +212,7 @@ describe('regenerating', () => {
     const after = planOf(dal, aSlot(2, 'dinner', 'pilaf'));
     expect([hasPlanChanged(list, before), hasPlanChanged(list, after)]).toEqual([false, true]);
     const twice = generate(after, WEEK, [generate(after, WEEK, [list])]);
-    const rows = buildChecklist(twice, manualItems, ticks);
+    const rows = buildChecklist(twice, manualItems, indexById(ticks));
     expect(rowOf(rows, 'spinach')).toMatchObject({ checked: true, extraQty: 0 });
     expect(rowOf(rows, '5 spice powder')).toMatchObject({ manual: true, qty: null });
     expect(lineOf(twice, 'chicken')).toBeUndefined();
@@ -219,30 +220,32 @@ describe('regenerating', () => {
 
   it('marks the extra on a ticked line that has grown, until it is ticked again', () => {
     const grown = generate(planOf({ ...dal, servings: 6 }), WEEK, [list]);
-    const row = rowOf(buildChecklist(grown, [], ticks), 'spinach');
+    const row = rowOf(buildChecklist(grown, [], indexById(ticks)), 'spinach');
     expect(row).toMatchObject({ checked: true, qty: 330, extraQty: 110 });
-    expect(rowOf(buildChecklist(grown, [], [ticked(grown, row)]), 'spinach').extraQty).toBe(0);
+    expect(
+      rowOf(buildChecklist(grown, [], indexById([ticked(grown, row)])), 'spinach').extraQty,
+    ).toBe(0);
   });
 
   it('keeps ticks for a shifted range, and starts the next week afresh', () => {
     expect(generate(before, { from: '2027-11-03', to: '2027-11-09' }, [list]).id).toBe(list.id);
     const next = generate(before, { ...NEXT_WEEK, from: WEEK.to }, [list]);
     expect(currentList([list, next])).toBe(next);
-    expect(buildChecklist(next, [], ticks).checkedCount).toBe(0);
+    expect(buildChecklist(next, [], indexById(ticks)).checkedCount).toBe(0);
   });
 
   it('carries a manual item to the next list unless it was bought', () => {
     const next = generate(before, NEXT_WEEK, [list]);
     const bought = [ticked(list, rowOf(checklist, '5 spice powder'))];
     const count = (tickRecords: typeof bought) =>
-      buildChecklist(next, manualItems, tickRecords).totalCount;
+      buildChecklist(next, manualItems, indexById(tickRecords)).totalCount;
     expect(count([]) - count(bought)).toBe(1);
-    expect(buildChecklist(null, manualItems, []).totalCount).toBe(1);
+    expect(buildChecklist(null, manualItems, new Map()).totalCount).toBe(1);
   });
 
   it('lets two devices that made the same list offline share their ticks', () => {
     const other = generate(before);
-    const both = [...ticks, ticked(other, rowOf(buildChecklist(other, [], []), 'chicken'))];
-    expect(buildChecklist(list, [], both).checkedCount).toBe(2);
+    const both = [...ticks, ticked(other, rowOf(buildChecklist(other, [], new Map()), 'chicken'))];
+    expect(buildChecklist(list, [], indexById(both)).checkedCount).toBe(2);
   });
 });

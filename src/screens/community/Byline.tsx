@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PostComment } from '#domain';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { palette, radii, tintOf } from '@/constants/theme';
 import { useProfile, useToday } from '@/hooks/useProfile';
+import { t } from '@/i18n';
 import { showMoment } from '@/i18n/format';
 
 interface Props {
@@ -14,7 +14,6 @@ interface Props {
 }
 
 export function Byline({ item, action = null }: Props): ReactElement {
-  const { t } = useTranslation();
   const when = showMoment(item.createdAt, useToday(), useProfile().timeZone);
   return (
     <ListRow

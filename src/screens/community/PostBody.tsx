@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CommunityPost } from '#domain';
 import { Text } from '@/components/Text';
+import { t } from '@/i18n';
 import { StoredPhoto } from '../photos/StoredPhoto';
 
 export function PostBody({ post }: { post: CommunityPost }): ReactElement {
-  const { t } = useTranslation();
   return (
     <>
       <Text selectable>{post.body}</Text>

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CommunityPost } from '#domain';
 import { Card } from '@/components/Card';
@@ -14,6 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { space, TOUCH_SIZE } from '@/constants/theme';
 import { useFullAccess } from '@/hooks/useAccount';
 import { useOnline } from '@/hooks/useOnline';
+import { t } from '@/i18n';
 import { Byline } from './Byline';
 import { toggleLike } from './postActions';
 import { PostBody } from './PostBody';
@@ -26,7 +26,6 @@ interface Props {
 }
 
 export function PostCard({ post, opened }: Props): ReactElement {
-  const { t } = useTranslation();
   const fullAccess = useFullAccess();
   const online = useOnline();
   const likeTone = post.likedByMe ? 'action' : 'soft';

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type CommunityPost, REPORT_REASONS } from '#domain';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -11,6 +10,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useAccount, useFullAccess } from '@/hooks/useAccount';
 import { useOnline } from '@/hooks/useOnline';
+import { t } from '@/i18n';
 import { confirmDeletePost, sendReport } from './postActions';
 
 interface Props {
@@ -20,7 +20,6 @@ interface Props {
 
 /** Delete for the author and for staff; report for everyone else. */
 export function PostMenu({ post, onDeleted }: Props): ReactElement {
-  const { t } = useTranslation();
   const { user } = useAccount();
   const fullAccess = useFullAccess();
   const online = useOnline();

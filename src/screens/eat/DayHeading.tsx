@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type CalendarDate, type DailyTargets, type Nutrients } from '#domain';
 import { Icon } from '@/components/Icon';
@@ -9,6 +8,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space, TOUCH_SIZE } from '@/constants/theme';
+import { t } from '@/i18n';
 import { showDate } from '@/i18n/format';
 import { openPlanner } from './links';
 import { showKcal, showProtein } from './wording';
@@ -32,7 +32,6 @@ export function DayHeading({
   targets,
   stacked,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const figures = [showKcal(totals.kcal, targets), showProtein(totals.proteinG)];
   const spoken = { day: showDate(date, 'long'), totals: figures.join(', ') };
   return (

@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Listed, Meal, Recipe } from '#domain';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { space } from '@/constants/theme';
+import { t } from '@/i18n';
 import { DishPicture, EmptyPlate } from './DishPicture';
 import { openRecipe } from './links';
 import type { PlannedMeal, Warning } from './plannedMeal';
@@ -33,7 +33,6 @@ export function DishRow({
   warning,
   ...row
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const labels = [recipe?.locked && t('common.locked'), ...tags].flatMap((tag) => tag || []);
   const figures = recipe && [
     showKcal(recipe.kcal * portion),
@@ -67,7 +66,6 @@ interface PlannedDishProps {
 
 /** One of a day's four meals. It opens the recipe, or offers to add one. */
 export function PlannedDishRow({ meal, planned, onAdd }: PlannedDishProps): ReactElement {
-  const { t } = useTranslation();
   const overline = t(`words.meal.${meal}`);
   if (!planned) {
     return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type CalendarDate, type SlotPlace, withFraction } from '#domain';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { inter, palette, radii, space } from '@/constants/theme';
+import { t } from '@/i18n';
 import { DishPicture, EmptyPlate } from './DishPicture';
 import { openPlanner, openRecipe } from './links';
 import type { PlannedMeal } from './plannedMeal';
@@ -20,7 +20,6 @@ interface Props {
 
 /** One cell of the week grid. */
 export function MealTile({ weekStart, place, planned, aspectRatio }: Props): ReactElement {
-  const { t } = useTranslation();
   const spoken = (facts: string): string =>
     t('eat.meal.spoken', { place: showPlace(weekStart, place), facts });
   if (!planned) {

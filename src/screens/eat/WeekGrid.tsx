@@ -5,12 +5,14 @@ import { dayTotals, type Meal, MEALS, type MealState, type ResolvedWeek, WEEK_DA
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { palette, radii, space } from '@/constants/theme';
+import { palette, radii, skippedOffScreen, space } from '@/constants/theme';
 import { useToday } from '@/hooks/useProfile';
 import { DayHeading } from './DayHeading';
 import { MealTile } from './MealTile';
 import { missesCalories, plannedMealAt } from './plannedMeal';
 import { dateOfDay } from './wording';
+
+const DAY_HEIGHT = 210;
 
 interface Props {
   week: ResolvedWeek;
@@ -95,6 +97,7 @@ export function WeekGrid({ week, state, isWide }: Props): ReactElement {
 const styles = StyleSheet.create({
   // The card reaches into the gutter, since a dish's name needs every point of its cell.
   day: {
+    ...skippedOffScreen(DAY_HEIGHT),
     gap: 10,
     paddingVertical: 10,
     paddingHorizontal: space.small,

@@ -1,11 +1,12 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type CalendarDate, weekStartOf } from '#domain';
+import { addDays, type CalendarDate, weekStartOf } from '#domain';
 import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import { mealWeekOf, useMealState } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
+import { whenIdle } from '@/services/idle';
 import { openPlanner } from './links';
 import { NewPlanSheet } from './NewPlanSheet';
 import { PlanSwitch } from './PlanSwitch';
@@ -28,6 +29,9 @@ export function WeekPlan({ weekStart, isWide }: Props): ReactElement {
   const [isCreating, setCreating] = useState(false);
   const isInviting = invitedWeek === weekStart && week.kind !== 'custom';
   const edit = (): void => openPlanner(weekStartOf(today) === weekStart ? today : weekStart);
+
+  // Next week is the likeliest turn, and its fit is remembered.
+  useEffect(() => whenIdle(() => mealWeekOf(addDays(weekStart, 7), state)), [weekStart, state]);
 
   function editNewPlan(): void {
     setInvitedWeek(null);

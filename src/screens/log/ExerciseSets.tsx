@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type LogEntry, MAX_SETS_PER_EXERCISE, type UnitSystem } from '#domain';
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { space } from '@/constants/theme';
 import { useExerciseLibrary } from '@/hooks/useTraining';
+import { t } from '@/i18n';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import type { TypedSet } from '@/stores/activeWorkout';
 import { typedSet } from './logForm';
@@ -27,7 +27,6 @@ interface Props {
 }
 
 export function ExerciseSets({ template, sets, units, isChecked, onEdit }: Props): ReactElement {
-  const { t } = useTranslation();
   const exercise = useExerciseLibrary().byId.get(template.exerciseId);
   const [wasRefused, setWasRefused] = useState(false);
   const name = exercise?.name ?? t('player.log.unknownExercise');

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { UnitSystem } from '#domain';
 import { IconButton } from '@/components/IconButton';
@@ -8,6 +7,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { space } from '@/constants/theme';
+import { t } from '@/i18n';
 import type { TypedSet } from '@/stores/activeWorkout';
 import { isTimed, readSet } from './logForm';
 
@@ -31,7 +31,6 @@ export function SetRow({
   onChange,
   onRemove,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { errors } = readSet(set, units);
   const labelOf = (what: 'weight' | 'reps' | 'seconds'): string =>
     t('player.log.field', { name, set: number, what: t(`player.log.${what}`).toLowerCase() });

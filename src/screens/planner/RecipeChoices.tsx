@@ -12,18 +12,14 @@ import {
 import { SearchField } from '@/components/SearchField';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { useSearch } from '@/hooks/useSearch';
 import { DishRow } from '../eat/DishRow';
 import { warningOf } from '../eat/plannedMeal';
 import { ShowMore } from '../eat/ShowMore';
 import { showWeekday } from '../eat/wording';
+import { useRecipeSearch } from '../recipes/useRecipeSearch';
 import type { SlotSheetProps } from './usePlanner';
 
 const PAGE_SIZE = 12;
-
-function searchTextsOf({ title, cuisine, ingredients }: Recipe): string[] {
-  return [title, cuisine, ...ingredients.map(({ name }) => name)];
-}
 
 function withSign(change: number): string {
   return `${change < 0 ? '−' : '+'}${Math.abs(change)}`;
@@ -37,7 +33,7 @@ export function RecipeChoices({ place, planner, onClose }: SlotSheetProps): Reac
   const { eater, library } = state;
   const [query, setQuery] = useState('');
   const [withLeftovers, setWithLeftovers] = useState(true);
-  const found = useSearch(library.offered, query, searchTextsOf);
+  const found = useRecipeSearch(query);
   const isSearching = found !== library.offered;
 
   const current = slotAt(slots, place);

@@ -3,7 +3,6 @@ import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { SlotPlace } from '#domain';
 import { Card } from '@/components/Card';
@@ -13,6 +12,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette, space, TOUCH_SIZE } from '@/constants/theme';
+import { t } from '@/i18n';
 import { PlannedDishRow } from '../eat/DishRow';
 import { plannedMealAt } from '../eat/plannedMeal';
 import type { Planner } from './usePlanner';
@@ -43,7 +43,6 @@ interface Props {
 }
 
 export function SlotCard({ place, planner, onTask }: Props): ReactElement {
-  const { t } = useTranslation();
   const planned = plannedMealAt(place, planner.week, planner.state);
   const meal = t(`eat.mealInSentence.${place.meal}`);
   const count = planned?.slot.servings;

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BODY_MEASURES, type ProgressEntry, type SessionLog, type WithId } from '#domain';
 import { ListRow } from '@/components/ListRow';
 import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
+import { t } from '@/i18n';
 import { showDate } from '@/i18n/format';
 import { scaleOf } from './measures';
 
 export function EntryRow({ entry }: { entry: WithId<ProgressEntry> }): ReactElement {
-  const { t } = useTranslation();
   const { units } = useProfile();
   const figures = BODY_MEASURES.flatMap((measure) => {
     const value = entry[measure];
@@ -32,7 +31,6 @@ export function EntryRow({ entry }: { entry: WithId<ProgressEntry> }): ReactElem
 }
 
 export function LogRow({ log }: { log: WithId<SessionLog> }): ReactElement {
-  const { t } = useTranslation();
   const workout = useContent('workouts').byId.get(log.workoutId);
   const minutes = Math.max(1, Math.round(log.durationSec / 60));
   return (

@@ -2,20 +2,15 @@ import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Recipe } from '#domain';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
+import { useEater } from '@/hooks/useMealWeek';
 import { useRecords } from '@/hooks/useRecords';
-import { useSearch } from '@/hooks/useSearch';
 import { filterRecipes, NO_FILTERS } from './library/filters';
 import { RecipeFilterBar } from './library/RecipeFilterBar';
 import { RecipeGrid } from './library/RecipeGrid';
-
-function textsOf({ title, cuisine, ingredients }: Recipe): string[] {
-  return [title, cuisine, ...ingredients.map(({ name }) => name)];
-}
+import { useRecipeSearch } from './useRecipeSearch';
 
 export function RecipeLibraryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +18,8 @@ export function RecipeLibraryScreen(): ReactElement {
   const favouriteIds = new Set(useRecords('favouriteRecipe').map(({ id }) => id));
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const matches = useSearch(useMealLibrary().offered, query, textsOf);
+  const sought = useDeferredValue(query);
+  const matches = useRecipeSearch(sought);
   const applied = useDeferredValue(filters);
   const found = filterRecipes(matches, applied, { eater, favouriteIds });
   const lack = applied.favourites && favouriteIds.size === 0 ? 'noFavourites' : 'noMatch';
@@ -47,7 +43,7 @@ export function RecipeLibraryScreen(): ReactElement {
       }
     >
       {found.length > 0 ? (
-        <RecipeGrid recipes={found} searchKey={query + JSON.stringify(applied)} />
+        <RecipeGrid recipes={found} searchKey={sought + JSON.stringify(applied)} />
       ) : (
         <EmptyState
           glyph={lack === 'noFavourites' ? Heart : SearchX}

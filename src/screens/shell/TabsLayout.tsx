@@ -11,6 +11,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UnreadDot } from '@/components/UnreadDot';
+import { WaitingTab } from '@/components/WaitingTab';
 import { COLUMN_WIDTH, palette, space } from '@/constants/theme';
 import { useSupportUnread } from '@/hooks/useSupportUnread';
 import { STACK_OPTIONS } from './navigationTheme';
@@ -57,7 +58,11 @@ function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
 
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={STACK_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ ...STACK_OPTIONS, lazy: false }}
+      screenLayout={({ children }) => <WaitingTab>{children}</WaitingTab>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

@@ -5,13 +5,14 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildChecklist, type ChecklistRow, weekStartOf } from '#domain';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { useProfile } from '@/hooks/useProfile';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords, useRecordTable } from '@/hooks/useRecords';
 import { openPlanner } from '../eat/links';
 import { useDateParam } from '../eat/useDateParam';
 import { SyncNotice } from '../shell/SyncNotice';
@@ -34,7 +35,7 @@ export function ShoppingScreen(): ReactElement {
   const week = weekStartOf(useDateParam('week'));
   const makeList = useMakeList(week);
   const list = listOfWeek(useRecords('shoppingList'), week);
-  const checklist = buildChecklist(list, useRecords('manualItem'), useRecords('shoppingTick'));
+  const checklist = buildChecklist(list, useRecords('manualItem'), useRecordTable('shoppingTick'));
   const sections = sectionsOf(checklist);
   const hiding = useHiddenRows(sections.flatMap(({ rows }) => rows));
   const [sheet, setSheet] = useState<'setup' | 'share' | 'newItem' | null>(null);
@@ -42,6 +43,15 @@ export function ShoppingScreen(): ReactElement {
   const closeSheet = (): void => setSheet(null);
   const closeRow = (): void => setOpenRow(null);
 
+  const cards = sections.map((section) => (
+    <SectionCard
+      key={section.title}
+      {...section}
+      listId={list?.id ?? null}
+      isHidden={hiding.isHidden}
+      onOpen={setOpenRow}
+    />
+  ));
   const actions = (
     <>
       {list && (
@@ -110,15 +120,9 @@ export function ShoppingScreen(): ReactElement {
           action={{ label: t('shopping.empty.plan'), onPress: () => openPlanner(list.from) }}
         />
       )}
-      {sections.map((section) => (
-        <SectionCard
-          key={section.title}
-          {...section}
-          listId={list?.id ?? null}
-          isHidden={hiding.isHidden}
-          onOpen={setOpenRow}
-        />
-      ))}
+      <AfterFirstPaint key={list?.id} meanwhile={cards.slice(0, 1)}>
+        {cards}
+      </AfterFirstPaint>
       {sheet === 'setup' && (
         <SetupSheet week={week} current={list} onMake={makeList} onClose={closeSheet} />
       )}

@@ -1,7 +1,7 @@
 import type { Listed } from '../../catalogue';
 import { fittingTargets, isSafeRecipe, recipeConflict, type Eater } from '../eater';
 import { cookedInBatches } from '../leftovers';
-import { foodsToBuy, type MealLibrary } from '../library';
+import { foodsToBuy, type MealLibrary, perRecipe } from '../library';
 import { WEEK_DAYS, type MealSlot } from '../mealPlan';
 import { MAX_KEEPS_DAYS, proteinEnergyShare, type Recipe } from '../recipe';
 import { slotsOfDay } from '../totals';
@@ -20,6 +20,7 @@ interface Schedule {
   slots: readonly MealSlot[];
   /** How often it is cooked on each day, from Monday. */
   cookings: readonly number[];
+  cookingCount: number;
 }
 
 export interface DishOption extends Candidate {
@@ -38,13 +39,18 @@ export interface Dish {
   options: readonly DishOption[];
 }
 
+interface Offer {
+  candidate: Candidate;
+  /** Tips close calls, so that each week leans to other recipes. */
+  luckCost: number;
+}
+
 /** Whom the dishes are for and what they may be made from. */
 export interface Kitchen {
   library: MealLibrary;
   eater: Eater;
-  safe: readonly Candidate[];
-  /** Tips close calls, so that each week leans to other recipes. */
-  seed: string;
+  /** Safe recipes for a meal. A disliked one is a last resort, where the slot would stay empty. */
+  offersFor: (meal: Meal) => readonly Offer[];
 }
 
 export const TYPICAL_KCAL: Record<Meal, number> = {
@@ -84,17 +90,26 @@ function mainFoodOf(recipe: Recipe, library: MealLibrary): string | null {
   return main.name.split(' ').at(-1) || null;
 }
 
-function toCandidate(recipe: Listed<Recipe>, library: MealLibrary): Candidate {
-  return {
-    recipe,
-    foodsToBuy: foodsToBuy(recipe, library),
-    mainFood: mainFoodOf(recipe, library),
-  };
+const toCandidate = perRecipe((recipe, library): Candidate => ({
+  recipe,
+  foodsToBuy: foodsToBuy(recipe, library),
+  mainFood: mainFoodOf(recipe, library),
+}));
+
+function recipesFor(meal: Meal, eater: Eater, { offered }: MealLibrary): Listed<Recipe>[] {
+  const forMeal = offered.filter(({ mealType }) => mealType in MEAL_BORROWING[meal]);
+  const liked = forMeal.filter((recipe) => !recipeConflict(recipe, eater));
+  return liked.length > 0 ? liked : forMeal.filter((recipe) => isSafeRecipe(recipe, eater));
 }
 
 export function kitchenFor(eater: Eater, library: MealLibrary, seed: string): Kitchen {
-  const safe = library.offered.filter((recipe) => isSafeRecipe(recipe, eater));
-  return { library, eater, seed, safe: safe.map((recipe) => toCandidate(recipe, library)) };
+  const offers: Partial<Record<Meal, Offer[]>> = {};
+  const offersFor = (meal: Meal): Offer[] =>
+    (offers[meal] ??= recipesFor(meal, eater, library).map((recipe) => ({
+      candidate: toCandidate(recipe, library),
+      luckCost: (COST.luck * (digestOf(recipe.id + seed) % 101)) / 100,
+    })));
+  return { library, eater, offersFor };
 }
 
 function countByDay(slots: readonly MealSlot[]): number[] {
@@ -102,18 +117,8 @@ function countByDay(slots: readonly MealSlot[]): number[] {
 }
 
 function scheduleOf(slots: readonly MealSlot[]): Schedule {
-  return { slots, cookings: countByDay(slots.filter(({ leftoverOf }) => !leftoverOf)) };
-}
-
-function cookingCount({ slots }: Schedule): number {
-  return slots.filter(({ leftoverOf }) => !leftoverOf).length;
-}
-
-/** Safe recipes for a meal. A disliked one is a last resort, where the slot would stay empty. */
-function candidatesFor(meal: Meal, { safe, eater }: Kitchen): Candidate[] {
-  const forMeal = safe.filter(({ recipe }) => recipe.mealType in MEAL_BORROWING[meal]);
-  const liked = forMeal.filter(({ recipe }) => !recipeConflict(recipe, eater));
-  return liked.length > 0 ? liked : forMeal;
+  const cooked = slots.filter(({ leftoverOf }) => !leftoverOf);
+  return { slots, cookings: countByDay(cooked), cookingCount: cooked.length };
 }
 
 function unlikenessCost(recipe: Recipe, replaced: Recipe | undefined, meal: Meal): number {
@@ -139,9 +144,10 @@ function replacementsFor(slots: readonly MealSlot[], kitchen: Kitchen): DishOpti
     replaced && !fittingTargets(kitchen.eater) ? proteinEnergyShare(replaced) : 0;
   const againCost = meal === 'dinner' ? COST.mainCookedAgain : 0;
 
-  return candidatesFor(meal, kitchen)
-    .filter(({ recipe }) => recipe.id !== replaced?.id)
-    .map(({ recipe, foodsToBuy, mainFood }) => {
+  return kitchen
+    .offersFor(meal)
+    .filter(({ candidate }) => candidate.recipe.id !== replaced?.id)
+    .map(({ candidate: { recipe, foodsToBuy, mainFood }, luckCost }) => {
       const schedule = schedules[recipe.keepsDays] ?? planned;
       const ownCost =
         COST.swap +
@@ -149,9 +155,9 @@ function replacementsFor(slots: readonly MealSlot[], kitchen: Kitchen): DishOpti
         unlikenessCost(recipe, replaced, meal) +
         COST.lessProtein * excess(proteinShare, proteinEnergyShare(recipe)) +
         (recipe.locked ? COST.locked : 0) +
-        COST.minuteCooking * recipe.prepMin * cookingCount(schedule) +
-        againCost * excess(cookingCount(schedule), cookingCount(planned)) +
-        (COST.luck * (digestOf(recipe.id + kitchen.seed) % 101)) / 100;
+        COST.minuteCooking * recipe.prepMin * schedule.cookingCount +
+        againCost * excess(schedule.cookingCount, planned.cookingCount) +
+        luckCost;
       return { recipe, foodsToBuy, mainFood, schedule, ownCost };
     })
     .sort((one, other) => one.ownCost - other.ownCost);

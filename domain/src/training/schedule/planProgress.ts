@@ -40,6 +40,7 @@ export interface PlanRecords {
 
 interface Replay {
   days: readonly PlanDay[];
+  positions: ReadonlyMap<string | null, number>;
   /** One entry for each finished day, so its length is the position. */
   doneOn: (CalendarDate | null)[];
   currentFrom: CalendarDate;
@@ -65,7 +66,7 @@ function applyEvent(replay: Replay, event: PlanEvent): void {
     replay.paused = event.kind === 'paused';
     return;
   }
-  const position = replay.days.findIndex((day) => planDayKey(day) === event.planDay);
+  const position = replay.positions.get(event.planDay) ?? -1;
   if (position < replay.doneOn.length) return;
   // Only the current day can be done, so a gap means events that haven't arrived yet.
   while (replay.doneOn.length < position) replay.doneOn.push(null);
@@ -90,8 +91,10 @@ function progressOf(
   const events = allEvents
     .filter((event) => event.enrollmentId === enrollment.id)
     .sort(compareEvents);
+  const ordered = orderedPlanDays(plan);
   const replay: Replay = {
-    days: orderedPlanDays(plan),
+    days: ordered,
+    positions: new Map(ordered.map((day, position) => [planDayKey(day), position])),
     doneOn: [],
     currentFrom: enrollment.startedAt,
     paused: false,

@@ -1,4 +1,4 @@
-import { addDays } from '../../dates';
+import { addDays, daysBetween } from '../../dates';
 import type { CalendarDate } from '../../primitives';
 import type { SessionLog } from '../records';
 import { everyPlanProgress, type PlanRecords } from './planProgress';
@@ -24,7 +24,12 @@ export function trainingStreak(
   const dates = new Set(credited.filter((date) => date <= today).sort());
 
   const runEndingOn = new Map<CalendarDate, number>();
-  for (const date of dates) runEndingOn.set(date, (runEndingOn.get(addDays(date, -1)) ?? 0) + 1);
+  let [run, previous] = [0, today];
+  for (const date of dates) {
+    run = daysBetween(previous, date) === 1 ? run + 1 : 1;
+    runEndingOn.set(date, run);
+    previous = date;
+  }
   return {
     current: runEndingOn.get(today) ?? runEndingOn.get(addDays(today, -1)) ?? 0,
     longest: Math.max(0, ...runEndingOn.values()),

@@ -1,10 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Listed, Recipe } from '#domain';
+import { SEARCHED_LIST, useBackToTop } from '@/components/searchedList';
 import { Text } from '@/components/Text';
 import { space, WIDE_COLUMN_WIDTH } from '@/constants/theme';
+import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
 import { RecipeTile } from './RecipeTile';
 
 const NARROWEST_TILE = 180;
@@ -25,11 +27,10 @@ function useColumnCount(): number {
 
 export function RecipeGrid({ recipes, searchKey }: Props): ReactElement {
   const { t } = useTranslation();
+  const eater = useEater();
+  const library = useMealLibrary();
   const columns = useColumnCount();
-  const grid = useRef<FlashListRef<Listed<Recipe>>>(null);
-  useEffect(() => {
-    grid.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
+  const grid = useBackToTop<Listed<Recipe>>(searchKey);
 
   const total = t('recipes.count', { count: recipes.length });
   const openCount = recipes.filter(({ locked }) => !locked).length;
@@ -40,9 +41,7 @@ export function RecipeGrid({ recipes, searchKey }: Props): ReactElement {
       data={recipes}
       numColumns={columns}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...SEARCHED_LIST}
       contentContainerStyle={styles.grid}
       ListHeaderComponent={
         <Text role="status" variant="label" tone="soft" style={styles.count}>
@@ -53,7 +52,7 @@ export function RecipeGrid({ recipes, searchKey }: Props): ReactElement {
       }
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <RecipeTile recipe={item} />
+          <RecipeTile recipe={item} eater={eater} library={library} />
         </View>
       )}
     />

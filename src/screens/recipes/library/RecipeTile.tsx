@@ -4,9 +4,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { recipeConflict } from '#domain';
+import { type MealState, recipeConflict } from '#domain';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
@@ -14,17 +13,16 @@ import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { palette, radii, space } from '@/constants/theme';
-import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
+import { t } from '@/i18n';
 import { showNumber } from '@/i18n/format';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import { showConflict } from '../../eat/wording';
 import type { RecipeProps } from '../RecipeGate';
 import { useIsFavourite } from '../useFavourites';
 
-export function RecipeTile({ recipe }: RecipeProps): ReactElement {
-  const { t } = useTranslation();
-  const eater = useEater();
-  const library = useMealLibrary();
+type Props = RecipeProps & Pick<MealState, 'eater' | 'library'>;
+
+export function RecipeTile({ recipe, eater, library }: Props): ReactElement {
   const isFavourite = useIsFavourite(recipe.id);
   const conflict = recipeConflict(recipe, eater);
   const facts = { kcal: showNumber(recipe.kcal), protein: Math.round(recipe.proteinG) };

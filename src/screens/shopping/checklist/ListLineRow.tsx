@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type ChecklistRow, tickFor, type UnitSystem } from '#domain';
 import { CheckMark } from '@/components/CheckMark';
@@ -13,6 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette, space } from '@/constants/theme';
 import { attempt } from '@/hooks/useAction';
+import { t } from '@/i18n';
 import { saveRecord } from '@/stores/records';
 import { isBought, showExtra, showRowAmount } from '../wording';
 
@@ -31,7 +31,6 @@ export const ListLineRow = memo(function ListLineRow({
   onOpen,
   ...row
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const bought = isBought(row);
   const amount = showRowAmount(row, units);
 

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasPlanChanged, type ShoppingList } from '#domain';
 import { Banner } from '@/components/Banner';
+import { shared } from '@/hooks/shared';
 import { useMealState } from '@/hooks/useMealWeek';
+
+// The compiler remembers no result that is only tested, and every tick draws this again.
+const isOutdated = shared(hasPlanChanged);
 
 interface Props {
   list: ShoppingList;
@@ -12,7 +16,7 @@ interface Props {
 
 export function PlanChangeNotice({ list, onUpdate }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const hasChanged = hasPlanChanged(list, useMealState());
+  const hasChanged = isOutdated(list, useMealState());
   if (!hasChanged) return null;
   return (
     <Banner

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Listed, Workout } from '#domain';
 import { Card } from '@/components/Card';
@@ -11,6 +10,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useExerciseLibrary } from '@/hooks/useTraining';
+import { t } from '@/i18n';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import { LockedTag } from '../ExerciseRow';
 import { showEquipment } from '../wording';
@@ -21,7 +21,6 @@ interface Props {
 }
 
 export function LibraryWorkout({ workout, minutes }: Props): ReactElement {
-  const { t } = useTranslation();
   const library = useExerciseLibrary();
   const lead = workout.blocks.find(({ kind }) => kind === 'main') ?? workout.blocks[0];
   const cover = library.byId.get(workout.coverExerciseId ?? lead?.exerciseId ?? '');

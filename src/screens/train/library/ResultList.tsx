@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { listPadding } from '@/components/Screen';
+import { SEARCHED_LIST, useBackToTop } from '@/components/searchedList';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 
@@ -26,10 +27,7 @@ export function ResultList<Item extends { id: string }>({
   onClear,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
+  const list = useBackToTop<Item>(searchKey);
 
   if (items.length === 0) {
     return (
@@ -46,9 +44,7 @@ export function ResultList<Item extends { id: string }>({
       ref={list}
       data={items}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...SEARCHED_LIST}
       contentContainerStyle={listPadding}
       ListHeaderComponent={
         <Text role="status" variant="label" tone="soft" style={styles.count}>

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FittedWorkout, Plan, PlanDay, PlanDayProgress } from '#domain';
 import { Button } from '@/components/Button';
@@ -13,6 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { t } from '@/i18n';
 import { showDate } from '@/i18n/format';
 import { CoachNote } from '../CoachNote';
 import { openPlanWorkout } from '../links';
@@ -30,7 +30,6 @@ interface Props {
 }
 
 export function PlanDayEntry({ plan, day, workout }: Props): ReactElement {
-  const { t } = useTranslation();
   const { state = 'upcoming', doneOn } = day;
   const [open, setOpen] = useState(state === 'current');
   const tone = TONES[state];

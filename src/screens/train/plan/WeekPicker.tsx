@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DAYS_PER_WEEK, type Plan, planPhaseOf, type PlanProgress } from '#domain';
 import { Icon } from '@/components/Icon';
@@ -10,6 +9,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette, radii, space, tintOf, TOUCH_SIZE } from '@/constants/theme';
+import { t } from '@/i18n';
 import { openPaywall } from '../links';
 import { useIsWeekLocked } from './usePlanActions';
 
@@ -37,7 +37,6 @@ function WeekTile({
   chosenWeek,
   onChoose,
 }: Props & { week: number }): ReactElement {
-  const { t } = useTranslation();
   const locked = useIsWeekLocked()(week);
   const chosen = week === chosenWeek;
   const daysDone = progress?.days.filter((day) => day.week === week && day.state === 'done').length;
@@ -65,7 +64,6 @@ function WeekTile({
 
 /** The whole plan at a glance: a row of weeks for each phase. */
 export function WeekPicker(props: Props): ReactElement {
-  const { t } = useTranslation();
   return (
     <Column role="radiogroup" aria-label={t('train.plan.weeksLabel')} gap={6}>
       {weeksByPhase(props.plan).map(({ title, weeks }, index) => (

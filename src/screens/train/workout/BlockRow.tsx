@@ -1,7 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { BlockSuggestion, Exercise, FittedBlock, SuggestionReason } from '#domain';
 import { IconButton } from '@/components/IconButton';
@@ -12,6 +11,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useProfile } from '@/hooks/useProfile';
+import { t } from '@/i18n';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import { showReason, showSets } from '../../player/setWording';
 import { openExercise } from '../links';
@@ -36,7 +36,6 @@ interface Props {
 }
 
 function Suggestion({ suggestion }: { suggestion: BlockSuggestion }): ReactElement {
-  const { t } = useTranslation();
   const { units } = useProfile();
   const { sets, reason, lastTime } = suggestion;
   const counted = sets.filter(({ reps }) => reps > 0);
@@ -70,7 +69,6 @@ export function BlockRow({
   onSwap,
   onUndoSwap,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { name } = exercise;
   const isMain = block.kind === 'main';
   const isSwapped = block.change === 'swap';

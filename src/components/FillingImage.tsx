@@ -1,0 +1,24 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { MediaSource } from '@/services/media/mediaSource';
+
+export interface FillingImageProps {
+  source: MediaSource;
+  label: string;
+  fit: 'cover' | 'contain';
+}
+
+/** The image inside a `Picture`. */
+export function FillingImage({ source, label, fit }: FillingImageProps): ReactElement {
+  return (
+    <Image
+      source={source}
+      recyclingKey={source.uri}
+      accessibilityLabel={label}
+      accessible={label !== ''}
+      contentFit={fit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
