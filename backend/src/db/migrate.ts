@@ -2,8 +2,12 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { SetupError } from '../config';
 import type { Database } from './database';
 import * as initial from './migrations/001-initial';
+import * as staffListIndexes from './migrations/002-staff-list-indexes';
 
-const MIGRATIONS: Record<string, Migration> = { '001-initial': initial };
+const MIGRATIONS: Record<string, Migration> = {
+  '001-initial': initial,
+  '002-staff-list-indexes': staffListIndexes,
+};
 
 // Left to itself, Kysely takes a migration table in any schema for its own.
 async function currentSchema({ db, engine }: Database): Promise<string | undefined> {

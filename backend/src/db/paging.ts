@@ -1,9 +1,14 @@
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Paged, PageQuery } from '#domain';
 
 interface Placed {
   id: string;
   createdAt: number;
+}
+
+/** SQLite plans a statement again at every run if its limit is a bare parameter. */
+export function rowLimit(count: number): RawBuilder<number> {
+  return sql`${count} + 0`;
 }
 
 /**
@@ -21,7 +26,7 @@ export async function readPage<Schema, From extends keyof Schema, Row extends Pl
   let page = query
     .orderBy(createdAt, direction)
     .orderBy(id, direction)
-    .limit(limit + 1);
+    .limit(rowLimit(limit + 1));
   if (cursor) {
     const [time, lastId] = cursor.split('.');
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -27,6 +28,6 @@ export function sendNoContent(reply: FastifyReply): FastifyReply {
 }
 
 /** Sends JSON that is already written, past the route's serialiser. */
-export function sendJson(reply: FastifyReply, json: string | Buffer): FastifyReply {
+export function sendJson(reply: FastifyReply, json: string | Buffer | Readable): FastifyReply {
   return reply.header('content-type', 'application/json; charset=utf-8').send(json);
 }

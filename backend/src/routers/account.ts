@@ -1,5 +1,5 @@
 import { accountSchema, accountUpdateSchema } from '#domain';
-import { NO_CONTENT, sendNoContent, type Api } from '../http/api';
+import { NO_CONTENT, sendJson, sendNoContent, type Api } from '../http/api';
 import { callerOf } from '../http/guard';
 import { RATE_LIMITS } from '../http/rateLimits';
 import { deleteMember, renameMember } from '../services/account';
@@ -34,7 +34,7 @@ export function accountRouter(api: Api, context: Context): void {
       config: { ...config, rateLimit: RATE_LIMITS.exporting },
       schema: { summary: 'Everything held about the member, as JSON' },
     },
-    (request) => exportMember(context, callerOf(request)),
+    async (request, reply) => sendJson(reply, await exportMember(context, callerOf(request))),
   );
 
   api.delete(

@@ -8,6 +8,7 @@ import {
 } from '#domain';
 import { sendJson, type Api } from '../http/api';
 import { callerOf } from '../http/guard';
+import type { Encoding } from '../services/catalogue';
 import type { Context } from '../services/context';
 
 function listSchema(kind: ContentKind): z.ZodType {
@@ -18,7 +19,7 @@ function listSchema(kind: ContentKind): z.ZodType {
   return z.object({ items: z.array(item) });
 }
 
-function chooseEncoding(accepted = ''): 'br' | 'gzip' | 'identity' {
+function chooseEncoding(accepted = ''): Encoding {
   const wanted = accepted.replace(/\w+\s*;\s*q=0(\.0*)?\s*(,|$)/g, '');
   if (/\bbr\b/.test(wanted)) return 'br';
   return /\bgzip\b/.test(wanted) ? 'gzip' : 'identity';
@@ -38,8 +39,8 @@ export function catalogueRouter(api: Api, context: Context): void {
       },
       async (request, reply) => {
         const caller = callerOf(request);
-        const catalogue = await context.catalogueAt(caller.contentVersion);
-        const list = await catalogue.list(kind, hasFullAccess(caller, context.now()));
+        const { lists } = await context.catalogueAt(caller.contentVersion);
+        const list = lists[kind][hasFullAccess(caller, context.now()) ? 'full' : 'preview'];
         reply
           .header('etag', list.etag)
           .header('cache-control', 'private, no-cache')
@@ -47,7 +48,7 @@ export function catalogueRouter(api: Api, context: Context): void {
         if (request.headers['if-none-match']?.includes(list.etag)) return reply.code(304).send();
         const encoding = chooseEncoding(request.headers['accept-encoding']);
         if (encoding !== 'identity') reply.header('content-encoding', encoding);
-        return sendJson(reply, list[encoding]);
+        return sendJson(reply, await list.bytes(encoding));
       },
     );
   }

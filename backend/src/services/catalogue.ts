@@ -1,6 +1,12 @@
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { openRecipeIds, openTrainingContent, toTeaser, type ContentKind } from '#domain';
+import {
+  CONTENT_KINDS,
+  openRecipeIds,
+  openTrainingContent,
+  toTeaser,
+  type ContentKind,
+} from '#domain';
 import type { Queries } from '../db/schema';
 import { readPublished, type ContentLists } from './contentRows';
 import { sha256 } from './hash';
@@ -8,15 +14,23 @@ import { sha256 } from './hash';
 // The top qualities save little more, and would keep the first caller waiting for seconds.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
-export interface EncodedList {
+export type Encoding = 'br' | 'gzip' | 'identity';
+
+const ENCODERS: Record<Encoding, (json: Buffer) => Promise<Buffer>> = {
+  br: (json) => promisify(brotliCompress)(json, BROTLI),
+  gzip: (json) => promisify(gzip)(json),
+  identity: async (json) => json,
+};
+
+export interface ServedList {
   etag: string;
-  identity: Buffer;
-  gzip: Buffer;
-  br: Buffer;
+  /** Each encoding is made once, when it is first asked for. */
+  bytes(encoding: Encoding): Promise<Buffer>;
 }
 
+/** It holds bytes only: the parsed items would take several times the memory. */
 export interface Catalogue {
-  list(kind: ContentKind, fullAccess: boolean): Promise<EncodedList>;
+  lists: Record<ContentKind, { full: ServedList; preview: ServedList }>;
   /** The demos and cues that play in preview. */
   openMediaKeys: ReadonlySet<string | null>;
 }
@@ -24,43 +38,45 @@ export interface Catalogue {
 /** The catalogue at `contentVersion` or later. */
 export type CatalogueCache = (contentVersion: number) => Promise<Catalogue>;
 
-async function encode(items: readonly object[]): Promise<EncodedList> {
-  const text = JSON.stringify({ items });
-  const identity = Buffer.from(text);
-  const [gzipped, br] = await Promise.all([
-    promisify(gzip)(identity),
-    promisify(brotliCompress)(identity, BROTLI),
-  ]);
-  return { etag: `W/"${sha256(text).slice(0, 24)}"`, identity, gzip: gzipped, br };
+function servedList(items: readonly object[]): ServedList {
+  // Item by item, since one string of the whole list would stay in memory long after its use.
+  const parts = items.map((item, index) => Buffer.from((index ? ',' : '') + JSON.stringify(item)));
+  const json = Buffer.concat([Buffer.from('{"items":['), ...parts, Buffer.from(']}')]);
+  const encoded: Partial<Record<Encoding, Promise<Buffer>>> = {};
+  return {
+    etag: `W/"${sha256(json).slice(0, 24)}"`,
+    bytes: (encoding) => (encoded[encoding] ??= ENCODERS[encoding](json)),
+  };
 }
 
-function buildCatalogue(lists: ContentLists): Catalogue {
-  const plans = lists.plans.filter((plan) => !plan.withdrawn);
-  const { workoutIds, exerciseIds } = openTrainingContent({ ...lists, plans });
+function servedLists<Kind extends ContentKind>(
+  kind: Kind,
+  items: ContentLists[Kind],
+  openIds: ReadonlySet<string> | undefined,
+): Catalogue['lists'][Kind] {
+  const opened = (item: { id: string }): object | null =>
+    openIds?.has(item.id) ? { ...item, openInPreview: true } : null;
+  const full = servedList(items.map((item) => opened(item) ?? item));
+  if (!openIds) return { full, preview: full };
+  return { full, preview: servedList(items.map((item) => opened(item) ?? toTeaser(kind, item))) };
+}
+
+function buildCatalogue(content: ContentLists): Catalogue {
+  const plans = content.plans.filter((plan) => !plan.withdrawn);
+  const { workoutIds, exerciseIds } = openTrainingContent({ ...content, plans });
   const openIds: Partial<Record<ContentKind, ReadonlySet<string>>> = {
     workouts: workoutIds,
     exercises: exerciseIds,
-    recipes: openRecipeIds(lists.recipes),
+    recipes: openRecipeIds(content.recipes),
   };
-  const encoded = new Map<string, Promise<EncodedList>>();
-
-  function itemsFor(kind: ContentKind, inPreview: boolean): object[] {
-    return lists[kind].map((item) => {
-      if (openIds[kind]?.has(item.id)) return { ...item, openInPreview: true };
-      return inPreview ? toTeaser(kind, item) : item;
-    });
-  }
-
+  const lists = CONTENT_KINDS.map((kind) => [
+    kind,
+    servedLists(kind, content[kind], openIds[kind]),
+  ]);
   return {
-    list(kind, fullAccess) {
-      const inPreview = !fullAccess && kind in openIds;
-      const name = inPreview ? `${kind} in preview` : kind;
-      const list = encoded.get(name) ?? encode(itemsFor(kind, inPreview));
-      encoded.set(name, list);
-      return list;
-    },
+    lists: Object.fromEntries(lists) as Catalogue['lists'],
     openMediaKeys: new Set(
-      lists.exercises
+      content.exercises
         .filter(({ id }) => exerciseIds.has(id))
         .flatMap(({ videoKey, audioCueKey }) => [videoKey, audioCueKey]),
     ),

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { SelectQueryBuilder } from 'kysely';
 import type { NewComment, Paged, PageQuery, PostComment, User } from '#domain';
+import { insertOnce } from '../db/insertOnce';
 import { mapPage, readPage } from '../db/paging';
-import type { CommentRow, Queries, Tables, UserRow } from '../db/schema';
-import { forbidden, idTaken, notFound } from '../errors';
+import type { CommentRow, Queries, Tables } from '../db/schema';
+import { idTaken, notFound } from '../errors';
+import { assertMayDelete, AUTHOR_COLUMNS, toAuthored, type Author } from './authored';
 import type { Context } from './context';
-import { AUTHOR_COLUMNS, readPost, toAuthored } from './posts';
+import { readPost } from './posts';
 
-type ShownCommentRow = CommentRow & Pick<UserRow, 'displayName' | 'email' | 'role'>;
+type ShownCommentRow = CommentRow & Author;
 
 function selectComments(
   db: Queries,
@@ -51,13 +53,8 @@ export async function createComment(
   { id = randomUUID(), body }: NewComment,
 ): Promise<PostComment> {
   await readPost(context, author, postId);
-  await context.commit((transaction) =>
-    transaction
-      .insertInto('comments')
-      .values({ id, postId, authorId: author.id, body, createdAt: context.now() })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute(),
-  );
+  const row = { id, postId, authorId: author.id, body, createdAt: context.now() };
+  await insertOnce(context, 'comments', row);
   const stored = await findComment(context.db, postId, id);
   if (stored?.authorId !== author.id) throw idTaken();
   return toComment(context, stored);
@@ -71,8 +68,6 @@ export async function deleteComment(
 ): Promise<void> {
   const comment = await findComment(db, postId, id);
   if (!comment) throw notFound('comment');
-  if (comment.authorId !== caller.id && caller.role !== 'staff') {
-    throw forbidden('Only its author or staff can delete a comment.');
-  }
+  assertMayDelete(caller, comment, 'comment');
   await db.deleteFrom('comments').where('id', '=', id).execute();
 }

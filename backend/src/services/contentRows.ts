@@ -1,7 +1,7 @@
 import {
   CONTENT_KINDS,
   deriveRecipe,
-  unknownFoodIds,
+  indexById,
   type ContentByKind,
   type ContentKind,
   type Food,
@@ -17,8 +17,9 @@ function listsOf(itemsOf: (kind: ContentKind) => object[]): ContentLists {
 }
 
 /** Worked out when read, so a corrected food reaches every recipe that uses it, old or new. */
-export function withCurrentFoods(recipe: Recipe, foods: readonly Food[]): Recipe {
-  return unknownFoodIds(recipe, foods).length > 0 ? recipe : deriveRecipe(recipe, foods);
+export function withCurrentFoods(recipe: Recipe, foods: ReadonlyMap<string, Food>): Recipe {
+  const used = recipe.ingredients.flatMap(({ foodId }) => foods.get(foodId) ?? []);
+  return used.length < recipe.ingredients.length ? recipe : deriveRecipe(recipe, used);
 }
 
 /** Everything that has been published, withdrawn items included. */
@@ -39,7 +40,8 @@ export async function readPublished(db: Queries): Promise<ContentLists> {
         ...(withdrawn ? { withdrawn: true } : {}),
       })),
   );
-  return { ...lists, recipes: lists.recipes.map((item) => withCurrentFoods(item, lists.foods)) };
+  const foods = indexById(lists.foods);
+  return { ...lists, recipes: lists.recipes.map((item) => withCurrentFoods(item, foods)) };
 }
 
 export function withoutWithdrawn(lists: ContentLists): ContentLists {

@@ -1,7 +1,10 @@
+import { Readable } from 'node:stream';
 import type { Queries } from '../db/schema';
 import type { Context } from './context';
 import type { Caller } from './tokens';
 import { toInstant } from './users';
+
+const RECORDS_PER_READ = 100;
 
 async function dated(query: { execute(): Promise<{ createdAt: number }[]> }): Promise<object[]> {
   const rows = await query.execute();
@@ -10,29 +13,64 @@ async function dated(query: { execute(): Promise<{ createdAt: number }[]> }): Pr
     .map((row) => ({ ...row, createdAt: toInstant(row.createdAt) }));
 }
 
-async function recordsByType(db: Queries, userId: string): Promise<Record<string, object[]>> {
+async function idsByType(db: Queries, userId: string): Promise<Record<string, string[]>> {
   const rows = await db
     .selectFrom('records')
-    .select(['type', 'id', 'data'])
+    .select(['type', 'id'])
     .where('userId', '=', userId)
+    .where('data', 'is not', null)
     .orderBy('sequence')
     .execute();
-  const records: Record<string, object[]> = {};
-  for (const { type, id, data } of rows) {
-    if (data !== null) (records[type] ??= []).push({ ...(JSON.parse(data) as object), id });
-  }
-  return records;
+  const ids: Record<string, string[]> = {};
+  for (const { type, id } of rows) (ids[type] ??= []).push(id);
+  return ids;
 }
 
-/** Everything held about the member. Photos are listed by key. */
-export async function exportMember(context: Context, caller: Caller): Promise<object> {
+/** The inside of a JSON list. Records are stored as JSON, so they are joined and never parsed. */
+async function* recordsJson(
+  db: Queries,
+  { userId, type, ids }: { userId: string; type: string; ids: string[] },
+): AsyncGenerator<string> {
+  let separator = '';
+  for (let start = 0; start < ids.length; start += RECORDS_PER_READ) {
+    const rows = await db
+      .selectFrom('records')
+      .select(['id', 'data', 'sequence'])
+      .where('userId', '=', userId)
+      .where('type', '=', type)
+      .where('id', 'in', ids.slice(start, start + RECORDS_PER_READ))
+      .execute();
+    const records = rows
+      .sort((first, second) => first.sequence - second.sequence)
+      .flatMap(({ id, data }) => (data ? `{"id":${JSON.stringify(id)},${data.slice(1)}` : []));
+    if (records.length === 0) continue;
+    yield separator + records.join();
+    separator = ',';
+  }
+}
+
+async function* withRecords(db: Queries, userId: string, account: object): AsyncGenerator<string> {
+  const types = Object.entries(await idsByType(db, userId));
+  yield `${JSON.stringify(account).slice(0, -1)},"records":{`;
+  for (const [index, [type, ids]] of types.entries()) {
+    yield `${index > 0 ? ',' : ''}"${type}":[`;
+    yield* recordsJson(db, { userId, type, ids });
+    yield ']';
+  }
+  yield '}}';
+}
+
+/**
+ * Everything held about the member, as JSON, with photos listed by key. Years of records run to
+ * megabytes, so they are read as they are sent.
+ */
+export async function exportMember(context: Context, caller: Caller): Promise<Readable> {
   const { db } = context;
   const { user, entitlement } = caller;
-  return {
+  const account = {
     exportedAt: toInstant(context.now()),
     user,
     entitlement,
-    records: await recordsByType(db, user.id),
     posts: await dated(
       db
         .selectFrom('posts')
@@ -56,4 +94,5 @@ export async function exportMember(context: Context, caller: Caller): Promise<ob
         .where('state', '=', 'stored'),
     ),
   };
+  return Readable.from(withRecords(db, user.id, account), { objectMode: false });
 }

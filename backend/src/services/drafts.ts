@@ -1,5 +1,6 @@
 import {
   deriveRecipe,
+  indexById,
   unknownFoodIds,
   type ContentByKind,
   type ContentKind,
@@ -41,7 +42,7 @@ export async function readEntries(
   const ofKind = db.selectFrom('content').selectAll().where('kind', '=', kind);
   const wanted = onlyId === undefined ? ofKind : ofKind.where('id', '=', onlyId);
   const rows = await wanted.orderBy('position').orderBy('id').execute();
-  const foods = kind === 'recipes' ? await readFoods(db) : null;
+  const foods = kind === 'recipes' ? indexById(await readFoods(db)) : null;
   const toItem = (json: string | null): ContentItem | null => {
     if (json === null) return null;
     const item = JSON.parse(json) as ContentItem;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql, type SqlBool } from 'kysely';
 import {
   statusAfterReports,
   type Paged,
@@ -14,7 +15,8 @@ import type { Context } from './context';
 import { selectPosts, toPost } from './posts';
 import { toInstant } from './users';
 
-const QUEUED_STATUSES = ['reported', 'hidden'] as const;
+/** Written out like the condition of the `posts_queued` index, so that the index is used. */
+const IS_QUEUED = sql<SqlBool>`"status" != 'visible'`;
 
 /** First in a transaction, this also keeps other reports and decisions on the post waiting. */
 async function updatePost(db: Queries, id: string, change: Partial<PostRow>): Promise<PostRow> {
@@ -74,7 +76,7 @@ export async function readReportQueue(
   viewer: User,
   page: PageQuery,
 ): Promise<Paged<ReportedPost>> {
-  const queued = selectPosts(context.db, viewer.id).where('posts.status', 'in', QUEUED_STATUSES);
+  const queued = selectPosts(context.db, viewer.id).where(IS_QUEUED);
   const posts = await readPage(queued, 'posts', 'desc', page);
   if (posts.items.length === 0) return { items: [], nextCursor: null };
   const postIds = posts.items.map(({ id }) => id);
@@ -97,7 +99,7 @@ export async function countPostsToReview({ db }: Context): Promise<number> {
   const { count } = await db
     .selectFrom('posts')
     .select(({ fn }) => fn.countAll().as('count'))
-    .where('status', 'in', QUEUED_STATUSES)
+    .where(IS_QUEUED)
     .where('reviewed', '=', 0)
     .executeTakeFirstOrThrow();
   return Number(count);

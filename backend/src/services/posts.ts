@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { SelectQueryBuilder } from 'kysely';
 import type { CommunityPost, NewPost, Paged, PageQuery, User } from '#domain';
+import { insertOnce } from '../db/insertOnce';
 import { mapPage, readPage } from '../db/paging';
-import type { PostRow, Queries, Tables, UserRow } from '../db/schema';
-import { forbidden, idTaken, notFound } from '../errors';
+import { prepared } from '../db/prepared';
+import type { PostRow, Queries, Tables } from '../db/schema';
+import { idTaken, notFound } from '../errors';
+import { assertMayDelete, AUTHOR_COLUMNS, toAuthored, type Author } from './authored';
 import type { Context } from './context';
 import { assertAttachable, removeDiscarded } from './uploads';
-import { isStaff, toInstant } from './users';
-
-export const AUTHOR_COLUMNS = ['users.displayName', 'users.email', 'users.role'] as const;
-type Author = Pick<UserRow, 'displayName' | 'email' | 'role'>;
 
 // PostgreSQL gives counts as text.
 type Counts = Record<'likes' | 'comments' | 'ownLikes' | 'ownReports', unknown>;
@@ -39,20 +38,9 @@ export function selectPosts(
     });
 }
 
-/** What a post and a comment share. The author's address stays behind. */
-export function toAuthored(
-  context: Context,
-  row: Author & Pick<PostRow, 'id' | 'authorId' | 'body' | 'createdAt'>,
-): Pick<CommunityPost, 'id' | 'authorId' | 'authorName' | 'authorIsStaff' | 'body' | 'createdAt'> {
-  return {
-    id: row.id,
-    authorId: row.authorId,
-    authorName: row.displayName,
-    authorIsStaff: isStaff(context, row),
-    body: row.body,
-    createdAt: toInstant(row.createdAt),
-  };
-}
+const selectPost = prepared((db, { viewerId, id }: { viewerId: string; id: string }) =>
+  selectPosts(db, viewerId).where('posts.id', '=', id),
+);
 
 export function toPost(context: Context, row: ShownPostRow): CommunityPost {
   return {
@@ -77,9 +65,7 @@ export async function readFeed(
 
 /** A hidden post exists only for its author and for staff. */
 export async function readPost(context: Context, viewer: User, id: string): Promise<CommunityPost> {
-  const row = await selectPosts(context.db, viewer.id)
-    .where('posts.id', '=', id)
-    .executeTakeFirst();
+  const [row] = await selectPost(context.db, { viewerId: viewer.id, id });
   const seesHidden = viewer.role === 'staff' || row?.authorId === viewer.id;
   if (!row || (row.status === 'hidden' && !seesHidden)) throw notFound('post');
   return toPost(context, row);
@@ -96,25 +82,15 @@ export async function createPost(
     await assertAttachable(context, photo);
   }
   const row = { id, authorId, body, photoKey, createdAt: context.now() };
-  await context.commit((transaction) =>
-    transaction
-      .insertInto('posts')
-      .values({ ...row, status: 'visible', reviewed: 0 })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute(),
-  );
-  const stored = await selectPosts(context.db, authorId)
-    .where('posts.id', '=', id)
-    .executeTakeFirst();
+  await insertOnce(context, 'posts', { ...row, status: 'visible', reviewed: 0 });
+  const [stored] = await selectPost(context.db, { viewerId: authorId, id });
   if (stored?.authorId !== authorId) throw idTaken();
   return toPost(context, stored);
 }
 
 export async function deletePost(context: Context, caller: User, id: string): Promise<void> {
   const { authorId, photoKey } = await readPost(context, caller, id);
-  if (authorId !== caller.id && caller.role !== 'staff') {
-    throw forbidden('Only its author or staff can delete a post.');
-  }
+  assertMayDelete(caller, { authorId }, 'post');
   const discarded = await context.db.transaction().execute(async (transaction) => {
     await transaction.deleteFrom('posts').where('id', '=', id).execute();
     if (!photoKey) return [];

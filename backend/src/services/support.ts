@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SelectQueryBuilder } from 'kysely';
 import type { InboxThread, NewSupportMessage, Paged, PageQuery, SupportMessage } from '#domain';
+import { insertOnce } from '../db/insertOnce';
 import { mapPage, readPage } from '../db/paging';
 import type { Queries, SupportMessageRow, Tables } from '../db/schema';
 import { idTaken, notFound } from '../errors';
@@ -59,11 +60,7 @@ export async function sendSupportMessage(
     await assertAttachable(context, image);
   }
   const message = { id, threadUserId, senderId, body, imageKey, createdAt: context.now() };
-  await context.db
-    .insertInto('supportMessages')
-    .values({ ...message, fromStaff: asStaff ? 1 : 0, read: 0 })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+  await insertOnce(context, 'supportMessages', { ...message, fromStaff: asStaff ? 1 : 0, read: 0 });
   const stored = await selectMessages(context.db)
     .where('supportMessages.id', '=', id)
     .executeTakeFirst();

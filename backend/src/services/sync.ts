@@ -8,6 +8,7 @@ import {
   type PushReply,
   type PushResult,
 } from '#domain';
+import { rowLimit } from '../db/paging';
 import { prepared } from '../db/prepared';
 import type { Queries, RecordRow } from '../db/schema';
 import { notSignedIn } from '../errors';
@@ -59,7 +60,7 @@ const selectChanges = prepared((db, page: { userId: string; after: number; limit
     .where('userId', '=', page.userId)
     .where('sequence', '>', page.after)
     .orderBy('sequence')
-    .limit(page.limit),
+    .limit(rowLimit(page.limit)),
 );
 
 function check({ type, id, data }: Change): Checked {
