@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { MediaSource } from '@/services/media/mediaSource';
 
 export interface FillingImageProps {
-  source: MediaSource;
+  source: ImageSource;
   label: string;
   fit: 'cover' | 'contain';
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { palette, radii } from '@/constants/theme';
-import type { MediaSource } from '@/services/media/mediaSource';
-import { FillingImage } from './FillingImage';
+import { FillingImage, type FillingImageProps } from './FillingImage';
 
 interface Props {
-  source: string | MediaSource | null | undefined;
+  source: string | FillingImageProps['source'] | null | undefined;
   /** Leave it out where the text beside the picture names it. */
   label?: string;
   /** A square of this side; otherwise `style` gives the size. */

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { whenIdle } from '@/services/idle';
 import { buildSearch, type SearchTexts } from './searchIndex';
 
@@ -25,7 +25,6 @@ export function useSearch<Item>(
   query: string,
   textsOf: SearchTexts<Item>,
 ): readonly Item[] {
-  const sought = useDeferredValue(query);
   useEffect(() => whenIdle(() => searchOf(items, textsOf)), [items, textsOf]);
-  return sought.trim() === '' ? items : (searchOf(items, textsOf)(sought) as readonly Item[]);
+  return query.trim() === '' ? items : (searchOf(items, textsOf)(query) as readonly Item[]);
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   leftoversOf,
@@ -33,7 +33,7 @@ export function RecipeChoices({ place, planner, onClose }: SlotSheetProps): Reac
   const { eater, library } = state;
   const [query, setQuery] = useState('');
   const [withLeftovers, setWithLeftovers] = useState(true);
-  const found = useRecipeSearch(query);
+  const found = useRecipeSearch(useDeferredValue(query));
   const isSearching = found !== library.offered;
 
   const current = slotAt(slots, place);

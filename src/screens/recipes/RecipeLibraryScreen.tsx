@@ -18,8 +18,7 @@ export function RecipeLibraryScreen(): ReactElement {
   const favouriteIds = new Set(useRecords('favouriteRecipe').map(({ id }) => id));
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const sought = useDeferredValue(query);
-  const matches = useRecipeSearch(sought);
+  const matches = useRecipeSearch(query);
   const applied = useDeferredValue(filters);
   const found = filterRecipes(matches, applied, { eater, favouriteIds });
   const lack = applied.favourites && favouriteIds.size === 0 ? 'noFavourites' : 'noMatch';
@@ -43,7 +42,7 @@ export function RecipeLibraryScreen(): ReactElement {
       }
     >
       {found.length > 0 ? (
-        <RecipeGrid recipes={found} searchKey={sought + JSON.stringify(applied)} />
+        <RecipeGrid recipes={found} searchKey={query + JSON.stringify(applied)} />
       ) : (
         <EmptyState
           glyph={lack === 'noFavourites' ? Heart : SearchX}

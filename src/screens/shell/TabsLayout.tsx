@@ -11,10 +11,10 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UnreadDot } from '@/components/UnreadDot';
-import { WaitingTab } from '@/components/WaitingTab';
 import { COLUMN_WIDTH, palette, space } from '@/constants/theme';
 import { useSupportUnread } from '@/hooks/useSupportUnread';
 import { STACK_OPTIONS } from './navigationTheme';
+import { WaitingTab } from './WaitingTab';
 
 const TABS = [
   { route: 'index', name: 'today', glyph: Sun },

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type Exercise, type Muscle, MUSCLES } from '#domain';
@@ -32,8 +32,7 @@ export function ExerciseSearch(): ReactElement {
   const [query, setQuery] = useState('');
   const [muscle, setMuscle] = useState<Muscle | null>(null);
   const [equipment, setEquipment] = useState<EquipmentChoice | null>(null);
-  const sought = useDeferredValue(query);
-  const found = useSearch(useContent('exercises').items, sought, textsOf).filter(
+  const found = useSearch(useContent('exercises').items, query, textsOf).filter(
     (exercise) =>
       (muscle === null || exercise.muscles.includes(muscle)) &&
       matchesEquipment(exercise.equipment, equipment, profile),
@@ -63,7 +62,7 @@ export function ExerciseSearch(): ReactElement {
       <ResultList
         items={found}
         count={t('train.exercisesFound', { count: found.length })}
-        searchKey={`${sought} ${muscle} ${equipment}`}
+        searchKey={`${query} ${muscle} ${equipment}`}
         onClear={clear}
         renderItem={(exercise) => (
           <ExerciseRow exercise={exercise} onPress={() => openExercise(exercise)} />
