@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '@/constants/theme';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -26,7 +27,7 @@ export function Dialog({
   const { t } = useTranslation();
   const cancel = (): void => onAnswer(false);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={cancel}>
+    <DialogLayer label={title} onDismiss={cancel}>
       <View style={styles.scrim}>
         <Column style={styles.dialog}>
           <Text variant="section" role="heading" aria-level={2}>
@@ -44,7 +45,7 @@ export function Dialog({
           </Column>
         </Column>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

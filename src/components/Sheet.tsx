@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/theme';
 import { SheetHeading, type SheetProps, sheetStyles } from './SheetFrame';
 import { type InputComponent, InputContext } from './TextField';
+import { ToastHost } from './toast';
 
 const SHEET_INPUT = { Input: BottomSheetTextInput as InputComponent };
 
@@ -23,7 +24,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
         <BottomSheet
           enablePanDownToClose
           accessible={false}
@@ -45,6 +46,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <InputContext value={SHEET_INPUT}>{children}</InputContext>
           </BottomSheetScrollView>
         </BottomSheet>
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

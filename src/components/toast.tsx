@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { createRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ToastContainer from 'react-native-toast-notifications';
@@ -19,11 +19,17 @@ interface ToastOptions {
   onUndo?: () => void;
 }
 
-const container = createRef<ToastContainer>();
+// A phone's sheet covers the app's own host, so it brings another.
+const hosts = new Set<ToastContainer>();
+
+function addHost(host: ToastContainer): () => void {
+  hosts.add(host);
+  return () => void hosts.delete(host);
+}
 
 /** Not `hideAll`: when its fade ends it writes back an old list, which can drop the next toast. */
 function clearToasts(): void {
-  container.current?.setState({ toasts: [] });
+  hosts.forEach((host) => host.setState({ toasts: [] }));
 }
 
 function ToastBody({
@@ -49,15 +55,14 @@ function ToastBody({
 /** One toast at a time. An error or an Undo stays longer. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   clearToasts();
-  container.current?.show(<ToastBody message={message} {...options} />, {
-    duration: options.onUndo || options.tone === 'danger' ? 6000 : 2500,
-  });
+  const duration = options.onUndo || options.tone === 'danger' ? 6000 : 2500;
+  hosts.forEach((host) => host.show(<ToastBody message={message} {...options} />, { duration }));
 }
 
 export function ToastHost(): ReactElement {
   return (
     <ToastContainer
-      ref={container}
+      ref={addHost}
       offset={ABOVE_TAB_BAR}
       animationDuration={120}
       renderToast={({ message }) => <>{message}</>}

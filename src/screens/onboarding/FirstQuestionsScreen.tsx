@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useFullAccess } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useContent } from '@/hooks/useContent';
 import { useHasProfile } from '@/hooks/useProfile';
 import { leaveAccount } from '@/stores/accountLifecycle';
@@ -31,6 +32,7 @@ function Steps(): ReactElement {
   const fullAccess = useFullAccess();
   const suggestion = suggestPlan(profile, useContent('plans').items);
   const { busy, run } = useAction();
+  useBackButton(step === 'goal' ? null : flow.back);
   if (wasOnboarded) return <Redirect href="/" />;
 
   function finish(plan: Plan | undefined): void {

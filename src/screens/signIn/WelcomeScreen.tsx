@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import { t } from '@/i18n';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -13,6 +14,7 @@ import { EmailStep } from './EmailStep';
 export function WelcomeScreen(): ReactElement {
   const [email, setEmail] = useState('');
   const [delivery, setDelivery] = useState<CodeReply['delivery'] | null>(null);
+  useBackButton(delivery && (() => setDelivery(null)));
   return (
     <Screen>
       <Column gap={space.wide} style={styles.page}>

@@ -9,13 +9,16 @@ import TrackPlayer, {
   State,
 } from 'react-native-track-player';
 import { type CuePlayer, playUntilEnd } from './cuePlayer';
+import { speakOverMusic } from './expoAudioCues';
 import { silenceUri } from './silence';
 
 let ready: Promise<void> | null = null;
 
 async function setUp(): Promise<void> {
-  // It has nothing to do, but Android runs JavaScript timers in the background while it lasts.
-  TrackPlayer.registerPlaybackService(() => async () => undefined);
+  // It never ends, because Android runs JavaScript timers in the background only while it lasts.
+  TrackPlayer.registerPlaybackService(() => () => new Promise(() => undefined));
+  // track-player opens the iOS session before it sets its options, which would stop the music.
+  if (Platform.OS === 'ios') await speakOverMusic();
   await TrackPlayer.setupPlayer({
     iosCategory: IOSCategory.Playback,
     iosCategoryOptions: [IOSCategoryOptions.DuckOthers],
@@ -52,6 +55,7 @@ export function trackPlayerCues(title: string): CuePlayer {
       // Paused first, so that the state that follows belongs to this cue and not to the silence.
       await TrackPlayer.pause();
       if (signal.aborted) return;
+      let starting = Promise.resolve();
       await playUntilEnd(signal, ({ started, ended, failed }) => {
         const listeners = [
           TrackPlayer.addEventListener(Event.PlaybackQueueEnded, ended),
@@ -60,9 +64,11 @@ export function trackPlayerCues(title: string): CuePlayer {
             if (state === State.Playing) started();
           }),
         ];
-        start(uri, RepeatMode.Off).catch(failed);
+        starting = start(uri, RepeatMode.Off).catch(failed);
         return () => listeners.forEach((listener) => listener.remove());
       });
+      // A cue cut off while it loads would otherwise start after whatever comes next.
+      await starting;
     },
     async idle(isClockRunning) {
       await (ready ??= setUp());

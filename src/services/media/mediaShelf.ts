@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ApiError } from '../api/apiError';
 import { authHeaders } from '../api/client';
 import { mediaUrl } from '../api/mediaUrl';
@@ -66,6 +67,8 @@ export function mediaShelfOf(userId: string): MediaShelf {
     },
     async clear() {
       [downloads, recent].filter(({ exists }) => exists).forEach((folder) => folder.delete());
+      // The picture cache holds the progress photos that the member has looked at.
+      await Image.clearDiskCache();
     },
   };
 }

@@ -1,0 +1,1 @@
+export { ignorePlayerLinks as redirectSystemPath } from '@/services/cues/notificationLink';
