@@ -153,7 +153,7 @@ export const staff = {
     keepsDays_other: '{{count}} days',
     ingredients: 'Ingredients',
     addIngredient: 'Add ingredient',
-    addFood: 'Add “{{name}}” to the food table',
+    unknownFoodOffer: 'Add “{{name}}” to the food table',
     amount: 'Amount',
     amountOf: 'Amount of {{name}}',
     noteOn: 'Preparation of {{name}}',

@@ -11,10 +11,18 @@ import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useProfile';
 import { showWeekName, showWeekRange } from './wording';
 
-export function WeekPager({ weekStart }: { weekStart: CalendarDate }): ReactElement {
+interface Props {
+  weekStart: CalendarDate;
+  /** Gets undefined for the current week. By default the week goes in the address. */
+  onTurn?: (weekStart: CalendarDate | undefined) => void;
+}
+
+const turnInAddress: Required<Props>['onTurn'] = (week) => router.setParams({ week });
+
+export function WeekPager({ weekStart, onTurn = turnInAddress }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const turn = (days: number): void => router.setParams({ week: addDays(weekStart, days) });
+  const turn = (days: number): void => onTurn(addDays(weekStart, days));
   return (
     <Row>
       <Column grow gap={0} aria-live="polite">
@@ -28,7 +36,7 @@ export function WeekPager({ weekStart }: { weekStart: CalendarDate }): ReactElem
           glyph={Undo2}
           tone="action"
           label={t('eat.week.backToCurrent')}
-          onPress={() => router.setParams({ week: undefined })}
+          onPress={() => onTurn(undefined)}
         />
       )}
       <IconButton

@@ -1,4 +1,3 @@
-import '@/i18n/staffStrings';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAccount } from '@/hooks/useAccount';

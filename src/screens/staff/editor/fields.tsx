@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput, type ViewProps } from 'react-native';
+import { sumOf } from '#domain';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
@@ -42,6 +43,14 @@ export function useHasErrorsWithin(parents: readonly string[]): boolean {
   return paths.some((path) => parents.some((parent) => isWithin(path, parent)));
 }
 
+const CHARACTERS_IN_ROW = 32;
+
+/** A phone's multiline field grows with its text, and a browser's must be told how tall to be. */
+function rowsFor({ multiline, value = '' }: TextFieldProps): number | undefined {
+  if (!multiline || Platform.OS !== 'web') return undefined;
+  return sumOf(value.split('\n'), (line) => 1 + Math.floor(line.length / CHARACTERS_IN_ROW));
+}
+
 type Props = TextFieldProps & { path: string };
 
 /** Shows the error at its `path`, and takes the focus when it is why a save was refused. */
@@ -55,28 +64,28 @@ export function FormText({ path, error, autoFocus, ...field }: Props): ReactElem
   useEffect(() => {
     if (refusal && isWithin(refusal.path, path)) input.current?.focus();
   }, [refusal, path]);
-  return <TextField ref={input} error={error ?? errors[path]} {...field} />;
+  return (
+    <TextField
+      ref={input}
+      error={error ?? errors[path]}
+      numberOfLines={rowsFor(field)}
+      {...field}
+    />
+  );
 }
 
 export function FormNumber(props: Props): ReactElement {
   return <FormText grow inputMode="decimal" {...props} />;
 }
 
-const CHARACTERS_IN_ROW = 36;
-
 /** A list typed one item on each line. */
-export function FormLines({ value = '', ...field }: Props): ReactElement {
+export function FormLines(field: Props): ReactElement {
   const { t } = useTranslation();
   const { errors } = use(FormStatusContext);
   const refused = Object.keys(errors).find((path) => path.startsWith(`${field.path}.`));
   const number = Number(refused?.split('.').at(-1)) + 1;
   const error = refused && t('staff.editor.line', { number, problem: errors[refused] });
-  // A phone's field grows with its text, and a browser's must be told how tall to be.
-  const rows = value
-    .split('\n')
-    .reduce((total, line) => total + 1 + Math.floor(line.length / CHARACTERS_IN_ROW), 1);
-  const numberOfLines = Platform.OS === 'web' ? rows : undefined;
-  return <FormText multiline {...{ value, error, numberOfLines }} {...field} />;
+  return <FormText multiline error={error} {...field} />;
 }
 
 /** For a problem with a whole list, which has no field of its own. */

@@ -137,7 +137,7 @@ export function IngredientFields({ form, change }: FormProps<RecipeForm>): React
               <Button
                 compact
                 kind="secondary"
-                label={t('staff.recipe.addFood', { name })}
+                label={t('staff.recipe.unknownFoodOffer', { name })}
                 onPress={() => writeFood(name)}
               />
             )

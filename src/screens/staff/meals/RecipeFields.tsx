@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useContent } from '@/hooks/useContent';
 import { FieldRow, FormLines, FormNumber, type FormProps, FormText } from '../editor/fields';
 import { MediaField } from '../editor/MediaField';
+import { TitleFields } from '../editor/TitleFields';
 import { IngredientFields } from './IngredientFields';
 import { previewRecipe, type RecipeForm } from './mealForms';
 
@@ -46,19 +47,7 @@ export function RecipeFields({ form, change }: FormProps<RecipeForm>): ReactElem
   const { t } = useTranslation();
   return (
     <>
-      <FormText
-        path="title"
-        label={t('staff.editor.title')}
-        value={form.title}
-        onChangeText={(title) => change({ title })}
-      />
-      <FormText
-        multiline
-        path="summary"
-        label={t('staff.editor.summary')}
-        value={form.summary}
-        onChangeText={(summary) => change({ summary })}
-      />
+      <TitleFields form={form} change={change} />
       <MediaField
         kind="dish"
         mediaKey={form.imageKey}

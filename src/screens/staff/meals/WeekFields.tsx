@@ -1,19 +1,14 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, coachWeekFor } from '#domain';
+import { coachWeekFor, weekStartOf } from '#domain';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
-import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Segments } from '@/components/Segments';
-import { Text } from '@/components/Text';
 import { useMealLibrary } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
-import { showWeekName, showWeekRange } from '../../eat/wording';
+import { WeekPager } from '../../eat/WeekPager';
 import { FormNumber, type FormProps, FormText } from '../editor/fields';
 import type { WeekForm } from './mealForms';
 import { SlotGrid } from './SlotGrid';
@@ -26,29 +21,12 @@ function WeekChoice({ form, change }: FormProps<WeekForm>): ReactElement {
   const { weekStart } = form;
   const current = coachWeekFor(weekStart, useMealLibrary());
   const other = current?.id === form.id ? null : current;
-  const turn = (days: number): void => change({ weekStart: addDays(weekStart, days) });
   return (
     <>
-      <Row>
-        <Column grow gap={0} aria-live="polite">
-          <Text variant="row">{showWeekName(weekStart, today)}</Text>
-          <Text variant="small" tone="soft">
-            {showWeekRange(weekStart)}
-          </Text>
-        </Column>
-        <IconButton
-          raised
-          glyph={ChevronLeft}
-          label={t('eat.week.earlier')}
-          onPress={() => turn(-7)}
-        />
-        <IconButton
-          raised
-          glyph={ChevronRight}
-          label={t('eat.week.later')}
-          onPress={() => turn(7)}
-        />
-      </Row>
+      <WeekPager
+        weekStart={weekStart}
+        onTurn={(week = weekStartOf(today)) => change({ weekStart: week })}
+      />
       {other?.weekStart === weekStart && (
         <Banner message={t('staff.week.taken', { title: other.title })} />
       )}

@@ -106,6 +106,8 @@ export function ExerciseFields(props: Props): ReactElement {
         onChangeText={(name) => change({ name })}
       />
       <FormText
+        multiline
+        compact
         path="cue"
         label={t('staff.exercise.cue')}
         value={form.cue}

@@ -13,6 +13,7 @@ import { useContent } from '@/hooks/useContent';
 import { FormNumber, type FormProps, FormText, ListError } from '../editor/fields';
 import { listEdits } from '../editor/listEdits';
 import { RowTools } from '../editor/RowTools';
+import { TitleFields } from '../editor/TitleFields';
 import { PlanWeekCard } from './PlanWeekCard';
 import type { PlanForm } from './trainingForms';
 
@@ -107,19 +108,7 @@ export function PlanFields({ form, change }: FormProps<PlanForm>): ReactElement 
   return (
     <>
       {wasPublished && <Banner tone="soft" message={t('staff.plan.liveHint')} />}
-      <FormText
-        path="title"
-        label={t('staff.editor.title')}
-        value={form.title}
-        onChangeText={(title) => change({ title })}
-      />
-      <FormText
-        multiline
-        path="summary"
-        label={t('staff.editor.summary')}
-        value={form.summary}
-        onChangeText={(summary) => change({ summary })}
-      />
+      <TitleFields form={form} change={change} />
       <ChooseOne
         label={t('staff.plan.goal')}
         options={PLAN_GOALS}

@@ -46,6 +46,8 @@ export function PlanWeekCard({ week, index, onChange, onRemove, ...folding }: Pr
           />
           <FormText
             hideLabel
+            multiline
+            compact
             path={`${dayPath(day)}.note`}
             label={t('staff.plan.dayNote', { number: day + 1 })}
             placeholder={t('staff.plan.dayNote', { number: day + 1 })}

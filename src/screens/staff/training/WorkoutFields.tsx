@@ -16,11 +16,12 @@ import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { showLengthAndKit } from '../../train/wording';
-import { type FormProps, FormText, ListError } from '../editor/fields';
+import { type FormProps, ListError } from '../editor/fields';
 import { listEdits } from '../editor/listEdits';
 import { PickedField } from '../editor/PickedField';
 import { Picker } from '../editor/Picker';
 import { RowTools } from '../editor/RowTools';
+import { TitleFields } from '../editor/TitleFields';
 import { BlockCard } from './BlockCard';
 import { circuitNumbers, newBlock, workoutFigures, type WorkoutForm } from './trainingForms';
 
@@ -109,19 +110,7 @@ export function WorkoutFields({ form, change }: FormProps<WorkoutForm>): ReactEl
   const figures = workoutFigures(form, useExerciseLibrary());
   return (
     <>
-      <FormText
-        path="title"
-        label={t('staff.editor.title')}
-        value={form.title}
-        onChangeText={(title) => change({ title })}
-      />
-      <FormText
-        multiline
-        path="summary"
-        label={t('staff.editor.summary')}
-        value={form.summary}
-        onChangeText={(summary) => change({ summary })}
-      />
+      <TitleFields form={form} change={change} />
       <ChooseOne
         label={t('staff.workout.type')}
         options={WORKOUT_TYPES}
