@@ -1,6 +1,7 @@
 // Lets the web app open with no network. The build puts `self.release = { id, files }` above this.
 const { release } = self;
 const SHELL_CACHE = `shell-${release.id}`;
+const RELEASE_FILE = /^\/(_expo|assets)\//;
 const PICTURE_CACHE = 'pictures';
 const PICTURE_PATH = /^\/api\/media\/(posters|dishes)\//;
 const MOST_PICTURES = 1500;
@@ -12,28 +13,38 @@ const PAGE_WAIT_MS = 2000;
 async function storeRelease() {
   const cache = await caches.open(SHELL_CACHE);
   // All or nothing, so the last release stays in charge until this one is whole.
-  await cache.addAll(['/', ...release.files]);
+  try {
+    await cache.addAll(['/', ...release.files]);
+  } catch (failure) {
+    if ((await cache.keys()).length === 0) await caches.delete(SHELL_CACHE);
+    throw failure;
+  }
   await self.skipWaiting();
 }
 
-async function dropOtherReleases() {
+/** The release before this one stays, for an open tab that has yet to ask for one of its screens. */
+async function dropOldReleases() {
   const names = await caches.keys();
-  const stale = names.filter((name) => name.startsWith('shell-') && name !== SHELL_CACHE);
-  await Promise.all(stale.map((name) => caches.delete(name)));
+  const earlier = names.filter((name) => name.startsWith('shell-') && name !== SHELL_CACHE);
+  await Promise.all(earlier.slice(0, -1).map((name) => caches.delete(name)));
   await self.clients.claim();
 }
 
-function fromRelease(path) {
-  return caches.match(path, { cacheName: SHELL_CACHE, ignoreVary: true });
+/** These names hold a hash of the content, so any release's copy is the right one. */
+async function answerFile(request) {
+  return (await caches.match(request.url, { ignoreVary: true })) ?? fetch(request);
 }
 
-/** The server's page comes first, so that one reload is enough to get a new release. */
+/** A launch never waits for the server. A reload does, so that one brings a new release. */
 async function answerPage(request) {
+  const isReload = request.cache === 'no-cache' || request.cache === 'reload';
+  const held = await caches.match('/', { cacheName: SHELL_CACHE, ignoreVary: true });
+  if (held && !isReload) return held;
   const fetching = fetch(request);
   const tooSlow = new Promise((resolve) => setTimeout(resolve, PAGE_WAIT_MS));
   const reply = await Promise.race([fetching.catch(() => undefined), tooSlow]);
   if (reply && reply.status < 500) return reply;
-  return (await fromRelease('/')) ?? fetching;
+  return held ?? fetching;
 }
 
 let picturesStored = 0;
@@ -64,15 +75,14 @@ async function answerPicture(event) {
 }
 
 self.addEventListener('install', (event) => event.waitUntil(storeRelease()));
-self.addEventListener('activate', (event) => event.waitUntil(dropOtherReleases()));
+self.addEventListener('activate', (event) => event.waitUntil(dropOldReleases()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
   if (PICTURE_PATH.test(pathname)) event.respondWith(answerPicture(event));
-  else if (release.files.includes(pathname)) {
-    event.respondWith(fromRelease(pathname).then((held) => held ?? fetch(request)));
-  } else if (request.mode === 'navigate' && !pathname.startsWith('/api/')) {
+  else if (RELEASE_FILE.test(pathname)) event.respondWith(answerFile(request));
+  else if (request.mode === 'navigate' && !pathname.startsWith('/api/')) {
     event.respondWith(answerPage(request));
   }
 });

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { deferSharedCode } from './deferSharedCode';
 import { runExpo } from './expo';
 import { filesAt } from './files';
 import { stampServiceWorker } from './stampServiceWorker';
@@ -9,7 +10,7 @@ const OUTPUT = 'dist';
 const STAMP_FILE = `${OUTPUT}/.built-from`;
 const INPUTS = [
   ...['app', 'src', 'domain', 'assets', 'public', 'scripts'],
-  ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
+  ...['index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
 ];
 const TEST_CODE = /\.test\.tsx?$|[\\/]testing[\\/]/;
 
@@ -25,7 +26,7 @@ function hashOfInputs(): string {
 function precompress(): void {
   const quality = Number(process.env.BROTLI_QUALITY ?? constants.BROTLI_MAX_QUALITY);
   const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
-  for (const file of filesAt(OUTPUT).filter((name) => /\.(js|css|html)$/.test(name))) {
+  for (const file of filesAt(OUTPUT).filter((name) => /\.(js|css|html|ico)$/.test(name))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
     writeFileSync(`${file}.gz`, gzipSync(bytes));
@@ -36,6 +37,7 @@ const stamp = hashOfInputs();
 if (!existsSync(STAMP_FILE) || readFileSync(STAMP_FILE, 'utf8') !== stamp) {
   console.log('Building the web app…');
   runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]);
+  deferSharedCode(OUTPUT);
   stampServiceWorker(OUTPUT, stamp);
   precompress();
   writeFileSync(STAMP_FILE, stamp);

@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
 
 /** Runs the Expo CLI without contacting Expo's services, and stops this script if it fails. */
-export function runExpo(args: string[], env: Record<string, string> = {}): void {
+export function runExpo(args: string[], env: Record<string, string> = {}, cwd?: string): void {
   const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd,
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });

@@ -3,7 +3,7 @@ import { join, relative, sep } from 'node:path';
 import { filesAt } from './files';
 
 /** The router's own pictures are left out: the app draws none of them. */
-const NEEDED_OFFLINE = /^\/(_expo\/.*\.(js|css)|assets\/.*\.woff2|favicon\.ico)$/;
+const NEEDED_OFFLINE = /^\/(_expo\/.*\.(js|css)|assets\/.*\.woff2)$/;
 
 /** Tells the exported service worker which files make up this release. */
 export function stampServiceWorker(output: string, id: string): void {

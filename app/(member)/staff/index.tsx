@@ -1,1 +1,3 @@
+import '@/i18n/staffStrings';
+
 export { StaffHomeScreen as default } from '@/screens/staff/StaffHomeScreen';

@@ -9,6 +9,7 @@ import { t } from '@/i18n';
 import { startCrashReports } from '@/services/crash/crashReports';
 import { loadFonts } from '@/services/fonts';
 import { keepAppForOffline } from '@/services/offlineShell';
+import { fetchScreens, needsFetchedScreen } from '@/services/screenCode';
 import { resumeSignIn } from '@/stores/accountLifecycle';
 import { useConfirmationStore } from '@/stores/confirmation';
 import { useSessionStore } from '@/stores/session';
@@ -17,6 +18,18 @@ import { NAVIGATION_THEME, STACK_OPTIONS } from './navigationTheme';
 startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
+async function prepareFirstScreen(): Promise<void> {
+  // A font that fails to load leaves the system's in its place.
+  await Promise.allSettled([loadFonts(), resumeSignIn()]);
+  const { account } = useSessionStore.getState();
+  // React would hold a screen back for 300 ms once it had been seen to be missing.
+  if (account && needsFetchedScreen()) await fetchScreens({ staff: account.user.role === 'staff' });
+}
+
+function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
+}
+
 function ConfirmationHost(): ReactElement | null {
   const open = useConfirmationStore((state) => state.open);
   return open && <Dialog {...open.question} onAnswer={open.answer} />;
@@ -24,16 +37,19 @@ function ConfirmationHost(): ReactElement | null {
 
 export function RootLayout(): ReactElement | null {
   const status = useSessionStore((state) => state.status);
+  const staff = useSessionStore((state) => state.account?.user.role === 'staff');
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    // A font that fails to load leaves the system's in its place.
-    void Promise.allSettled([loadFonts(), resumeSignIn()]).then(() => {
+    void prepareFirstScreen().then(() => {
       setReady(true);
       SplashScreen.hide();
-      keepAppForOffline();
     });
   }, []);
+
+  useEffect(() => {
+    if (ready) afterPaint(() => void fetchScreens({ staff }).then(keepAppForOffline));
+  }, [ready, staff]);
 
   if (!ready) return null;
   if (status === 'storageFailed') {

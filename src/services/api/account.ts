@@ -13,8 +13,13 @@ export async function revokeToken(): Promise<void> {
   await http.post('/auth/sign-out');
 }
 
-export async function fetchAccount(): Promise<Account> {
-  return (await http.get<Account>('/me')).data;
+let askedTogether: Promise<Account> | null = null;
+
+/** Calls made in one go share a request: a refresh asks for itself and for the billing adapter. */
+export function fetchAccount(): Promise<Account> {
+  askedTogether ??= http.get<Account>('/me').then(({ data }) => data);
+  queueMicrotask(() => (askedTogether = null));
+  return askedTogether;
 }
 
 export async function fetchSignInMethods(): Promise<SignInMethods> {

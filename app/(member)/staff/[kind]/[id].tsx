@@ -1,1 +1,3 @@
+import '@/i18n/staffStrings';
+
 export { EditorScreen as default } from '@/screens/staff/EditorScreen';

@@ -1,1 +1,3 @@
+import '@/i18n/staffStrings';
+
 export { ContentListScreen as default } from '@/screens/staff/ContentListScreen';

@@ -1,1 +1,3 @@
+import '@/i18n/staffStrings';
+
 export { MemberThreadScreen as default } from '@/screens/staff/supportScreens';

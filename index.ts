@@ -1,0 +1,9 @@
+import 'expo-router/entry';
+// On the web each route is a file of its own, except these: the two screens that a launch can
+// open, and every layout, since the router reads them all before it draws anything.
+import './app/_layout';
+import './app/welcome';
+import './app/(member)/_layout';
+import './app/(member)/(tabs)/_layout';
+import './app/(member)/(tabs)/index';
+import './app/(member)/staff/_layout';
