@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
-import pg from 'pg';
+import type { Pool } from 'pg';
 import type { Config } from '../config';
 import { groupCommits, type Commit } from './groupCommit';
 import type { Queries, Tables } from './schema';
@@ -10,7 +10,11 @@ import type { Queries, Tables } from './schema';
 export const SQLITE_FILE = 'app.sqlite';
 
 const STATEMENTS_KEPT = 500;
+/** The system caches the file as well, so more would only hold the same pages twice. */
+const PAGE_CACHE_KIB = 4096;
 const CONNECT_TIMEOUT_MS = 5000;
+/** The system's default is two hours, for which a query on a lost link would wait. */
+const PROBE_SILENCE_AFTER_MS = 10_000;
 
 export interface Database {
   engine: 'sqlite' | 'postgres';
@@ -45,6 +49,7 @@ function openSqlite(dataDir: string): Database {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
+  sqlite.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const dialect = new SqliteDialect({ database: reusingStatements(sqlite) });
   const db = new Kysely<Tables>({ dialect });
   const scrub = async (): Promise<void> => {
@@ -53,15 +58,22 @@ function openSqlite(dataDir: string): Database {
   return { engine: 'sqlite', db, commit: groupCommits(db), scrub };
 }
 
-function openPostgres(connectionString: string): Database {
+async function createPool(connectionString: string): Promise<Pool> {
+  // Loaded here, so that a server on SQLite doesn't hold it in memory.
+  const { default: pg } = await import('pg');
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_SILENCE_AFTER_MS,
   });
   // A dropped connection fails its query and is replaced. Unheard, the event would end the process.
   const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
+function openPostgres(connectionString: string): Database {
+  const pool = (): Promise<Pool> => createPool(connectionString);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   return {
     engine: 'postgres',

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import * as z from 'zod';
 import {
   CONTENT_KINDS,
@@ -19,6 +20,7 @@ import {
   saveDraft,
   type ContentItem,
 } from '../services/drafts';
+import { itemsJson } from '../services/itemsJson';
 import { publishItem, withdrawItem } from '../services/publishing';
 
 const config = { access: 'staff' } as const;
@@ -41,7 +43,7 @@ function routesFor(kind: ContentKind, api: Api, context: Context): void {
       },
     },
     async (_request, reply) =>
-      sendJson(reply, JSON.stringify({ items: await readEntries(context.db, kind) })),
+      sendJson(reply, Readable.from(itemsJson(await readEntries(context.db, kind)))),
   );
 
   api.put(

@@ -10,6 +10,7 @@ import {
 import type { Queries } from '../db/schema';
 import { readPublished, type ContentLists } from './contentRows';
 import { sha256 } from './hash';
+import { itemsJson } from './itemsJson';
 
 // The top qualities save little more, and would keep the first caller waiting for seconds.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
@@ -39,9 +40,7 @@ export interface Catalogue {
 export type CatalogueCache = (contentVersion: number) => Promise<Catalogue>;
 
 function servedList(items: readonly object[]): ServedList {
-  // Item by item, since one string of the whole list would stay in memory long after its use.
-  const parts = items.map((item, index) => Buffer.from((index ? ',' : '') + JSON.stringify(item)));
-  const json = Buffer.concat([Buffer.from('{"items":['), ...parts, Buffer.from(']}')]);
+  const json = Buffer.concat([...itemsJson(items)]);
   const encoded: Partial<Record<Encoding, Promise<Buffer>>> = {};
   return {
     etag: `W/"${sha256(json).slice(0, 24)}"`,
