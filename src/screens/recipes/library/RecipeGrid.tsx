@@ -39,6 +39,7 @@ export function RecipeGrid({ recipes, searchKey }: Props): ReactElement {
       key={columns}
       ref={grid}
       data={recipes}
+      keyboardShouldPersistTaps="handled"
       numColumns={columns}
       keyExtractor={({ id }) => id}
       {...SEARCHED_LIST}
