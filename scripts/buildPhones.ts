@@ -1,9 +1,6 @@
 import { runExpo } from './expo';
 
-const OUTPUT = '.cache/phones';
+const PHONES = ['--platform', 'ios', '--platform', 'android'];
 
-// These bundles only prove that both phones' code resolves and compiles, so any address will do.
-runExpo(
-  ['export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', OUTPUT],
-  { EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL || 'https://coach.example.com' },
-);
+// Without bytecode, because Hermes's compiler has no build for Linux on Arm.
+runExpo(['export', ...PHONES, '--no-bytecode', '--output-dir', '.cache/phones']);

@@ -14,7 +14,6 @@ export default class ServerEnvironment extends ReactNativeEnvironment {
     await super.setup();
     this.global.sharp = sharpLibrary;
     this.global.server = await startServerProcess();
-    this.global.process.env.EXPO_PUBLIC_API_URL = this.global.server.url;
   }
 
   async teardown() {

@@ -48,6 +48,11 @@ jest.mock(
 jest.mock('expo-apple-authentication/build/ExpoAppleAuthentication', () =>
   require('./native/apple'),
 );
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: { serverUrl: globalThis.server?.url } } },
+}));
 jest.mock('expo-audio', () => require('./native/audio'));
 jest.mock('expo-video', () => require('./native/video'));
 jest.mock('expo-crypto/build/ExpoCrypto', () => require('./native/crypto'));

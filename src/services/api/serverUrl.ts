@@ -1,2 +1,6 @@
-/** Phone builds are given the server's address when they are bundled. */
-export const SERVER_URL: string = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
+import Constants from 'expo-constants';
+
+// Not from `process.env`, which Metro inlines and caches: a build could keep an earlier address.
+const address = Constants.expoConfig?.extra?.serverUrl as string | undefined;
+
+export const SERVER_URL: string = (address ?? '').replace(/\/+$/, '');
