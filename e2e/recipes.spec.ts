@@ -140,3 +140,25 @@ test('in preview the open recipes come first, and the rest open the Paywall', as
   await page.goto('/recipes/no-such-dish');
   await expect(screenOf(page)).toContainText('Nothing here');
 });
+
+test('a scrolled library waits behind a recipe as it was, and typing keeps the field', async ({
+  joinToEat,
+  page,
+}) => {
+  await joinToEat({ path: '/recipes' });
+  await tiles(page).first().hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(screenOf(page).getByRole('status')).not.toBeInViewport();
+
+  await tiles(page).nth(2).dispatchEvent('click');
+  await expect(page.getByRole('heading', { name: 'Ingredients' })).toBeVisible();
+  await button(page, 'Increase servings').click();
+  expect(await page.locator('button', { hasText: /kcal/ }).count()).toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect(screenOf(page).getByRole('status')).not.toBeInViewport();
+
+  const search = page.getByLabel('Search by name or ingredient');
+  await search.pressSequentially('oats', { delay: 150 });
+  await expect(search).toHaveValue('oats');
+  await expect(screenOf(page).getByRole('status')).toBeInViewport();
+});

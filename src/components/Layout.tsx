@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
 
@@ -6,6 +6,7 @@ interface Props extends ViewProps {
   gap?: number;
   /** Takes the room that is left, and lets long text inside it wrap. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = space.small, grow, style, ...rest }: Props): ReactElement {

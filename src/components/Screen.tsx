@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, palette, space, WIDE_COLUMN_WIDTH } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { layOutAhead } from './layOutAhead';
 import { Text } from './Text';
 
 /** Back where the member came from, or to `fallback` after a reload or a deep link. */
@@ -68,7 +69,7 @@ export function Screen({
                 style={styles.back}
               />
             )}
-            <Column grow gap={2}>
+            <Column grow gap={2} ref={tab ? layOutAhead : undefined}>
               {!!overline && (
                 <Text variant="label" tone="soft">
                   {overline}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayTotals, type Meal, MEALS, type MealState, type ResolvedWeek, WEEK_DAYS } from '#domain';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
+import { layOutAhead } from '@/components/layOutAhead';
 import { Text } from '@/components/Text';
 import { palette, radii, skippedOffScreen, space } from '@/constants/theme';
 import { useToday } from '@/hooks/useProfile';
@@ -13,6 +14,7 @@ import { missesCalories, plannedMealAt } from './plannedMeal';
 import { dateOfDay } from './wording';
 
 const DAY_HEIGHT = 210;
+const DAYS_IN_VIEW = 3;
 
 interface Props {
   week: ResolvedWeek;
@@ -74,7 +76,7 @@ export function WeekGrid({ week, state, isWide }: Props): ReactElement {
     );
   }
   return (
-    <Column gap={space.tight}>
+    <Column gap={space.tight} ref={layOutAhead}>
       <Row gap={6} style={styles.mealLabels}>
         {MEALS.map((meal) => (
           <View key={meal} style={styles.cell}>
@@ -83,7 +85,14 @@ export function WeekGrid({ week, state, isWide }: Props): ReactElement {
         ))}
       </Row>
       {WEEK_DAYS.map((day) => (
-        <View key={day} style={[styles.day, dateOfDay(weekStart, day) === today && styles.today]}>
+        <View
+          key={day}
+          style={[
+            styles.day,
+            day > DAYS_IN_VIEW && styles.later,
+            dateOfDay(weekStart, day) === today && styles.today,
+          ]}
+        >
           {heading(day)}
           <Row gap={6} style={styles.cells}>
             {MEALS.map((meal) => tile(day, meal))}
@@ -97,7 +106,6 @@ export function WeekGrid({ week, state, isWide }: Props): ReactElement {
 const styles = StyleSheet.create({
   // The card reaches into the gutter, since a dish's name needs every point of its cell.
   day: {
-    ...skippedOffScreen(DAY_HEIGHT),
     gap: 10,
     paddingVertical: 10,
     paddingHorizontal: space.small,
@@ -106,6 +114,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  later: skippedOffScreen(DAY_HEIGHT),
   today: { borderColor: palette.action, backgroundColor: palette.card },
   mealLabels: { marginTop: space.tight },
   cells: { alignItems: 'flex-start' },

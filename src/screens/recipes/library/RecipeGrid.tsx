@@ -39,7 +39,6 @@ export function RecipeGrid({ recipes, searchKey }: Props): ReactElement {
       key={columns}
       ref={grid}
       data={recipes}
-      keyboardShouldPersistTaps="handled"
       numColumns={columns}
       keyExtractor={({ id }) => id}
       {...SEARCHED_LIST}

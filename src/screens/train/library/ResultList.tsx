@@ -43,7 +43,6 @@ export function ResultList<Item extends { id: string }>({
     <FlashList
       ref={list}
       data={items}
-      keyboardShouldPersistTaps="handled"
       keyExtractor={({ id }) => id}
       {...SEARCHED_LIST}
       contentContainerStyle={listPadding}

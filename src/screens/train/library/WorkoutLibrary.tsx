@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type Listed, LOCATIONS, type Workout, WORKOUT_TYPES } from '#domain';
@@ -21,7 +21,8 @@ const NO_FILTERS: WorkoutFilters = { type: null, location: null, equipment: null
 export function WorkoutLibrary(): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
-  const fit = useWorkoutFitter();
+  // The list stays mounted behind the player, and saving a log should not wait for it.
+  const fit = useDeferredValue(useWorkoutFitter());
   const [filters, setFilters] = useState(NO_FILTERS);
   const change = (changed: Partial<WorkoutFilters>): void => setFilters({ ...filters, ...changed });
   const minutesOf = (workout: Listed<Workout>): number =>

@@ -53,6 +53,32 @@ function PlanNotice({ session: { dueIn } }: { session: Session }): ReactElement 
   );
 }
 
+/** Apart from the screen, which stays behind the player and should not be drawn for every set. */
+function StartButton({
+  workoutId,
+  session,
+}: {
+  workoutId: string;
+  session: Session;
+}): ReactElement {
+  const { t } = useTranslation();
+  const active = useActiveWorkout();
+  return active?.workoutId === workoutId ? (
+    <Button
+      glyph={Play}
+      label={t(active.isFinished ? 'today.saveLog' : 'today.resumeWorkout')}
+      onPress={() => router.push(active.href)}
+    />
+  ) : (
+    <Button
+      glyph={Play}
+      label={t('train.workout.start')}
+      disabled={session.fitted.blocks.length === 0}
+      onPress={session.start}
+    />
+  );
+}
+
 function WorkoutDetail({
   workout,
   dayOfPlan,
@@ -62,7 +88,6 @@ function WorkoutDetail({
 }): ReactElement {
   const { t } = useTranslation();
   const session = useSession(workout, dayOfPlan);
-  const active = useActiveWorkout();
   const { fitted } = session;
   const missingKit = workout.equipment.filter((kind) => !fitted.equipment.includes(kind));
 
@@ -71,22 +96,7 @@ function WorkoutDetail({
       backTo={dayOfPlan ? '/' : '/train'}
       overline={dayOfPlan ? showPlanDay(dayOfPlan.day) : t(`words.workoutType.${workout.type}`)}
       title={workout.title}
-      footer={
-        active?.workoutId === workout.id ? (
-          <Button
-            glyph={Play}
-            label={t(active.isFinished ? 'today.saveLog' : 'today.resumeWorkout')}
-            onPress={() => router.push(active.href)}
-          />
-        ) : (
-          <Button
-            glyph={Play}
-            label={t('train.workout.start')}
-            disabled={fitted.blocks.length === 0}
-            onPress={session.start}
-          />
-        )
-      }
+      footer={<StartButton workoutId={workout.id} session={session} />}
     >
       <PosterStrip blocks={fitted.blocks} count={3} />
       <Facts session={session} />
