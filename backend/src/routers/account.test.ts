@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS, type Account, type CommunityPost, type Entitlement } from '#domain';
 import { cleanUp } from '../services/cleanUp';
 import { everythingStored } from '../testing/everythingStored';
-import { push, upload, weighIn, writePost } from '../testing/samples';
+import { push, stampAt, upload, weighIn, writePost } from '../testing/samples';
 import { NO_CONTENT, serverForFile, type TestMember } from '../testing/testServer';
 
 const server = serverForFile({ starter: NO_CONTENT });
@@ -43,6 +43,19 @@ describe('the account', () => {
     expect(Object.keys(renamed.body).sort()).toEqual(['billing', 'entitlement', 'user']);
     const refused = await member.patch('/me', { displayName: member.email.slice(20) });
     expect(refused.error?.fields).toEqual({ displayName: 'nameLooksLikeEmail' });
+  });
+
+  it('exports a long history in order, without what was deleted', async () => {
+    const member = await server.signIn();
+    const entries = Array.from({ length: 250 }, (_, day) => weighIn({ note: `"Day" ${day}` }));
+    for (const start of [0, 100, 200]) await push(member, ...entries.slice(start, start + 100));
+    const favourite = { type: 'favouriteRecipe', id: 'soup', data: { recipeId: 'soup' } };
+    const deleted = { id: entries[0]?.id, stamp: stampAt(2000), data: null };
+    await push(member, weighIn({}, favourite), weighIn({}, deleted));
+    expect((await member.get<{ records: object }>('/me/export')).body.records).toEqual({
+      progressEntry: entries.slice(1).map(({ id, data }) => ({ id, ...data })),
+      favouriteRecipe: [{ id: 'soup', recipeId: 'soup' }],
+    });
   });
 
   it('exports everything, also after lapsing', async () => {

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import {
   describeIssues,
   isRecordType,
@@ -20,6 +21,11 @@ type Checked = Pick<RecordRow, 'data' | 'photoKey'> | { problem: string };
 
 // Control characters and half surrogate pairs would not come back from the database as sent.
 const STORABLE_ID = /^[^\p{Cc}\p{Cs}]+$/u;
+
+// Compiled, a schema checks a log about ten times as fast.
+const COMPILED_SCHEMAS = Object.fromEntries(
+  Object.entries(recordSchemas).map(([type, schema]) => [type, z.compile(schema)]),
+) as typeof recordSchemas;
 
 /** Also a lock, so a member's changes commit in the order of their sequence numbers. */
 const reserveSequences = prepared((db, { userId, count }: { userId: string; count: number }) =>
@@ -67,7 +73,7 @@ function check({ type, id, data }: Change): Checked {
   if (!isRecordType(type)) return { problem: 'This server does not know that type of record.' };
   if (!STORABLE_ID.test(id)) return { problem: 'The id is empty or has unprintable characters.' };
   if (data === null) return { data: null, photoKey: null };
-  const parsed = recordSchemas[type].safeParse(data);
+  const parsed = COMPILED_SCHEMAS[type].safeParse(data);
   if (!parsed.success) return { problem: describeIssues(parsed.error.issues) };
   const photoKey = 'photoKey' in parsed.data ? parsed.data.photoKey : null;
   return { data: JSON.stringify(parsed.data), photoKey };
