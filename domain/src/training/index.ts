@@ -16,11 +16,13 @@ export {
 export * from './player/playerView';
 export * from './player/runPlayer';
 export * from './player/timeline';
-export type { SuggestionReason } from './progression/advice';
+export type { SetTarget, SuggestionReason } from './progression/advice';
+export * from './progression/barbell';
 export * from './progression/bests';
 export * from './progression/history';
 export { nextLoadDown, nextLoadUp, type Rack } from './progression/loadSteps';
 export * from './progression/suggestSets';
+export * from './progression/unlikelyLoad';
 export * from './publishProblems';
 export * from './records';
 export * from './schedule/planActions';

@@ -118,6 +118,7 @@ export const player = {
     repeatAfterMiss: 'Last time fell short, so try the same again.',
     repeatAfterHardEffort: 'Last time was very hard, so repeat it first.',
     lowerAfterMisses: 'Two misses in a row: step back and build again.',
+    tooHeavy: 'Last time was too heavy for this many reps.',
     lowerAfterBreak: 'You have been away, so ease back in.',
     lighterWeek: 'A lighter week. It should feel easy.',
     newRepRange: 'New rep range, worked out from your last sets.',

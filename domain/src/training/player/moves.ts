@@ -1,5 +1,6 @@
 import type { FittedBlock } from '../fit/fittedWorkout';
-import type { BlockSuggestion, SetTarget } from '../progression/suggestSets';
+import type { SetTarget } from '../progression/advice';
+import type { BlockSuggestion } from '../progression/suggestSets';
 import type { LogEntry } from '../records';
 import { setKey, stepElapsedMs, stepLengthMs, type PlayerState } from './playerState';
 import { buildTimeline, type TimelineStep } from './timeline';

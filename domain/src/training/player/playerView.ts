@@ -1,6 +1,7 @@
 import { sumOf } from '../../numbers';
 import type { FittedBlock } from '../fit/fittedWorkout';
-import type { BlockSuggestion, SetTarget } from '../progression/suggestSets';
+import type { SetTarget } from '../progression/advice';
+import type { BlockSuggestion } from '../progression/suggestSets';
 import { timeInStepMs } from './moves';
 import { setKey, stepLengthMs, type PlayerState } from './playerState';
 import type { TimelineStep } from './timeline';

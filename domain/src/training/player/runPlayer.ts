@@ -1,4 +1,4 @@
-import type { SetTarget } from '../progression/suggestSets';
+import type { SetTarget } from '../progression/advice';
 import { CUE_FRESH_MS, takeDueCues, type PlayerCue } from './cues';
 import {
   catchUp,

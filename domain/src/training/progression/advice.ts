@@ -28,6 +28,8 @@ export type SuggestionReason =
   | 'repeatAfterHardEffort'
   /** Two misses in a row, so step back and build up again. */
   | 'lowerAfterMisses'
+  /** No set came near the range, so the weight drops without waiting for a second miss. */
+  | 'tooHeavy'
   /** Two weeks or more away, so ease back in. */
   | 'lowerAfterBreak'
   /** A lighter week. */
@@ -36,6 +38,13 @@ export type SuggestionReason =
   | 'newRepRange'
   /** A timed set, a warm-up or a cool-down: do it as written. Needs no line. */
   | 'asWritten';
+
+export interface SetTarget {
+  /** 0 for a timed set. */
+  reps: number;
+  /** Null when there is no weight, or none is known yet. */
+  weightKg: number | null;
+}
 
 /** One weight for every set, and the reps of each set; the last figure covers any further sets. */
 export interface Advice {

@@ -1,9 +1,10 @@
 import type { CalendarDate } from '../../primitives';
+import type { LogEntry } from '../records';
 import { exerciseSessions, type ExerciseSession, type TrainingHistory } from './history';
 
 const RECENT_ATTEMPTS = 6;
 
-/** The working sets of one session of a counted exercise: those at its heaviest weight. */
+/** The working sets of one session of a counted exercise. */
 export interface Attempt {
   date: CalendarDate;
   completedAt: string;
@@ -16,11 +17,27 @@ export interface Attempt {
   missed: boolean;
 }
 
+const weightOf = (set: LogEntry): number => set.weightKg ?? 0;
+
+/**
+ * The sets at the heaviest weight. One heavy set that fell short or was backed off from, such as a
+ * single or too bold a start, gives way to the weight that the work was then done with.
+ */
+function workingSets(sets: readonly LogEntry[]): LogEntry[] {
+  const heaviest = Math.max(...sets.map(weightOf));
+  const top = sets.filter((set) => weightOf(set) === heaviest);
+  const [lone, second] = top;
+  if (!lone || second) return top;
+  const wasKeptUp = lone === sets.at(-1) && lone.reps >= (lone.targetReps ?? 0);
+  const others = sets.filter((set) => set !== lone && weightOf(set) > 0);
+  const lighter = wasKeptUp ? [] : workingSets(others);
+  return lighter.length > 1 ? lighter : top;
+}
+
 function attemptOf({ date, completedAt, rpe, sets }: ExerciseSession): Attempt | null {
-  const counted = sets.filter((set) => set.reps > 0);
-  if (counted.length === 0) return null;
-  const weightKg = Math.max(...counted.map((set) => set.weightKg ?? 0));
-  const working = counted.filter((set) => (set.weightKg ?? 0) === weightKg);
+  const working = workingSets(sets.filter((set) => set.reps > 0));
+  if (!working[0]) return null;
+  const weightKg = weightOf(working[0]);
   const reps = working.map((set) => set.reps);
   const fewestReps = Math.min(...reps);
   const { targetReps, targetRepsMax } = working.find((set) => set.targetReps !== undefined) ?? {};

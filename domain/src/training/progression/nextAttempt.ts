@@ -10,6 +10,8 @@ const COMFORTABLE_RPE = 7;
 const HARD_RPE = 9;
 const RISE = { least: 0.02, whenEasy: 0.05, most: 0.1 } as const;
 const STEP_BACK_SHARE = 0.9;
+/** A best set of this share of the reps asked for, or less, is more than a bad day. */
+const FAR_OFF_SHARE = 0.5;
 /** How far past the top of the range reps may go while the next weight is out of reach. */
 const EXTRA_REPS = 5;
 const MOST_BODYWEIGHT_REPS = 20;
@@ -54,12 +56,13 @@ export function nextLoadedAttempt(attempts: Attempts, range: RepRange, rack: Rac
   const [latest] = attempts;
   const { weightKg, fewestReps } = latest;
   const { bottom, top } = range;
-  if (missedTwice(attempts)) {
+  const wasFarOff = latest.missed && Math.max(...latest.reps) <= bottom * FAR_OFF_SHARE;
+  if (wasFarOff || missedTwice(attempts)) {
     // A weight that is far too heavy needs more than the usual step back.
     const manageable = estimatedMaxKg(1, fewestReps) / estimatedMaxKg(1, bottom);
     const lowered = lighterLoad(weightKg, Math.min(STEP_BACK_SHARE, manageable), rack);
     const reps = lowered < weightKg ? bottom : fewestReps;
-    return { reason: 'lowerAfterMisses', weightKg: lowered, reps: [reps] };
+    return { reason: wasFarOff ? 'tooHeavy' : 'lowerAfterMisses', weightKg: lowered, reps: [reps] };
   }
   const repeat = repeatAdvice(attempts, range);
   if (repeat) return { ...repeat, weightKg };

@@ -4,8 +4,9 @@ import type { UnitSystem } from '../../units';
 import type { FittedBlock, FittedWorkout } from '../fit/fittedWorkout';
 import { loadKindOf, type ExerciseLibrary } from '../library';
 import { MAX_REPS } from '../workout';
-import type { Advice, RepRange, SuggestionReason } from './advice';
+import type { Advice, RepRange, SetTarget, SuggestionReason } from './advice';
 import { recentAttempts, type Attempt } from './attempts';
+import { rampUpTo } from './barbell';
 import { bestSetOf, estimatedMaxKg } from './bests';
 import { exerciseSessions, type ExerciseSession, type TrainingHistory } from './history';
 import { inOwnUnits, nearestLoad, type Rack } from './loadSteps';
@@ -18,24 +19,11 @@ const STALE_DAYS = 70;
 const LIGHTER_WEEK_SHARE = 0.85;
 const SAME_RANGE_WITHIN_DAYS = 21;
 const NEW_RANGE_MARGIN = 0.97;
-const RAMP_UP_FROM_KG = 40;
-const RAMP_UP = [
-  { share: 0.5, reps: 5 },
-  { share: 0.75, reps: 3 },
-];
-
-export interface SetTarget {
-  /** 0 for a timed set. */
-  reps: number;
-  /** Null when there is no weight, or none is known yet. */
-  weightKg: number | null;
-}
 
 export interface BlockSuggestion {
   /** One for each set of the block. */
   sets: SetTarget[];
   reason: SuggestionReason;
-  /** Lighter sets to do before the first set of a heavy barbell lift. They aren't logged. */
   rampUp: SetTarget[];
   /** The weights on offer, for a stepper; null when the block logs no weight. */
   rack: Rack | null;
@@ -136,14 +124,6 @@ function writtenAdvice(
   const lastTimed = bestSetOf(last?.sets.filter((set) => set.reps === 0) ?? []);
   const weightKg = rack && lastTimed?.weightKg ? inOwnUnits(lastTimed.weightKg, rack) : null;
   return { reason: 'asWritten', weightKg, reps: [block.reps ?? 0] };
-}
-
-function rampUpTo(weightKg: number | null, rack: Rack | null): SetTarget[] {
-  if (rack?.kind !== 'barbell' || weightKg === null || weightKg < RAMP_UP_FROM_KG) return [];
-  return RAMP_UP.map(({ share, reps }) => ({
-    reps,
-    weightKg: nearestLoad(weightKg * share, rack),
-  }));
 }
 
 /** The weight and reps for each set of a block, from the member's own logs. */
