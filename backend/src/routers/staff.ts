@@ -13,7 +13,7 @@ import { callerOf } from '../http/guard';
 import { grantAccess } from '../services/billing';
 import type { Context } from '../services/context';
 import { countPostsToReview, hidePost, readReportQueue, restorePost } from '../services/moderation';
-import { unreadByThread } from '../services/support';
+import { countUnreadThreads } from '../services/support';
 
 const config = { access: 'staff' } as const;
 
@@ -28,7 +28,7 @@ export function staffRouter(api: Api, context: Context): void {
     { config, schema: { summary: 'What waits for staff', response: { 200: staffSummarySchema } } },
     async () => ({
       postsToReview: await countPostsToReview(context),
-      unreadThreads: (await unreadByThread(context)).size,
+      unreadThreads: await countUnreadThreads(context),
     }),
   );
 

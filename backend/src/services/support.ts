@@ -90,13 +90,22 @@ export async function countUnreadReplies({ db }: Context, threadUserId: string):
   return Number(count);
 }
 
-/** How many messages wait for staff, by member. */
-export async function unreadByThread({ db }: Context): Promise<Map<string, number>> {
-  const rows = await db
-    .selectFrom('supportMessages')
+function waitingForStaff(db: Queries): SelectQueryBuilder<Tables, 'supportMessages', object> {
+  return db.selectFrom('supportMessages').where('read', '=', 0).where('fromStaff', '=', 0);
+}
+
+export async function countUnreadThreads({ db }: Context): Promise<number> {
+  const { count } = await waitingForStaff(db)
+    .select(({ fn }) => fn.count('threadUserId').distinct().as('count'))
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+async function unreadByThread(db: Queries, threadUserIds: string[]): Promise<Map<string, number>> {
+  if (threadUserIds.length === 0) return new Map();
+  const rows = await waitingForStaff(db)
     .select(({ fn }) => ['threadUserId', fn.countAll().as('count')])
-    .where('read', '=', 0)
-    .where('fromStaff', '=', 0)
+    .where('threadUserId', 'in', threadUserIds)
     .groupBy('threadUserId')
     .execute();
   return new Map(rows.map(({ threadUserId, count }) => [threadUserId, Number(count)]));
@@ -116,7 +125,8 @@ export async function readInbox(context: Context, page: PageQuery): Promise<Page
         .limit(1),
     );
   const rows = await readPage(lastMessages, 'supportMessages', 'desc', page);
-  const unread = await unreadByThread(context);
+  const threadUserIds = rows.items.map(({ threadUserId }) => threadUserId);
+  const unread = await unreadByThread(context.db, threadUserIds);
   return mapPage(rows, (row) => ({
     member: toUser(context, { ...row, id: row.threadUserId, createdAt: row.joinedAt }),
     lastMessage: toMessage(row),
