@@ -10,10 +10,11 @@ import {
   lastKnownEntitlement,
   NO_ENTITLEMENT,
   purchaseEntitlement,
+  purchaseTerms,
   startTrial,
 } from './access';
 import { DAY_MS } from './dates';
-import type { Entitlement, User } from './member/account';
+import type { Entitlement, Product, User } from './member/account';
 
 const NOW = Date.parse('2027-01-31T12:00:00Z');
 const user: User = { id: 'a', email: null, role: 'member', displayName: 'A', createdAt: '' };
@@ -45,6 +46,28 @@ describe('purchases', () => {
   it('never shorten paid time, and nor do grants', () => {
     expect(purchaseEntitlement(annual, 'monthly', NOW).expiresAt).toBe(annual.expiresAt);
     expect(grantEntitlement(annual, 5, NOW)).toEqual(annual);
+  });
+});
+
+describe('purchaseTerms', () => {
+  const cancelled = cancelEntitlement(annual, NOW);
+  const yearEnd = annual.expiresAt;
+
+  it.each<[string, Entitlement, Product, object]>([
+    [
+      'a new member',
+      NO_ENTITLEMENT,
+      'annual',
+      { kind: 'trial', chargedAt: '2027-02-08T12:00:00.000Z' },
+    ],
+    ['a trial', trial, 'annual', { kind: 'endsTrial' }],
+    ['a lapse', expireEntitlement(annual, NOW), 'annual', { kind: 'today' }],
+    ['a move up', purchaseEntitlement(trial, 'monthly', NOW), 'annual', { kind: 'today' }],
+    ['a move down', annual, 'monthly', { kind: 'afterPaidTime', chargedAt: yearEnd }],
+    ['a cancelled year', cancelled, 'annual', { kind: 'afterPaidTime', chargedAt: yearEnd }],
+    ['the plan that is held', annual, 'annual', { kind: 'held', chargedAt: yearEnd }],
+  ])('dates the charge for %s', (_name, held, product, terms) => {
+    expect(purchaseTerms(held, product, after(1))).toEqual(terms);
   });
 });
 

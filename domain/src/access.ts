@@ -88,16 +88,36 @@ export function startTrial(product: Product, now: number): Entitlement {
   return { status: 'trial', product, expiresAt: end, trialEndsAt: end, renews: false };
 }
 
-/** A first purchase starts the trial. A later one is active, and never shortens paid time. */
+/**
+ * A first purchase starts the trial. A later one is active, and never shortens paid time. Buying
+ * what is already paid for only makes it renew.
+ */
 export function purchaseEntitlement(held: Entitlement, product: Product, now: number): Entitlement {
   const current = entitlementAt(held, now);
   const periodEnd = addPeriods(now, product, 1);
   if (canStartTrial(current)) {
     return { ...startTrial(product, now), expiresAt: toInstant(periodEnd), renews: true };
   }
+  if (current.status === 'active' && current.product === product) {
+    return { ...current, renews: true };
+  }
   const paidUntil = current.status === 'active' ? accessEnd(current) : 0;
   const expiresAt = toInstant(Math.max(periodEnd, paidUntil));
   return { ...current, status: 'active', product, expiresAt, renews: true };
+}
+
+export type PurchaseTerms =
+  { kind: 'trial' | 'afterPaidTime' | 'held'; chargedAt: string } | { kind: 'today' | 'endsTrial' };
+
+/** When buying the product would next charge the member. `held` means that they already have it. */
+export function purchaseTerms(held: Entitlement, product: Product, now: number): PurchaseTerms {
+  const current = entitlementAt(held, now);
+  const { status, trialEndsAt, expiresAt } = purchaseEntitlement(held, product, now);
+  if (status === 'trial' && trialEndsAt) return { kind: 'trial', chargedAt: trialEndsAt };
+  if (current.status === 'trial') return { kind: 'endsTrial' };
+  if (!expiresAt || expiresAt !== current.expiresAt) return { kind: 'today' };
+  const isHeld = current.renews && current.product === product;
+  return { kind: isHeld ? 'held' : 'afterPaidTime', chargedAt: expiresAt };
 }
 
 /** Access runs to the end of the trial or of the paid period. */

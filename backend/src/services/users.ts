@@ -1,5 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { entitlementAt, NO_ENTITLEMENT, type Account, type Entitlement, type User } from '#domain';
+import {
+  entitlementAt,
+  NO_ENTITLEMENT,
+  startingName,
+  type Account,
+  type Entitlement,
+  type User,
+} from '#domain';
 import type { Queries, UserRow } from '../db/schema';
 import type { Context } from './context';
 
@@ -55,7 +62,7 @@ export function newUserRow(
     appleSubject: null,
     appleRefreshToken: null,
     role: 'member',
-    displayName: named ? 'Coach' : `Member ${randomInt(1000, 10_000)}`,
+    displayName: named ? 'Coach' : startingName(randomInt(1000, 10_000)),
     entitlement: JSON.stringify(NO_ENTITLEMENT),
     syncCounter: 0,
     createdAt: context.now(),

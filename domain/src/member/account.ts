@@ -17,6 +17,15 @@ export const signInCodeSchema = z
 
 export const displayNameSchema = requiredText(40).regex(/^[^@]*$/, 'nameLooksLikeEmail');
 
+/** What a member is called until they choose a name. */
+export function startingName(number: number): string {
+  return `Member ${number}`;
+}
+
+export function isStartingName(displayName: string): boolean {
+  return /^Member \d+$/.test(displayName);
+}
+
 export const userSchema = z.object({
   id: idSchema,
   /** Null when Apple shared none. */
