@@ -22,6 +22,7 @@ function rowOf(weeks: readonly SurveyedWeek[]): Record<string, number> {
     weeks: weeks.length,
     unsafe: sumOf(weeks, ({ unsafeSlots }) => unsafeSlots),
     ...Object.fromEntries(percentages),
+    peakProtein: roundTo(Math.max(...weeks.map((week) => week.proteinReached)) * 100, 0),
     safetySwaps: roundTo(forSafety.length / weeks.length, 1),
     otherSwaps: roundTo((changes.length - forSafety.length) / weeks.length, 1),
   };

@@ -85,6 +85,10 @@ describe('fitting over 1,072 profiles', () => {
     expect(ratesBelow(0.95, ofDiet)).toEqual([]);
   });
 
+  it('gives no week a quarter more protein than its target', () => {
+    expect(Math.max(...weeks.map(({ proteinReached }) => proteinReached))).toBeLessThan(1.25);
+  });
+
   it('hides no diet and allergen pair behind the average', () => {
     const failing = EVERY_RESTRICTION.map(restrictionName).flatMap((name) => {
       const ofPair = weeks.filter(({ eater }) => restrictionName(eater) === name);

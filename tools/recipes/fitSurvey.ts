@@ -1,6 +1,7 @@
 import {
   ACTIVITIES,
   ALLERGENS,
+  dailyAverage,
   DEFAULT_NUTRITION_SETTINGS,
   DIET_PREFS,
   fitWeek,
@@ -71,6 +72,8 @@ export interface SurveyedWeek {
   fitted: FittedWeek;
   shortfalls: Shortfall[];
   unsafeSlots: number;
+  /** The week's protein over its target. */
+  proteinReached: number;
   milliseconds: number;
 }
 
@@ -99,7 +102,8 @@ export function surveyFits(
       return !recipe || !isSafeRecipe(recipe, eater);
     }).length;
     const shortfalls = weekShortfalls(fitted.slots, targets, library);
-    return [{ eater, fitted, shortfalls, unsafeSlots, milliseconds }];
+    const proteinReached = dailyAverage(fitted.slots, library).proteinG / targets.proteinG;
+    return [{ eater, fitted, shortfalls, unsafeSlots, proteinReached, milliseconds }];
   });
 }
 

@@ -26,7 +26,7 @@ export function proteinCost(average: Nutrients, targets: DailyTargets): number {
 function surfeitCost(average: Nutrients, targets: DailyTargets): number {
   const protein = average.proteinG / targets.proteinG;
   return (
-    25 * excess(protein, 1.2) +
+    120 * excess(protein, 1.2) +
     70 * excess(protein, 1.5) +
     0.3 * excess(average.fibreG, 50) +
     0.7 * excess(average.fibreG, 70)

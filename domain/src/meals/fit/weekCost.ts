@@ -58,7 +58,7 @@ export interface WeekCost {
 }
 
 const COST = {
-  overLimit: 5,
+  overLimit: 10,
   minuteOver: 0.5,
   lineOver: 2,
   line: 0.2,
