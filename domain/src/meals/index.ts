@@ -1,11 +1,12 @@
 export * from './eater';
 export { fillGaps } from './fit/fillGaps';
-export { fitWeek } from './fit/fitWeek';
+export { fitWeek, replaceUnsafe } from './fit/fitWeek';
 export { sizePortions } from './fit/portions';
 export * from './food';
 export { foodNameKey, suggestFoods } from './foodNames';
-export { isSamePlace, leftoversOf, relinkLeftovers, slotAt } from './leftovers';
+export { cookedFrom, isSamePlace, leftoversOf, relinkLeftovers, slotAt } from './leftovers';
 export * from './library';
+export * from './makeAhead';
 export * from './mealPlan';
 export * from './openRecipes';
 export * from './planner';

@@ -75,3 +75,13 @@ export function relinkLeftovers(slots: readonly MealSlot[], library: MealLibrary
     }),
   );
 }
+
+/** For a week in which nothing was cooked before `day`: the first leftovers of such a dish cook it. */
+export function cookedFrom(
+  day: number,
+  slots: readonly MealSlot[],
+  library: MealLibrary,
+): MealSlot[] {
+  const later = slots.filter((slot) => slot.day >= day);
+  return [...slots.filter((slot) => slot.day < day), ...relinkLeftovers(later, library)];
+}

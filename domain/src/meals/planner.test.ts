@@ -132,6 +132,14 @@ describe('suggestions', () => {
     expect(rank({ targets }, aLibrary({ recipes })).at(-1)).toBe('roast');
   });
 
+  it('fills no gap with a locked recipe', () => {
+    const recipes = RECIPES.map((recipe) =>
+      recipe.id === 'dal' ? recipe : { ...recipe, locked: true as const },
+    );
+    const filled = fillGaps([], anEater(), aLibrary({ recipes }), { seed: MONDAY });
+    expect([...new Set(filled.map(({ recipeId }) => recipeId))]).toEqual(['dal']);
+  });
+
   it('fills gaps from a day on, keeps what is there, and skips a meal with no safe recipe', () => {
     const eater = anEater({ allergens: ['peanut'], householdSize: 2 });
     const filled = fillGaps(batch, eater, library, { seed: MONDAY, fromDay: 2 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { suggestFoods } from './foodNames';
+import { isMadeAhead, waitingHours } from './makeAhead';
 import { openRecipeIds } from './openRecipes';
 import { mealPublishProblems } from './publishing';
 import { deriveRecipe } from './recipe';
@@ -50,6 +51,8 @@ describe('scaling', () => {
 
   it.each([
     [500, 'g', 'metric', '500 g'],
+    [1292, 'g', 'metric', '1.3 kg'],
+    [4220, 'ml', 'metric', '4.22 l'],
     [200, 'g', 'imperial', '7.1 oz'],
     [680, 'g', 'imperial', '1.5 lb'],
     [1, 'g', 'imperial', '0.1 oz'],
@@ -60,6 +63,25 @@ describe('scaling', () => {
   ] as const)('shows %d %s in %s units as %s', (qty, unit, units, shown) => {
     const amount = displayAmount(qty, unit, units);
     expect(`${amount.text} ${amount.unit}`).toBe(shown);
+  });
+});
+
+describe('making ahead', () => {
+  it.each([
+    ['Cover and chill for at least 4 hours, or overnight.', 4],
+    ['Soak the beans overnight.', 8],
+    ['Soak the noodles for 5 minutes. Simmer the broth for 2 hours.', 0],
+    ['Add the chilli and simmer for 2 hours.', 0],
+    ['Chill any spare within the hour.', 0],
+  ])('reads "%s" as a wait of %d hours', (step, hours) => {
+    expect(waitingHours({ steps: ['Stir.', step] })).toBe(hours);
+  });
+
+  it('starts a chilled dish the night before, but not its leftovers', () => {
+    const oats = { steps: ['Chill for at least 4 hours.'] };
+    const leftovers = aSlot(2, 'breakfast', 'oats', { leftoverOf: at(1, 'breakfast') });
+    expect(isMadeAhead(aSlot(1, 'breakfast', 'oats'), oats)).toBe(true);
+    expect(isMadeAhead(leftovers, oats)).toBe(false);
   });
 });
 

@@ -117,6 +117,33 @@ describe('a week that was shopped for', () => {
   });
 });
 
+describe('leftovers of a dish that was never cooked', () => {
+  const leftoverOf = at(3, 'dinner');
+  const slots = [
+    aSlot(3, 'dinner', 'roast'),
+    aSlot(4, 'lunch', 'roast', { leftoverOf }),
+    aSlot(5, 'lunch', 'roast', { leftoverOf }),
+  ];
+  const library = aLibrary({ coachWeeks: [aCoachWeek('first', { slots })] });
+  const thursday = '2027-11-04';
+  const linksOf = (week: { slots: typeof slots }) => week.slots.map((slot) => slot.leftoverOf);
+  const cookedOnThursday = [null, null, at(4, 'lunch')];
+
+  it('are cooked afresh in the week of joining, and in no other', () => {
+    expect(linksOf(weekFor({}, { library, joinedOn: thursday }))).toEqual(cookedOnThursday);
+    expect(weekFor({}, { library, joinedOn: '2027-10-28', today: thursday }).slots).toEqual(slots);
+  });
+
+  it('are cooked afresh when a new diet replaces the dish after its day', () => {
+    const fittedWeeks = [
+      { id: MONDAY, ...fittedWeekSchema.parse(weekFor({}, { library }).fitted) },
+    ];
+    const state = { library, fittedWeeks, today: thursday };
+    expect(weekFor({}, state).slots).toEqual(slots);
+    expect(linksOf(weekFor({ dietPref: 'vegan' }, state))).toEqual(cookedOnThursday);
+  });
+});
+
 describe('a custom plan', () => {
   const slots = [aSlot(3, 'snack', 'nuts')];
   const state = following({ [MONDAY]: slots }, { eater: anEater({ allergens: ['peanut'] }) });

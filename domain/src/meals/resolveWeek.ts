@@ -1,9 +1,9 @@
-import { weekStartOf } from '../dates';
+import { weekdayOf, weekStartOf } from '../dates';
 import type { CalendarDate } from '../primitives';
 import type { WithId } from '../sync/records';
 import { fittingTargets, recipeConflict, type Eater, type RecipeConflict } from './eater';
 import { fittingDigest, fitWeek, recheckFittedWeek } from './fit/fitWeek';
-import { placeOf, relinkLeftovers } from './leftovers';
+import { cookedFrom, placeOf, relinkLeftovers } from './leftovers';
 import { coachWeekFor, type MealLibrary } from './library';
 import type { MealSlot, SlotPlace } from './mealPlan';
 import type { CustomMealPlan, FittedWeek, MealWeekChoice, SlotChange } from './records';
@@ -16,6 +16,15 @@ export interface MealState {
   plans: readonly WithId<CustomMealPlan>[];
   choices: readonly WithId<MealWeekChoice>[];
   fittedWeeks: readonly WithId<FittedWeek>[];
+  /** Without it, no day counts as over. */
+  today?: CalendarDate;
+  /** The member cooked none of the coach's meals before this day. */
+  joinedOn?: CalendarDate;
+}
+
+/** The day of the week of `weekStart` on which `date` falls; Monday for a date in any other week. */
+export function dayWithin(weekStart: CalendarDate, date: CalendarDate | undefined): number {
+  return date !== undefined && weekStartOf(date) === weekStart ? weekdayOf(date) : 1;
 }
 
 export type SlotConflict = SlotPlace & RecipeConflict;
@@ -85,11 +94,12 @@ export function resolveCoachWeek(date: CalendarDate, state: MealState): Resolved
   const current = coachWeekFor(weekStart, library);
   const held = state.fittedWeeks.find(({ id }) => id === weekStart);
   const fit = held
-    ? recheckFittedWeek(held, eater, library)
+    ? recheckFittedWeek(held, eater, library, dayWithin(weekStart, state.today))
     : current && fitWeek(current, eater, library);
   if (!fit) return judged(weekStart, NO_PLAN, state);
 
-  const { coachWeekId, slots, changes, fittedTo } = fit;
+  const { coachWeekId, changes, fittedTo } = fit;
+  const slots = cookedFrom(dayWithin(weekStart, state.joinedOn), fit.slots, library);
   const source = library.coachWeeks.find(({ id }) => id === coachWeekId);
   const facts: WeekFacts = {
     kind: 'published',

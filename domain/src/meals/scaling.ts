@@ -34,7 +34,7 @@ export interface DisplayAmount {
   qty: number;
   /** Such as "500", "0.38" or "1½". */
   text: string;
-  /** The unit as given, or `oz`, `lb` or `flOz`. */
+  /** The unit as given, or `kg`, `l`, `oz`, `lb` or `flOz`. */
   unit: string;
 }
 
@@ -65,10 +65,16 @@ function roundOunces(ounces: number): number {
   return Math.max(0.1, roundTo(ounces, 1));
 }
 
+/** From 1,000 on, kilograms or litres, rounded up to the hundredth so that a list never falls short. */
+function inMetric(qty: number, unit: 'g' | 'ml'): DisplayAmount {
+  if (qty < 1000) return inDecimals(qty, unit);
+  return inDecimals(Math.ceil(qty / 10) / 100, unit === 'g' ? 'kg' : 'l');
+}
+
 /** Grams and millilitres follow the member's units. Cups, spoons and counts show as written. */
 export function displayAmount(qty: number, unit: string, units: UnitSystem): DisplayAmount {
   if (unit !== 'g' && unit !== 'ml') return { qty, text: withFraction(qty), unit };
-  if (units === 'metric') return inDecimals(qty, unit);
+  if (units === 'metric') return inMetric(qty, unit);
   if (unit === 'ml') return inDecimals(roundOunces(qty / ML_PER_FLUID_OUNCE), 'flOz');
   const ounces = roundOunces(qty / GRAMS_PER_OUNCE);
   return ounces < OUNCES_PER_POUND

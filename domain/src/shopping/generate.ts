@@ -1,4 +1,5 @@
 import { datesInRange, daysBetween, weekStartOf } from '../dates';
+import { isSafeRecipe } from '../meals/eater';
 import type { FittedWeek } from '../meals/records';
 import { resolveWeek, type MealState, type ResolvedWeek } from '../meals/resolveWeek';
 import type { WithId } from '../sync/records';
@@ -26,7 +27,7 @@ function dayCount({ from, to }: ListRange): number {
 }
 
 /** Two ranges are one shop when they share over half of the shorter one. */
-function isSameShop(first: ListRange, second: ListRange): boolean {
+export function isSameShop(first: ListRange, second: ListRange): boolean {
   const from = first.from > second.from ? first.from : second.from;
   const to = first.to < second.to ? first.to : second.to;
   return dayCount({ from, to }) * 2 > Math.min(dayCount(first), dayCount(second));
@@ -55,13 +56,15 @@ function linesFor(
   const weekStarts = new Set(datesInRange(range.from, range.to).map(weekStartOf));
   const weeks = [...weekStarts].map((weekStart) => resolveWeek(weekStart, state));
   const cookings = cookingsInRange(weeks, range);
-  const recipeIds = [...new Set(cookings.map(({ slot }) => slot.recipeId))];
+  const recipeIds = [...new Set(cookings.map(({ use }) => use.recipeId))];
 
   const missing = recipeIds.filter((id) => !recipes.has(id));
   if (missing.length > 0 || recipes.size === 0) return { status: 'missing', recipeIds: missing };
   const locked = recipeIds.filter((id) => recipes.get(id)?.locked);
   if (locked.length > 0) return { status: 'locked', recipeIds: locked };
-  return { status: 'ready', weeks, items: listLines(cookings, range.from, state.library) };
+  // A list for next week may well be shopped today.
+  const shoppingDay = state.today && state.today < range.from ? state.today : range.from;
+  return { status: 'ready', weeks, items: listLines(cookings, shoppingDay, state.library) };
 }
 
 export interface GeneratedList {
@@ -113,4 +116,17 @@ function summaryOf(items: readonly ListLine[]): string {
 export function hasPlanChanged(list: ShoppingList, state: MealState): boolean {
   const result = linesFor(list, state);
   return result.status === 'ready' && summaryOf(result.items) !== summaryOf(list.items);
+}
+
+/** Whether the list buys for a meal still to come that is against the diet or an allergy. */
+export function buysForUnsafeMeal(
+  list: ShoppingList,
+  { eater, library, today }: MealState,
+): boolean {
+  return list.items
+    .flatMap(({ uses }) => uses)
+    .some(({ date, recipeId }) => {
+      const recipe = library.recipes.get(recipeId);
+      return date >= (today ?? date) && recipe !== undefined && !isSafeRecipe(recipe, eater);
+    });
 }

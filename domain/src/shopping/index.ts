@@ -3,3 +3,4 @@ export * from './generate';
 export { leftoversCookedBefore } from './lines';
 export * from './merge';
 export * from './records';
+export * from './shelfMeasure';

@@ -2,7 +2,7 @@ import { addDays, daysBetween } from '../dates';
 import type { MealLibrary } from '../meals/library';
 import type { MealSlot } from '../meals/mealPlan';
 import type { Ingredient } from '../meals/recipe';
-import { scaleQuantity, servingsEaten } from '../meals/scaling';
+import { scaleQuantity, servingsToCook } from '../meals/scaling';
 import { COUNTED_UNITS, type FoodUnit } from '../meals/vocabulary';
 import { sumOf, withoutFloatNoise } from '../numbers';
 import type { CalendarDate } from '../primitives';
@@ -16,19 +16,21 @@ export interface PlannedWeek {
   slots: readonly MealSlot[];
 }
 
-/** A slot with the meal at which it is cooked, which for leftovers is an earlier one. */
+/** One batch: a meal with its leftovers. It is scaled whole, as its recipe shows it. */
 export interface Cooking {
-  slot: MealSlot;
+  servings: number;
   use: LineUse;
 }
 
 export function cookingsInRange(weeks: readonly PlannedWeek[], range: ListRange): Cooking[] {
   return weeks
     .flatMap(({ weekStart, slots }) =>
-      slots.map((slot) => {
-        const { day, meal } = slot.leftoverOf ?? slot;
-        return { slot, use: { date: addDays(weekStart, day - 1), meal, recipeId: slot.recipeId } };
-      }),
+      slots
+        .filter(({ leftoverOf }) => !leftoverOf)
+        .map((slot) => ({
+          servings: servingsToCook(slot, slots),
+          use: { date: addDays(weekStart, slot.day - 1), meal: slot.meal, recipeId: slot.recipeId },
+        })),
     )
     .filter(({ use }) => use.date >= range.from && use.date <= range.to);
 }
@@ -50,10 +52,9 @@ interface Need extends Ingredient {
   use: LineUse;
 }
 
-function needsOf({ slot, use }: Cooking, library: MealLibrary): Need[] {
-  const recipe = library.recipes.get(slot.recipeId);
+function needsOf({ servings, use }: Cooking, library: MealLibrary): Need[] {
+  const recipe = library.recipes.get(use.recipeId);
   if (!recipe) return [];
-  const servings = servingsEaten(slot);
   return recipe.ingredients.map((ingredient) => ({
     ...ingredient,
     qty: scaleQuantity(ingredient.qty, servings, recipe.baseServings),

@@ -37,7 +37,7 @@ const listLineSchema = z.object({
   /** The amount to show: `qty`, rounded up for counts, grams, millilitres and staples. */
   buyQty: amountSchema,
   staple: z.boolean(),
-  /** Raw meat or fish that is needed more than two days into the range. */
+  /** Raw meat or fish that is needed more than two days after the shop. */
   freezeOrBuyLater: z.boolean(),
   /** The meals that need it, each on the day that it is cooked. */
   uses: boundedList(lineUseSchema, MAX_LIST_DAYS * MEALS.length),

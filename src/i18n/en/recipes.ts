@@ -36,6 +36,8 @@ export const recipes = {
   amount: {
     g: '{{value}} g',
     ml: '{{value}} ml',
+    kg: '{{value}} kg',
+    l: '{{value}} L',
     oz: '{{value}} oz',
     lb: '{{value}} lb',
     flOz: '{{value}} fl oz',
@@ -45,6 +47,8 @@ export const recipes = {
     piece: '{{value}}',
     clove_one: '{{value}} clove',
     clove_other: '{{value}} cloves',
+    bulb_one: '{{value}} bulb',
+    bulb_other: '{{value}} bulbs',
     slice_one: '{{value}} slice',
     slice_other: '{{value}} slices',
     stalk_one: '{{value}} stalk',

@@ -1,7 +1,7 @@
 import { displayAmount, type FoodUnit, type UnitSystem, withFraction } from '#domain';
 import { t } from '@/i18n';
 
-type ShownUnit = FoodUnit | 'oz' | 'lb' | 'flOz';
+type ShownUnit = FoodUnit | 'bulb' | 'kg' | 'l' | 'oz' | 'lb' | 'flOz';
 
 /** English says "½ can" as it says "1 can". */
 function pluralCount(qty: number): number {

@@ -24,6 +24,12 @@ const WEEK_PATTERN: readonly SlotPlace[][] = [
   onDays('snack', [6, 7]),
 ];
 
+/** One locked recipe would stop a member in preview from making the plan's list. */
+function withoutLocked(library: MealLibrary): MealLibrary {
+  const offered = library.offered.filter(({ locked }) => !locked);
+  return offered.length === library.offered.length ? library : { ...library, offered };
+}
+
 /**
  * Fills every empty slot from `fromDay` on with a safe recipe that suits the rest of the week, and
  * leaves the others exactly as they are. Another `seed`, such as the week's Monday, gives other recipes.
@@ -34,7 +40,7 @@ export function fillGaps(
   library: MealLibrary,
   { seed, fromDay = 1 }: { seed: string; fromDay?: number },
 ): MealSlot[] {
-  const kitchen = kitchenFor(eater, library, seed);
+  const kitchen = kitchenFor(eater, withoutLocked(library), seed);
   const blank = { recipeId: '', servings: eater.householdSize, portion: 1, leftoverOf: null };
   const dishes = WEEK_PATTERN.map((places) =>
     places.filter((place) => place.day >= fromDay && !slotAt(slots, place)),

@@ -1,5 +1,6 @@
 import { fittingTargets, isSafeRecipe, recipeConflict, type Eater } from '../eater';
 import {
+  cookedFrom,
   groupSlots,
   inWeekOrder,
   isSamePlace,
@@ -88,6 +89,36 @@ function mergeChanges(earlier: readonly SlotChange[], later: readonly SlotChange
   );
 }
 
+interface Replacing {
+  seed: string;
+  /** The week's first day that is not over. A replacement can't have been cooked before it. */
+  fromDay: number;
+}
+
+/** Replaces every dish that is against the diet or an allergy, and leaves the others as they are. */
+export function replaceUnsafe(
+  planned: readonly MealSlot[],
+  eater: Eater,
+  library: MealLibrary,
+  { seed, fromDay }: Replacing,
+): MealSlot[] {
+  const isSafe = ({ recipeId }: MealSlot): boolean => {
+    const recipe = library.recipes.get(recipeId);
+    return recipe !== undefined && isSafeRecipe(recipe, eater);
+  };
+  const unsafe = planned.filter((slot) => !isSafe(slot));
+  if (unsafe.length === 0) return [...planned];
+
+  const kitchen = kitchenFor(eater, library, seed);
+  const dishes = [...groupSlots(unsafe, ({ recipeId }) => recipeId).values()].map((slots) =>
+    dishOf(slots, 'replace', kitchen),
+  );
+  const pinned = planned.filter(isSafe);
+  const { slots } = fitDishes({ dishes, pinned, planned }, kitchen);
+  const replacements = slots.filter((slot) => slotAt(unsafe, slot));
+  return inWeekOrder([...pinned, ...cookedFrom(fromDay, replacements, library)]);
+}
+
 /**
  * A week that was shopped for keeps its recipes and portions, except where they have stopped being
  * safe. Its servings follow the household, and its portions return to 1 if fitting is switched off.
@@ -96,20 +127,10 @@ export function recheckFittedWeek(
   fitted: FittedWeek,
   eater: Eater,
   library: MealLibrary,
+  fromDay: number,
 ): FittedWeek {
   const planned = forHousehold(fitted.slots, eater, library);
-  const isSafe = ({ recipeId }: MealSlot): boolean => {
-    const recipe = library.recipes.get(recipeId);
-    return recipe !== undefined && isSafeRecipe(recipe, eater);
-  };
-  const unsafe = planned.filter((slot) => !isSafe(slot));
-  if (unsafe.length === 0) return { ...fitted, slots: planned };
-
-  const kitchen = kitchenFor(eater, library, fitted.coachWeekId);
-  const dishes = [...groupSlots(unsafe, ({ recipeId }) => recipeId).values()].map((slots) =>
-    dishOf(slots, 'replace', kitchen),
-  );
-  const { slots } = fitDishes({ dishes, pinned: planned.filter(isSafe), planned }, kitchen);
-  const changes = changesBetween(unsafe, slots, (id) => reasonToReplace(id, eater, library));
+  const slots = replaceUnsafe(planned, eater, library, { seed: fitted.coachWeekId, fromDay });
+  const changes = changesBetween(planned, slots, (id) => reasonToReplace(id, eater, library));
   return { ...fitted, slots, changes: mergeChanges(fitted.changes, changes) };
 }
