@@ -51,6 +51,7 @@ test.describe('with no service worker', () => {
     await join();
     await expect(button(page, 'Start plan')).toBeVisible();
     await page.waitForLoadState('networkidle');
+    await expect(page).toHaveURL('/');
     expect(paths.filter((path) => path === '/api/me')).toHaveLength(1);
     expect(paths.filter((path) => /\/(access|reports)-\w+\.js$/.test(path))).toEqual([]);
 

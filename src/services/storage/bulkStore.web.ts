@@ -18,3 +18,6 @@ export const bulkStore = keyValueStoreOver({
   multiRemove: (names) => delMany(names, database),
   getAllKeys: () => keys<string>(database),
 });
+
+// Any read opens the database, which the browser then does while the rest of the app's code loads.
+bulkStore.get('').catch(() => undefined);

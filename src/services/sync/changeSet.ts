@@ -5,7 +5,8 @@ type RecordRef = Pick<Change, 'type' | 'id'>;
 /** A quick look at the shape, for what is read back from the device. */
 export function isChange(stored: Partial<Change> | null): boolean {
   const { type, id, stamp, data } = stored ?? {};
-  return [type, id, stamp].every((text) => typeof text === 'string') && typeof data === 'object';
+  const isNamed = typeof type === 'string' && typeof id === 'string';
+  return isNamed && typeof stamp === 'string' && typeof data === 'object';
 }
 
 /** The latest change of each record. Adding is safe in any order and any number of times. */
