@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import type { ContentByKind, ContentKind, Listed } from '#domain';
+import type { ContentByKind, ContentKind, Listed, Recipe } from '#domain';
 import { type ApiMember, createMember } from '../tools/testing/apiMember';
 import { button, expect, screenOf } from './testing/fixtures';
 import { cameraPhoto } from './testing/photos';
@@ -81,7 +81,9 @@ test('staff publish a recipe and a meal week, which reach a member’s shopping 
   await field(page, 'Title').fill('Shake week');
   // Sunday is on this week's list whichever day the test runs.
   await pick(page, /^Sunday snack/, 'Halva shake');
-  await publish(page);
+  await button(page, 'Publish').click();
+  await expect(page.getByText(/^This changes this week’s meals/)).toBeVisible();
+  await button(page, 'Publish').last().click();
   await expect(button(page, /^Shake week.*Published$/)).toBeVisible();
 
   const arrived = phone.waitForResponse((reply) => reply.url().endsWith('/api/meal-plans'));
@@ -143,6 +145,23 @@ test('an edit outlives a reload, and reaches no member as a draft', async ({
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(button(page, /^Classic porridge copy.*Withdrawn$/)).toBeVisible();
+});
+
+test('two coaches edit one recipe, and neither loses a change', async ({ page, joinAsCoach }) => {
+  const coach = await joinAsCoach('/staff/recipes/chicken-tikka-masala');
+  const stored = async (): Promise<Recipe | undefined> =>
+    (await offered(coach, 'recipes')).find(({ id }) => id === 'chicken-tikka-masala');
+  await field(page, 'Title').fill('Friday tikka');
+  const theirs = { ...(await stored()), summary: 'Written elsewhere.' };
+  await coach.call('PUT', '/staff/content/recipes/chicken-tikka-masala', theirs);
+
+  await button(page, 'Publish').click();
+  await expect(page.getByRole('dialog')).toContainText('They changed: summary.');
+  await page.reload();
+  await button(page, 'Save draft').click();
+  await button(page, 'Add their changes to mine').click();
+  await publish(page);
+  expect(await stored()).toMatchObject({ title: 'Friday tikka', summary: theirs.summary });
 });
 
 test('staff publish an exercise with its media, and a workout that uses it', async ({

@@ -47,6 +47,10 @@ export function idTaken(): ApiError {
   return new ApiError(409, 'idTaken', 'That id is in use. Choose a new one.');
 }
 
+export function editedElsewhere(): ApiError {
+  return new ApiError(409, 'editedElsewhere', 'Someone else has changed this since you read it.');
+}
+
 export function unavailable(what: string, cause: unknown): ApiError {
   return new ApiError(503, 'unavailable', `${what} can't be reached. Try again shortly.`, {
     cause,

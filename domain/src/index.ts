@@ -14,6 +14,7 @@ export * from './numbers';
 export * from './primitives';
 export * from './signIn';
 export * from './staff';
+export * from './staffImpact';
 export * from './shopping';
 export * from './sync/clock';
 export * from './sync/protocol';

@@ -31,6 +31,11 @@ export const recipeDraftSchema = recipeSourceSchema.extend({
 });
 export type RecipeDraft = z.infer<typeof recipeDraftSchema>;
 
+export const editQuerySchema = z.object({
+  /** The entry's `updatedAt` as the caller has it. The change is refused if it has moved on. */
+  seen: instantSchema.optional(),
+});
+
 export const publishRequestSchema = z.object({
   /** For a new plan: which of the two published plans it takes the place of. */
   replaces: idSchema.optional(),

@@ -113,6 +113,28 @@ describe('staff content', () => {
     expect(await title()).toBe('Renamed');
   });
 
+  it('refuses to save, publish or discard over a change that the caller has not seen', async () => {
+    const coach = await server.coach();
+    const recipe = mustExist(starter.recipes[1]);
+    const route = `/staff/content/recipes/${recipe.id}`;
+    const save = (title: string, query: string): Promise<TestReply<StaffEntry<Recipe>>> =>
+      coach.put(route + query, { ...recipe, title });
+    const stale = `?seen=${(await save('Opened by both', '')).body.updatedAt}`;
+
+    expect((await save('First', stale)).status).toBe(200);
+    const retried = await save('First', stale);
+    expect(retried.status).toBe(200);
+    for (const { status, error } of [
+      await save('Second', stale),
+      await coach.post(`${route}/publish${stale}`),
+      await coach.delete(`${route}/draft${stale}`),
+    ]) {
+      expect([status, error?.code]).toEqual([409, 'editedElsewhere']);
+    }
+    const published = await coach.post(`${route}/publish?seen=${retried.body.updatedAt}`);
+    expect(published.body).toMatchObject({ published: { title: 'First' } });
+  });
+
   it('refuses to publish unfinished work, names each problem and keeps the draft', async () => {
     const coach = await server.coach();
     const draft = { ...mustExist(starter.recipes[0]), id: 'unfinished', steps: [] };
@@ -165,8 +187,11 @@ describe('staff content', () => {
     expect((await publish('plans', { ...third, days: [] }, { replaces: old.id })).status).toBe(422);
     expect((await coach.post(`/staff/content/plans/${old.id}/withdraw`)).status).toBe(409);
     expect(await offered()).toEqual(before);
-    expect((await publish('plans', third, { replaces: old.id })).status).toBe(200);
+    const unlike = { ...mustExist(starter.plans[1]), id: third.id };
+    expect((await publish('plans', unlike, { replaces: old.id })).status).toBe(200);
     expect(await offered()).toEqual([before[1], 'third']);
+    const firstId = mustExist(old.days[0]?.workoutId ?? undefined);
+    expect(await findItem(await server.signIn(), 'workouts', firstId)).toHaveProperty('blocks');
   });
 
   it('keeps a withdrawn item readable, and offers it again on publishing', async () => {

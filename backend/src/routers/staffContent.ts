@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {
   CONTENT_KINDS,
   contentSchemas,
+  editQuerySchema,
   idSchema,
   publishRequestSchema,
   recipeDraftSchema,
@@ -25,6 +26,7 @@ import { publishItem, withdrawItem } from '../services/publishing';
 
 const config = { access: 'staff' } as const;
 const params = z.object({ id: idSchema });
+const editing = { params, querystring: editQuerySchema };
 
 function routesFor(kind: ContentKind, api: Api, context: Context): void {
   const url = `/staff/content/${kind}`;
@@ -48,19 +50,19 @@ function routesFor(kind: ContentKind, api: Api, context: Context): void {
 
   api.put(
     `${url}/:id`,
-    { config, schema: { summary: 'Save a draft', params, body: draftSchema, response } },
-    async ({ params: { id }, body }) => {
+    { config, schema: { summary: 'Save a draft', ...editing, body: draftSchema, response } },
+    async ({ params: { id }, query, body }) => {
       if (body.id !== id) throw refusedField('id', 'invalidId', 'The id differs from the URL.');
       const item = 'baseServings' in body ? await completeRecipe(context, body) : body;
-      return saveDraft(context, kind, item);
+      return saveDraft(context, kind, item, query.seen);
     },
   );
 
   api.delete(
     `${url}/:id/draft`,
-    { config, schema: { summary: 'Discard the draft', params, response: NO_CONTENT } },
+    { config, schema: { summary: 'Discard the draft', ...editing, response: NO_CONTENT } },
     async (request, reply) => {
-      await discardDraft(context, kind, request.params.id);
+      await discardDraft(context, kind, request.params.id, request.query.seen);
       return sendNoContent(reply);
     },
   );
@@ -71,12 +73,12 @@ function routesFor(kind: ContentKind, api: Api, context: Context): void {
       config,
       schema: {
         summary: 'Check and publish the draft, or offer a withdrawn item again',
-        params,
+        ...editing,
         body: publishRequestSchema.nullish(),
         response,
       },
     },
-    (request) => publishItem(context, kind, request.params.id, request.body?.replaces),
+    ({ params: { id }, query, body }) => publishItem(context, kind, id, { ...body, ...query }),
   );
 
   api.post(

@@ -61,8 +61,8 @@ function servedLists<Kind extends ContentKind>(
 }
 
 function buildCatalogue(content: ContentLists): Catalogue {
-  const plans = content.plans.filter((plan) => !plan.withdrawn);
-  const { workoutIds, exerciseIds } = openTrainingContent({ ...content, plans });
+  // Replaced plans count too, since a member in preview may be part-way through week 1 of one.
+  const { workoutIds, exerciseIds } = openTrainingContent(content);
   const openIds: Partial<Record<ContentKind, ReadonlySet<string>>> = {
     workouts: workoutIds,
     exercises: exerciseIds,

@@ -10,7 +10,7 @@ import {
   type StaffEntry,
 } from '#domain';
 import type { ContentRow, Queries } from '../db/schema';
-import { notFound, refusedField } from '../errors';
+import { editedElsewhere, notFound, refusedField } from '../errors';
 import { withCurrentFoods } from './contentRows';
 import type { Context } from './context';
 import { toInstant } from './users';
@@ -75,36 +75,59 @@ export async function completeRecipe({ db }: Context, draft: RecipeDraft): Promi
   throw refusedField('ingredients', 'unknownFood', message);
 }
 
+/** Later than `seen` whatever the clock says, so that no two versions of an entry share a time. */
+export function timeOfChange({ now }: Context, seen: string | undefined): number {
+  return Math.max(now(), seen ? Date.parse(seen) + 1 : 0);
+}
+
 /** Members go on getting the published copy, if there is one. */
 export async function saveDraft(
   context: Context,
   kind: ContentKind,
   item: ContentItem,
+  seen?: string,
 ): Promise<StaffEntry<ContentItem>> {
-  const edit = { draft: JSON.stringify(withStatus(item, 'draft')), updatedAt: context.now() };
+  const draft = JSON.stringify(withStatus(item, 'draft'));
+  const edit = { draft, updatedAt: timeOfChange(context, seen) };
   const unpublished = { published: null, withdrawn: 0, starterHash: null } as const;
   const row: ContentRow = { kind, id: item.id, position: STAFF_POSITION, ...unpublished, ...edit };
-  await context.db
+  const saved = await context.db
     .insertInto('content')
     .values(row)
-    .onConflict((conflict) => conflict.columns(['kind', 'id']).doUpdateSet(edit))
-    .execute();
+    .onConflict((conflict) => {
+      const update = conflict.columns(['kind', 'id']).doUpdateSet(edit);
+      if (!seen) return update;
+      // The same draft again is a retry, not a rival.
+      return update.where((where) =>
+        where('content.updatedAt', '=', Date.parse(seen)).or('content.draft', '=', draft),
+      );
+    })
+    .returning('id')
+    .executeTakeFirst();
+  if (!saved) throw editedElsewhere();
   return readEntry(context.db, kind, item.id);
 }
 
 /** An item that was never published goes with its draft. */
-export async function discardDraft({ db }: Context, kind: ContentKind, id: string): Promise<void> {
-  await db
-    .deleteFrom('content')
-    .where('kind', '=', kind)
-    .where('id', '=', id)
-    .where('published', 'is', null)
-    .execute();
-  await db
-    .updateTable('content')
-    .set({ draft: null })
-    .where('kind', '=', kind)
-    .where('id', '=', id)
-    .where('published', 'is not', null)
-    .execute();
+export async function discardDraft(
+  context: Context,
+  kind: ContentKind,
+  id: string,
+  seen?: string,
+): Promise<void> {
+  const { db } = context;
+  const [entry] = await readEntries(db, kind, id);
+  if (!entry?.draft) return;
+  const updatedAt = Date.parse(seen ?? entry.updatedAt);
+  const removal = entry.published
+    ? db
+        .updateTable('content')
+        .set({ draft: null, updatedAt: timeOfChange(context, entry.updatedAt) })
+        .where((where) => where.and({ kind, id, updatedAt }))
+        .returning('id')
+    : db
+        .deleteFrom('content')
+        .where((where) => where.and({ kind, id, updatedAt }))
+        .returning('id');
+  if (!(await removal.executeTakeFirst())) throw editedElsewhere();
 }

@@ -12,11 +12,11 @@ import {
 } from '#domain';
 import { bumpContentVersion } from '../db/installation';
 import type { ContentRow, Queries } from '../db/schema';
-import { ApiError, refusedField } from '../errors';
+import { ApiError, editedElsewhere, refusedField } from '../errors';
 import { STARTER_MEDIA_DIR } from '../starterContent';
 import { readPublished, withoutWithdrawn, type ContentLists } from './contentRows';
 import type { Context } from './context';
-import { readEntry, withStatus, type ContentItem } from './drafts';
+import { readEntry, timeOfChange, withStatus, type ContentItem } from './drafts';
 import { isStoredUpload, UPLOAD_KEY } from './uploads';
 
 const CHECKS: {
@@ -95,15 +95,16 @@ export function publishItem(
   context: Context,
   kind: ContentKind,
   id: string,
-  replaces?: string,
+  { replaces, seen }: { replaces?: string; seen?: string },
 ): Promise<StaffEntry<ContentItem>> {
   return context.db.transaction().execute(async (transaction) => {
     await bumpContentVersion(transaction);
     const entry = await readEntry(transaction, kind, id);
     const latest = entry.draft ?? (entry.withdrawn ? entry.published : null);
     if (!latest) return entry;
+    if (seen && Date.parse(seen) !== Date.parse(entry.updatedAt)) throw editedElsewhere();
     const item = withStatus(latest, 'published');
-    const updatedAt = context.now();
+    const updatedAt = timeOfChange(context, entry.updatedAt);
     if (kind === 'plans' && replaces) await retirePlan(transaction, replaces, id, updatedAt);
 
     const problems = [
@@ -131,7 +132,8 @@ export function withdrawItem(
       const message = `Members always have ${PUBLISHED_PLAN_COUNT} plans. Publish another in its place.`;
       throw new ApiError(409, 'planNeeded', message);
     }
-    await applyStaffChange(transaction, { kind, id, withdrawn: 1, updatedAt: context.now() });
+    const updatedAt = timeOfChange(context, entry.updatedAt);
+    await applyStaffChange(transaction, { kind, id, withdrawn: 1, updatedAt });
     return readEntry(transaction, kind, id);
   });
 }

@@ -12,6 +12,8 @@ export const staff = {
     unread_one: '1 unread thread',
     unread_other: '{{count}} unread threads',
     published: '{{count}} published',
+    next: 'Next week: {{title}}',
+    nextInRotation: 'Next week: {{title}}, from the rotation',
   },
 
   reports: {
@@ -81,6 +83,7 @@ export const staff = {
   editor: {
     saveDraft: 'Save draft',
     publish: 'Publish',
+    publishTitle: 'Publish this change?',
     saved: 'Draft saved. Members don’t see it.',
     published: 'Published.',
     restored: 'These changes are on this device only, until you save.',
@@ -102,9 +105,7 @@ export const staff = {
     withdraw: 'Withdraw',
     withdrawDetail: 'Stop offering it to members',
     withdrawTitle: 'Withdraw it?',
-    withdrawMessage:
-      'Members are no longer offered it, and can still read it in their logs and plans. Publish it to bring it back.',
-    withdrawn: 'Withdrawn.',
+    withdrawn: 'Withdrawn. Publish it to bring it back.',
     title: 'Title',
     name: 'Name',
     summary: 'Summary',
@@ -116,6 +117,66 @@ export const staff = {
     none: 'None',
   },
 
+  effects: {
+    usedIn_zero: 'It is used in {{names}}.',
+    usedIn_one: 'It is used in {{names}} and 1 more.',
+    usedIn_other: 'It is used in {{names}} and {{count}} more.',
+    holdsUp: '{{uses}} Before you next publish any of those, take it out.',
+    addedAllergens:
+      'It now contains {{names}}. Members who avoid that get another dish, even if they have shopped.',
+    removedAllergens:
+      'It no longer contains {{names}}, so members with that allergy can be given it.',
+    lostDiets:
+      'It is no longer {{names}}. Members who eat that way get another dish, even if they have shopped.',
+    gainedDiets: 'It is now {{names}}, so members who eat that way can be given it.',
+    shopping: 'Members who have shopped for it are asked to update their list. Their ticks stay.',
+    thisWeek:
+      'This changes this week’s meals. Members who have made their list keep what they had.',
+    anotherWeek:
+      'This week’s meals become “{{title}}”. Members who have made their list keep what they had.',
+    schedule:
+      'Its rest days or its length have changed. Members who are past that point can lose their streak or be moved to another day. To leave them as they are, cancel, duplicate the plan and publish the copy in its place.',
+    withdrawn: {
+      recipes: 'Members get another dish, unless they have shopped for it or chose it themselves.',
+      foods: 'It leaves the ingredient search. Recipes that have it stay as they are.',
+      'meal-plans': 'Members no longer get it, unless they have made their list for it.',
+      exercises: 'Members get a stand-in where one suits them, and keep their logs.',
+      workouts:
+        'It leaves the library. Plans that have it still give it, and members keep their logs.',
+    },
+  },
+
+  rival: {
+    title: 'Someone else changed this',
+    changed: 'They changed: {{fields}}. Your changes are not saved yet.',
+    caughtUp: 'The form is now up to date. Look it over, then try again.',
+    clashing: 'You both changed: {{fields}}. Choose whose to keep there. The rest is combined.',
+    combine: 'Add their changes to mine',
+    keep: { mine: 'Keep mine', theirs: 'Keep theirs' },
+    fields: {
+      title: 'title',
+      name: 'name',
+      summary: 'summary',
+      note: 'note',
+      imageKey: 'picture',
+      baseServings: 'servings',
+      ingredients: 'ingredients',
+      steps: 'method',
+      per100g: 'figures',
+      allergens: 'allergens',
+      dietClass: 'diet',
+      slots: 'meals',
+      weekStart: 'date',
+      formTips: 'form tips',
+      videoKey: 'video',
+      audioCueKey: 'recorded cue',
+      blocks: 'exercises',
+      weeks: 'weeks',
+      phases: 'phases',
+      other: 'other details',
+    },
+  },
+
   picker: {
     more: 'Show more',
     nothing: 'Nothing published matches that.',
@@ -123,11 +184,15 @@ export const staff = {
 
   media: {
     dish: { label: 'Picture', add: 'Upload a picture', hint: 'JPEG, PNG or WebP.' },
-    poster: { label: 'Poster', add: 'Upload a poster', hint: 'A still for lists. Square is best.' },
+    poster: {
+      label: 'Poster',
+      add: 'Upload a poster',
+      hint: 'A square still for lists. Change it when you change the video.',
+    },
     demo: {
       label: 'Video',
       add: 'Upload a video',
-      hint: 'MP4, up to {{megabytes}} MB. It loops without sound.',
+      hint: 'MP4 (not MOV), up to {{megabytes}} MB. It loops without sound. Square is best.',
     },
     cue: {
       label: 'Recorded cue',
@@ -275,6 +340,7 @@ export const staff = {
     },
     block: 'Block {{number}}',
     blockInCircuit: 'Block {{number}} · circuit',
+    withdrawn: '{{name}} is withdrawn',
     exercise: 'Change exercise',
     measure: 'Measured by',
     measures: { reps: 'Reps', time: 'Time' },

@@ -40,7 +40,8 @@ function ItemEditor<Kind extends ContentKind>({ kind, id, isNew }: Props<Kind>):
   if (!item && !unsaved && !isNew) return <NotFoundScreen />;
   const { asForm, blank } = FORM_RULES[kind];
   const stored = item ? asForm(item, today) : blank(id, today);
-  return <EditorFrame {...{ kind, entry, stored, unsaved }} Fields={FIELDS[kind]} />;
+  const origin = desk.origins[id] ?? stored;
+  return <EditorFrame {...{ kind, entry, stored, unsaved, origin }} Fields={FIELDS[kind]} />;
 }
 
 export function EditorScreen(): ReactElement {

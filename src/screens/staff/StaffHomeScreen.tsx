@@ -10,7 +10,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ContentKind, StaffSummary } from '#domain';
+import { addDays, coachWeekFor, type ContentKind, DAYS_PER_WEEK, type StaffSummary } from '#domain';
 import { Card } from '@/components/Card';
 import type { Glyph } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
@@ -18,7 +18,9 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { UnreadDot } from '@/components/UnreadDot';
 import { useContent } from '@/hooks/useContent';
+import { useMealLibrary } from '@/hooks/useMealWeek';
 import { useOnline } from '@/hooks/useOnline';
+import { useToday } from '@/hooks/useProfile';
 import { fetchStaffSummary } from '@/services/api/staff';
 import { SyncNotice } from '../shell/SyncNotice';
 
@@ -39,14 +41,21 @@ function useStaffSummary(): StaffSummary | null {
   return summary;
 }
 
-function ContentRow({ kind, glyph }: { kind: ContentKind; glyph: Glyph }): ReactElement {
+interface ContentRowProps {
+  kind: ContentKind;
+  glyph: Glyph;
+  /** In place of how many are published. */
+  detail?: string;
+}
+
+function ContentRow({ kind, glyph, detail }: ContentRowProps): ReactElement {
   const { t } = useTranslation();
   const count = useContent(kind).items.length;
   return (
     <ListRow
       glyph={glyph}
       title={t(`staff.kinds.${kind}.many`)}
-      detail={t('staff.home.published', { count })}
+      detail={detail ?? t('staff.home.published', { count })}
       onPress={() => router.push(`/staff/${kind}`)}
     />
   );
@@ -55,6 +64,9 @@ function ContentRow({ kind, glyph }: { kind: ContentKind; glyph: Glyph }): React
 export function StaffHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const summary = useStaffSummary();
+  const next = coachWeekFor(addDays(useToday(), DAYS_PER_WEEK), useMealLibrary());
+  const nextWeek =
+    next && t(`staff.home.${next.rotation ? 'nextInRotation' : 'next'}`, { title: next.title });
   return (
     <Screen title={t('staff.home.title')} backTo="/settings">
       <SyncNotice />
@@ -84,7 +96,7 @@ export function StaffHomeScreen(): ReactElement {
       </Section>
       <Section title={t('staff.home.meals')}>
         <Card>
-          <ContentRow kind="meal-plans" glyph={CalendarDays} />
+          <ContentRow kind="meal-plans" glyph={CalendarDays} detail={nextWeek ?? undefined} />
           <ContentRow kind="recipes" glyph={CookingPot} />
           <ContentRow kind="foods" glyph={Carrot} />
         </Card>

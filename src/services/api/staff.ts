@@ -43,24 +43,28 @@ export async function fetchEntries<Kind extends ContentKind>(kind: Kind): Promis
   return (await http.get<{ items: EntryOf<Kind>[] }>(`/staff/content/${kind}`)).data.items;
 }
 
+/** `seen`, here and below, is the entry's `updatedAt`: the server refuses if it has moved on. */
 export async function putDraft<Kind extends ContentKind>(
   kind: Kind,
   draft: { id: string },
+  seen: string | undefined,
 ): Promise<EntryOf<Kind>> {
-  return (await http.put<EntryOf<Kind>>(entryPath(kind, draft.id), draft)).data;
+  return (await http.put<EntryOf<Kind>>(entryPath(kind, draft.id), draft, { params: { seen } }))
+    .data;
 }
 
-export async function removeDraft(kind: ContentKind, id: string): Promise<void> {
-  await http.delete(`${entryPath(kind, id)}/draft`);
+export async function removeDraft(kind: ContentKind, id: string, seen: string): Promise<void> {
+  await http.delete(`${entryPath(kind, id)}/draft`, { params: { seen } });
 }
 
 /** A new plan names the published plan that it `replaces`. */
 export async function publishEntry<Kind extends ContentKind>(
   kind: Kind,
-  id: string,
+  { id, updatedAt: seen }: EntryOf<Kind>,
   replaces?: string,
 ): Promise<EntryOf<Kind>> {
-  return (await http.post<EntryOf<Kind>>(`${entryPath(kind, id)}/publish`, { replaces })).data;
+  const path = `${entryPath(kind, id)}/publish`;
+  return (await http.post<EntryOf<Kind>>(path, { replaces }, { params: { seen } })).data;
 }
 
 export async function withdrawEntry<Kind extends ContentKind>(

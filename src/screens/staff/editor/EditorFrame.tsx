@@ -11,6 +11,7 @@ import { space } from '@/constants/theme';
 import { ActionsSheet, ProblemsSheet, ReplacementSheet } from './editorSheets';
 import { type FormProps, FormStatusContext } from './fields';
 import { type FormByKind, nameOf } from './forms';
+import { RivalSheet } from './RivalSheet';
 import { entryState, isOffered } from './summaries';
 import { type Editor, type OpenItem, useEditor } from './useEditor';
 
@@ -98,6 +99,9 @@ export function EditorFrame<Kind extends ContentKind>({
         />
       )}
       {sheet === 'problems' && <ProblemsSheet problems={editor.problems} onClose={closeSheet} />}
+      {sheet === 'rival' && (
+        <RivalSheet edit={editor.rivalEdit} onCombine={editor.combine} onClose={closeSheet} />
+      )}
       {sheet === 'replacement' && (
         <ReplacementSheet onReplace={editor.publish} onClose={closeSheet} />
       )}

@@ -14,12 +14,14 @@ export interface Desk<Kind extends ContentKind> {
   entries: EntryOf<Kind>[] | null;
   /** Forms with changes that the server hasn't got, by id. They outlive a reload or a crash. */
   unsaved: Partial<Record<string, FormByKind[Kind]>>;
+  /** What each of those forms was changed from, which tells whose change a difference is. */
+  origins: Partial<Record<string, FormByKind[Kind]>>;
   failure: unknown;
   /** Counts this coach's saves, so that a list fetched before one can't undo it. */
   saves: number;
 }
 
-const CLOSED = { entries: null, unsaved: {}, failure: null, saves: 0 };
+const CLOSED = { entries: null, unsaved: {}, origins: {}, failure: null, saves: 0 };
 
 const useDeskStore = create<Partial<Record<string, unknown>>>(() => ({}));
 
@@ -29,6 +31,10 @@ function deskName(kind: ContentKind): string {
 
 function unsavedFolder(kind: ContentKind): Folder {
   return currentFolders().bulk.within('staff').within(kind);
+}
+
+function originsFolder(kind: ContentKind): Folder {
+  return currentFolders().bulk.within('staff').within('origins').within(kind);
 }
 
 export function readDesk<Kind extends ContentKind>(kind: Kind, name = deskName(kind)): Desk<Kind> {
@@ -50,13 +56,15 @@ export async function refreshDesk<Kind extends ContentKind>(kind: Kind): Promise
   const { entries: held, saves } = readDesk(kind);
   changeDesk(kind, () => ({ failure: null }));
   try {
-    const [entries, kept] = await Promise.all([
+    const [entries, kept, origins] = await Promise.all([
       fetchEntries(kind),
       held ? [] : unsavedFolder(kind).readAll<FormByKind[Kind]>(),
+      held ? [] : originsFolder(kind).readAll<FormByKind[Kind]>(),
     ]);
     const update = (desk: Desk<Kind>): Partial<Desk<Kind>> => ({
       entries: desk.saves === saves ? entries : desk.entries,
       unsaved: { ...Object.fromEntries(kept), ...desk.unsaved },
+      origins: { ...Object.fromEntries(origins), ...desk.origins },
     });
     changeDesk(kind, update, name);
   } catch (failure) {
@@ -84,9 +92,18 @@ export function keepUnsaved<Kind extends ContentKind>(kind: Kind, form: FormByKi
   unsavedFolder(kind).write(form.id, form).catch(ignoreFullDevice);
 }
 
+export function keepOrigin<Kind extends ContentKind>(kind: Kind, form: FormByKind[Kind]): void {
+  changeDesk(kind, ({ origins }) => ({ origins: { ...origins, [form.id]: form } }));
+  originsFolder(kind).write(form.id, form).catch(ignoreFullDevice);
+}
+
 export function dropUnsaved(kind: ContentKind, id: string): void {
-  changeDesk(kind, ({ unsaved }) => ({ unsaved: { ...unsaved, [id]: undefined } }));
+  changeDesk(kind, ({ unsaved, origins }) => ({
+    unsaved: { ...unsaved, [id]: undefined },
+    origins: { ...origins, [id]: undefined },
+  }));
   unsavedFolder(kind).remove(id).catch(ignoreFullDevice);
+  originsFolder(kind).remove(id).catch(ignoreFullDevice);
 }
 
 /** Refreshes when its screen comes to the front or the signal returns. */

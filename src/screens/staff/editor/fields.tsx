@@ -1,6 +1,12 @@
 import { createContext, type ReactElement, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, type TextInput, type ViewProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type TextInput,
+  useWindowDimensions,
+  type ViewProps,
+} from 'react-native';
 import { sumOf } from '#domain';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -43,12 +49,17 @@ export function useHasErrorsWithin(parents: readonly string[]): boolean {
   return paths.some((path) => parents.some((parent) => isWithin(path, parent)));
 }
 
-const CHARACTERS_IN_ROW = 32;
+const CHARACTERS_IN_ROW = { narrow: 32, wide: 56 };
+const WIDE_WINDOW = 600;
 
 /** A phone's multiline field grows with its text, and a browser's must be told how tall to be. */
-function rowsFor({ multiline, value = '' }: TextFieldProps): number | undefined {
+function rowsFor(
+  { multiline, value = '' }: TextFieldProps,
+  windowWidth: number,
+): number | undefined {
   if (!multiline || Platform.OS !== 'web') return undefined;
-  return sumOf(value.split('\n'), (line) => 1 + Math.floor(line.length / CHARACTERS_IN_ROW));
+  const inRow = CHARACTERS_IN_ROW[windowWidth >= WIDE_WINDOW ? 'wide' : 'narrow'];
+  return sumOf(value.split('\n'), (line) => 1 + Math.floor(line.length / inRow));
 }
 
 type Props = TextFieldProps & { path: string };
@@ -56,6 +67,7 @@ type Props = TextFieldProps & { path: string };
 /** Shows the error at its `path`, and takes the focus when it is why a save was refused. */
 export function FormText({ path, error, autoFocus, ...field }: Props): ReactElement {
   const { errors, refusal } = use(FormStatusContext);
+  const { width } = useWindowDimensions();
   const input = useRef<TextInput>(null);
   // Not the input's own `autoFocus`, which a closing sheet would take back.
   useEffect(() => {
@@ -68,7 +80,7 @@ export function FormText({ path, error, autoFocus, ...field }: Props): ReactElem
     <TextField
       ref={input}
       error={error ?? errors[path]}
-      numberOfLines={rowsFor(field)}
+      numberOfLines={rowsFor(field, width)}
       {...field}
     />
   );

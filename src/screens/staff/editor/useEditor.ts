@@ -4,7 +4,6 @@ import { type ContentKind, PUBLISHED_PLAN_COUNT } from '#domain';
 import { goBack } from '@/components/Screen';
 import { showToast } from '@/components/toast';
 import { useAction } from '@/hooks/useAction';
-import { useContent } from '@/hooks/useContent';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { t } from '@/i18n';
@@ -19,10 +18,16 @@ import {
 } from '@/services/api/staff';
 import { newId } from '@/services/ids';
 import { refreshCatalogue } from '@/stores/catalogue';
-import { askToConfirm } from '@/stores/confirmation';
-import { dropUnsaved, keepUnsaved, readDesk, recordEntry } from './desk';
+import { dropUnsaved, keepOrigin, keepUnsaved, readDesk, recordEntry, refreshDesk } from './desk';
 import type { ChangeForm, FormStatus } from './fields';
 import { copyOfForm, FORM_RULES, type FormByKind, nameOf } from './forms';
+import {
+  confirmDiscarding,
+  confirmPublishing,
+  confirmWithdrawing,
+  useSituation,
+} from './questions';
+import { compareEdits, type RivalEdit } from './rivalEdit';
 import { isOffered } from './summaries';
 
 export interface OpenItem<Kind extends ContentKind> {
@@ -32,9 +37,11 @@ export interface OpenItem<Kind extends ContentKind> {
   /** The form as the server has it, or a blank one. */
   stored: FormByKind[Kind];
   unsaved: FormByKind[Kind] | undefined;
+  /** What `stored` was when the unsaved changes began. */
+  origin: FormByKind[Kind];
 }
 
-export type EditorSheet = 'actions' | 'problems' | 'replacement';
+export type EditorSheet = 'actions' | 'problems' | 'replacement' | 'rival';
 
 export interface Editor<Form> {
   form: Form;
@@ -42,6 +49,8 @@ export interface Editor<Form> {
   status: FormStatus;
   /** Why the server last refused to publish, in its own sentences. */
   problems: string[];
+  rivalEdit: RivalEdit<Form>;
+  combine: (winner: 'mine' | 'theirs') => void;
   busy: boolean;
   uploading: boolean;
   sheet: EditorSheet | null;
@@ -62,13 +71,13 @@ export function openEditor(kind: ContentKind, id: string, isNew = false): void {
 }
 
 /** Resolves to the problems that kept it from being published; none if it was. */
-async function publishOrExplain(
-  kind: ContentKind,
-  id: string,
+async function publishOrExplain<Kind extends ContentKind>(
+  kind: Kind,
+  entry: EntryOf<Kind>,
   replaces?: string,
 ): Promise<string[]> {
   try {
-    recordEntry(kind, id, await publishEntry(kind, id, replaces));
+    recordEntry(kind, entry.id, await publishEntry(kind, entry, replaces));
   } catch (failure) {
     if (!(failure instanceof ApiError && failure.code === 'notPublishable')) throw failure;
     return failure.message.split('\n');
@@ -78,26 +87,19 @@ async function publishOrExplain(
   return [];
 }
 
-function confirm(action: 'discard' | 'withdraw', message: string): Promise<boolean> {
-  return askToConfirm({
-    title: t(`staff.editor.${action}Title`),
-    message,
-    confirmLabel: t(`staff.editor.${action}`),
-    destructive: true,
-  });
-}
-
 export function useEditor<Kind extends ContentKind>({
   kind,
   entry,
   stored,
   unsaved,
+  origin,
 }: OpenItem<Kind>): Editor<FormByKind[Kind]> {
   const { id } = stored;
   const form = unsaved ?? stored;
   const navigation = useNavigation();
   const library = useExerciseLibrary();
-  const offeredPlans = useContent('plans').items;
+  const situation = useSituation();
+  const rivalEdit = compareEdits(origin, form, stored);
   const { busy, run } = useAction();
   const [refusal, setRefusal] = useState<FormStatus['refusal']>(null);
   const [problems, setProblems] = useState<string[]>([]);
@@ -109,12 +111,33 @@ export function useEditor<Kind extends ContentKind>({
   if (refusal && Object.keys(errors).length === 0) setRefusal(null);
 
   const change: ChangeForm<FormByKind[Kind]> = (changed) => {
-    const latest = readDesk(kind).unsaved[id] ?? stored;
+    const desk = readDesk(kind);
+    const latest = desk.unsaved[id] ?? stored;
+    if (!desk.origins[id]) keepOrigin(kind, stored);
     keepUnsaved(kind, {
       ...latest,
       ...(typeof changed === 'function' ? changed(latest) : changed),
     });
   };
+
+  function combine(winner: 'mine' | 'theirs'): void {
+    showSheet(null);
+    if (!unsaved) return;
+    keepUnsaved(kind, rivalEdit.combine(winner));
+    keepOrigin(kind, stored);
+  }
+
+  /** Runs an action, and shows the other coach's edit if the server refuses it for that. */
+  function perform(action: () => Promise<void>): void {
+    void run(() =>
+      action().catch(async (failure: unknown) => {
+        if (!(failure instanceof ApiError && failure.code === 'editedElsewhere')) throw failure;
+        await refreshDesk(kind);
+        if (readDesk(kind).failure) throw failure;
+        showSheet('rival');
+      }),
+    );
+  }
 
   function duringUpload(upload: Promise<unknown>): void {
     setUploads((count) => count + 1);
@@ -128,16 +151,22 @@ export function useEditor<Kind extends ContentKind>({
     goBack(`/staff/${kind}`);
   }
 
-  /** Resolves to whether the server now has the form. */
-  async function storeDraft(): Promise<boolean> {
-    if (entry && !unsaved) return true;
+  /** Resolves to the entry once the server has the form, or to null if it can't be sent yet. */
+  async function storeDraft(): Promise<EntryOf<Kind> | null> {
+    if (entry && !unsaved) return entry;
+    if (rivalEdit.changed.length > 0) {
+      showSheet('rival');
+      return null;
+    }
     const { data, error } = FORM_RULES[kind].read(form, library);
     setRefusal(error ? { path: error.issues[0]?.path.join('.') ?? '' } : null);
-    if (!data) return false;
-    recordEntry(kind, id, await putDraft(kind, data));
+    if (!data) return null;
+    const saved = await putDraft(kind, data, entry?.updatedAt);
+    recordEntry(kind, id, saved);
     // Whatever was typed while the save was on its way is still unsaved.
     if (readDesk(kind).unsaved[id] === unsaved) dropUnsaved(kind, id);
-    return true;
+    else if (saved.draft) keepOrigin(kind, FORM_RULES[kind].asForm(saved.draft, situation.today));
+    return saved;
   }
 
   async function save(): Promise<void> {
@@ -146,11 +175,15 @@ export function useEditor<Kind extends ContentKind>({
 
   async function publish(replacedPlanId?: string): Promise<void> {
     showSheet(null);
-    if (!(await storeDraft())) return;
+    const saved = await storeDraft();
+    if (!saved) return;
     const isExtraPlan =
-      kind === 'plans' && !isOffered(entry) && offeredPlans.length >= PUBLISHED_PLAN_COUNT;
+      kind === 'plans' &&
+      !isOffered(entry) &&
+      situation.offered.plans.length >= PUBLISHED_PLAN_COUNT;
     if (isExtraPlan && !replacedPlanId) return showSheet('replacement');
-    const found = await publishOrExplain(kind, id, replacedPlanId);
+    if (!(await confirmPublishing(kind, saved, situation))) return;
+    const found = await publishOrExplain(kind, saved, replacedPlanId);
     setProblems(found);
     if (found.length > 0) return showSheet('problems');
     showToast(t('staff.editor.published'));
@@ -168,30 +201,31 @@ export function useEditor<Kind extends ContentKind>({
   async function discard(): Promise<void> {
     showSheet(null);
     const published = entry?.published ? entry : null;
-    const message = t(published ? 'staff.editor.discardEdit' : 'staff.editor.discardWhole');
-    if (!(await confirm('discard', message))) return;
-    if (entry?.draft) await removeDraft(kind, id);
+    if (!(await confirmDiscarding(published !== null))) return;
+    if (entry?.draft) await removeDraft(kind, id, entry.updatedAt);
     if (!published) leave();
     setProblems([]);
     dropUnsaved(kind, id);
     recordEntry(kind, id, published && { ...published, draft: null });
+    // The next save has to name the entry's new time.
+    if (published && entry?.draft) await refreshDesk(kind);
   }
 
   async function withdraw(): Promise<void> {
     showSheet(null);
-    if (!(await confirm('withdraw', t('staff.editor.withdrawMessage')))) return;
+    if (!(await confirmWithdrawing(kind, id, situation))) return;
     recordEntry(kind, id, await withdrawEntry(kind, id));
     showToast(t('staff.editor.withdrawn'));
     await refreshCatalogue();
   }
 
   return {
-    ...{ form, change, problems, busy, sheet, showSheet, duplicate },
+    ...{ form, change, problems, busy, sheet, showSheet, duplicate, rivalEdit, combine },
     status: { errors, refusal, duringUpload },
     uploading: uploads > 0,
-    save: () => void run(save),
-    publish: (replacedPlanId) => void run(() => publish(replacedPlanId)),
-    discard: () => void run(discard),
-    withdraw: () => void run(withdraw),
+    save: () => perform(save),
+    publish: (replacedPlanId) => perform(() => publish(replacedPlanId)),
+    discard: () => perform(discard),
+    withdraw: () => perform(withdraw),
   };
 }

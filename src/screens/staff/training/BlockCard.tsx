@@ -126,10 +126,16 @@ export function BlockCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { block, index, onChange } = props;
-  const exercise = useContent('exercises').byId.get(block.exerciseId);
+  const { byId } = useContent('exercises');
+  const exercise = byId.get(block.exerciseId);
   const name = exercise?.name ?? '';
   const reps = [block.reps, block.repsMax].filter(Boolean).join('–');
-  const detail = t(`staff.workout.doseBy.${block.measure}`, { ...block, reps });
+  const withdrawn = [block.exerciseId, ...block.alternativeIds].flatMap((id) => {
+    const used = byId.get(id);
+    return used?.withdrawn ? [t('staff.workout.withdrawn', { name: used.name })] : [];
+  });
+  const dose = t(`staff.workout.doseBy.${block.measure}`, { ...block, reps });
+  const detail = [dose, ...withdrawn].join(' · ');
   const overline = inCircuit ? 'staff.workout.blockInCircuit' : 'staff.workout.block';
   return (
     <FoldingCard

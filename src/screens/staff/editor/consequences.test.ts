@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+import { buildMealLibrary, coachWeekFor, deriveRecipe } from '#domain';
+import '@/i18n/staffStrings';
+import { loadStarterContent } from '../../../../backend/src/starterContent';
+import { effectsOfPublishing, effectsOfWithdrawing } from './consequences';
+
+const offered = loadStarterContent();
+const situation = { offered, today: '2027-01-06' };
+
+function find<Item extends { id: string }>(items: readonly Item[], id: string | undefined): Item {
+  const item = items.find((other) => other.id === id);
+  if (!item) throw new Error(`No starter item is called ${id}.`);
+  return item;
+}
+
+describe('what the coach is told beforehand', () => {
+  it('says who can no longer eat a corrected recipe, and nothing for a new title', () => {
+    const published = find(offered.recipes, 'quick-lentil-and-spinach-korma');
+    const added = [{ foodId: 'milk', qty: 1 }, ...published.ingredients];
+    const draft = deriveRecipe({ ...published, ingredients: added }, offered.foods);
+    expect(effectsOfPublishing('recipes', { published, draft }, situation).join()).toMatch(
+      /now contains milk.*no longer vegan\..*update their list/,
+    );
+    const renamed = { ...published, title: 'Korma' };
+    expect(effectsOfPublishing('recipes', { published, draft: renamed }, situation)).toEqual([]);
+  });
+
+  it('warns when a food loses an allergen or gains a diet, and names its recipes', () => {
+    const published = find(offered.foods, 'milk');
+    const draft = { ...published, allergens: [], dietClass: 'vegan' as const };
+    expect(effectsOfPublishing('foods', { published, draft }, situation).join()).toMatch(
+      /no longer contains milk.*now vegan,.*used in “.*and \d+ more/,
+    );
+  });
+
+  it('speaks up for a meal week only when this week’s meals change', () => {
+    const coachWeeks = offered['meal-plans'];
+    const library = buildMealLibrary({ ...offered, coachWeeks });
+    const current = find(coachWeeks, coachWeekFor(situation.today, library)?.id);
+    const effectsFor = (weekStart: string): string => {
+      const draft = { ...current, id: 'new', weekStart, rotation: null };
+      return effectsOfPublishing('meal-plans', { published: null, draft }, situation).join();
+    };
+    expect(effectsFor('2027-01-11')).toBe('');
+    expect(effectsFor('2027-01-04')).toMatch(/^This changes this week’s meals/);
+    expect(effectsOfWithdrawing('meal-plans', current.id, situation).join()).toMatch(
+      /This week’s meals become/,
+    );
+  });
+
+  it('warns when a plan’s rest days move, and not when a workout is exchanged', () => {
+    const published = find(offered.plans, 'strength');
+    const effectsOfSetting = (position: number): string[] => {
+      const days = published.days.map((day, at) =>
+        at === position ? { ...day, isRest: false, workoutId: 'another' } : day,
+      );
+      return effectsOfPublishing('plans', { published, draft: { ...published, days } }, situation);
+    };
+    expect(effectsOfSetting(0)).toEqual([]);
+    expect(effectsOfSetting(1).join()).toMatch(/streak/);
+  });
+
+  it('names what uses a withdrawn workout', () => {
+    expect(effectsOfWithdrawing('workouts', 'strength-foundation-a', situation).join()).toContain(
+      'It is used in “Build Strength”.',
+    );
+  });
+});
