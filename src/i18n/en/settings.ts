@@ -31,7 +31,7 @@ export const settings = {
   },
   export: {
     title: 'Export my data',
-    detail: 'Everything the server holds, as a JSON file',
+    detail: 'A JSON file of everything but your photos',
     busy: 'Preparing your file…',
   },
   signOut: {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type CalendarDate, type Meal } from '#domain';
+import { openUnlessLocked } from '../paywall/links';
 import type { PlannedMeal } from './plannedMeal';
 
 /** With a meal, the planner opens on its choice of recipes. */
@@ -11,13 +12,13 @@ export function openShoppingList(weekStart: CalendarDate): void {
   router.push({ pathname: '/shopping', params: { week: weekStart } });
 }
 
-export function openRecipe({ slot, recipe, laterServings }: PlannedMeal): void {
-  if (recipe?.locked) return router.push('/paywall');
+export function openRecipe({ slot, recipe, laterServings, cookedOn }: PlannedMeal): void {
   const params = {
-    id: slot.recipeId,
     servings: slot.servings,
     ...(slot.portion !== 1 && { portion: slot.portion }),
     ...(laterServings > 0 && { leftovers: laterServings }),
+    ...(cookedOn && { cooked: cookedOn }),
   };
-  router.push({ pathname: '/recipes/[id]', params });
+  const query = Object.entries(params).map((pair) => pair.join('='));
+  openUnlessLocked(`/recipes/${slot.recipeId}?${query.join('&')}`, recipe?.locked);
 }

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { palette, radii, space, tintOf } from '@/constants/theme';
 import type { Offer } from '@/services/billing/billing';
+import { showPrice } from './wording';
 
 interface Props {
   offer: Offer;
@@ -16,13 +17,15 @@ interface Props {
 
 export function OfferCard({ offer, withTrial, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
+  const price = showPrice(offer) ?? undefined;
+  const perMonth = offer.product === 'annual' && offer.price?.perMonth;
   return (
     <ListRow
       role="radio"
       aria-checked={chosen}
       onPress={onChoose}
       title={t(`paywall.product.${offer.product}`)}
-      detail={offer.price ? t(`paywall.price.${offer.product}`, { ...offer.price }) : undefined}
+      detail={perMonth ? t('paywall.priceByMonth', { price, perMonth }) : price}
       leading={<CheckMark round checked={chosen} />}
       trailing={
         withTrial && <Tag status label={t('paywall.trialTag', { count: offer.trialDays })} />

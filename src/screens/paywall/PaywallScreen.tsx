@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import X from 'lucide-react-native/icons/x';
@@ -19,33 +18,27 @@ import { goBack, Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { GLOW, radii, space } from '@/constants/theme';
-import { useAccount, useEntitlement } from '@/hooks/useAccount';
+import { useAccount, useEntitlement, useFullAccess } from '@/hooks/useAccount';
 import { OfferCard } from './OfferCard';
 import { PurchaseFooter } from './PurchaseFooter';
+import { useOffers } from './useOffers';
 import { usePurchase } from './usePurchase';
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const { billing } = useAccount();
   const withTrial = canStartTrial(useEntitlement());
-  const { offers, error, reload, busy, buy, restore } = usePurchase();
+  const fullAccess = useFullAccess();
+  const { offers, error, reload } = useOffers();
+  const { busy, buy, restore } = usePurchase();
   const [product, setProduct] = useState<Product>('annual');
   const chosen = offers?.find((offer) => offer.product === product);
 
   return (
     <Screen
-      title={t('paywall.title')}
+      title={t(fullAccess ? 'paywall.titleWithAccess' : 'paywall.title')}
       actions={<IconButton glyph={X} label={t('common.close')} onPress={goBack} />}
-      footer={
-        chosen && (
-          <PurchaseFooter
-            offer={chosen}
-            withTrial={withTrial}
-            busy={busy}
-            onBuy={() => buy(product)}
-          />
-        )
-      }
+      footer={chosen && <PurchaseFooter offer={chosen} busy={busy} onBuy={() => buy(product)} />}
     >
       <LinearGradient colors={GLOW} style={styles.hero}>
         <Intro title={t('paywall.headline')} />
@@ -54,14 +47,13 @@ export function PaywallScreen(): ReactElement {
             [Dumbbell, t('paywall.benefits.plans')],
             [CirclePlay, t('paywall.benefits.demos')],
             [Utensils, t('paywall.benefits.meals')],
-            [ShoppingBasket, t('paywall.benefits.lists')],
             [Users, t('paywall.benefits.people')],
           ]}
         />
       </LinearGradient>
       {error !== null && <ErrorState message={error} onRetry={reload} />}
       {!offers && error === null && <Skeleton heights={[68, 68]} />}
-      {offers && (
+      {offers && billing !== 'trialOnly' && (
         <Column role="radiogroup" aria-label={t('paywall.options')}>
           {offers.map((offer) => (
             <OfferCard
@@ -76,7 +68,7 @@ export function PaywallScreen(): ReactElement {
       )}
       <Button kind="quiet" compact label={t('paywall.restore')} onPress={restore} />
       <Text variant="small" tone="faint" centred>
-        {t('paywall.previewHint')} {billing === 'local' && t('paywall.testStore')}
+        {!fullAccess && t('paywall.previewHint')} {billing === 'local' && t('paywall.testStore')}
       </Text>
     </Screen>
   );

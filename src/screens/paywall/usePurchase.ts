@@ -1,20 +1,16 @@
-import { useEffect, useState } from 'react';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { hasFullAccess, type Product } from '#domain';
 import { goBack } from '@/components/Screen';
 import { showToast } from '@/components/toast';
-import { failureMessage } from '@/hooks/failureMessage';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { billingFor } from '@/services/billing';
-import { type Offer, PurchaseCancelled } from '@/services/billing/billing';
+import { PurchaseCancelled } from '@/services/billing/billing';
 import { changeSubscription } from '@/stores/subscription';
+import { isAppPath } from './links';
 
 interface Purchase {
-  offers: Offer[] | null;
-  /** Why the offers did not load. */
-  error: string | null;
-  reload: () => void;
   busy: boolean;
   buy: (product: Product) => void;
   restore: () => void;
@@ -24,25 +20,27 @@ export function usePurchase(): Purchase {
   const account = useAccount();
   const billing = billingFor(account);
   const { busy, run } = useAction();
-  const [offers, setOffers] = useState<Offer[] | null>(null);
-  const [error, setError] = useState<string | null>(null);
+  const { next } = useLocalSearchParams();
+  const navigation = useNavigation();
 
-  useEffect(() => {
-    if (error !== null) return;
-    billing.getProducts().then(setOffers, (failure: unknown) => setError(failureMessage(failure)));
-  }, [billing, error]);
+  function carryOn(): void {
+    // The member may have closed the Paywall while the store was answering.
+    if (!navigation.isFocused()) return;
+    if (isAppPath(next)) router.replace(next);
+    else goBack();
+  }
 
   async function buy(product: Product): Promise<void> {
     const { status } = await changeSubscription(() => billing.purchase(product));
     showToast(t(status === 'trial' ? 'paywall.trialStarted' : 'paywall.purchased'));
-    goBack();
+    carryOn();
   }
 
   async function restore(): Promise<void> {
     const entitlement = await changeSubscription(() => billing.restore());
     if (hasFullAccess({ ...account, entitlement }, Date.now())) {
       showToast(t('paywall.restored'));
-      goBack();
+      carryOn();
     } else {
       showToast(t('paywall.nothingToRestore'), { tone: 'soft' });
     }
@@ -54,10 +52,7 @@ export function usePurchase(): Purchase {
   }
 
   return {
-    offers,
-    error,
     busy,
-    reload: () => setError(null),
     buy: (product) => void run(() => buy(product).catch(noteCancellation)),
     restore: () => void run(restore),
   };

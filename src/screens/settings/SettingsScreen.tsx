@@ -16,7 +16,7 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useEntitlement } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useFoodRestrictions, useProfile, useToday } from '@/hooks/useProfile';
 import { VoiceSettings } from '../player/VoiceSettings';
@@ -73,6 +73,7 @@ function AccountRows(): ReactElement {
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
+  const { status } = useEntitlement();
   const { goal, level, location, units } = useProfile();
   const { dietPref, allergens } = useFoodRestrictions();
   const identity = [user.displayName, t(`words.units.${units}`)];
@@ -82,7 +83,9 @@ export function SettingsScreen(): ReactElement {
     t(`words.location.${location}`),
   ];
   const avoided = allergens.map((allergen) => t(`words.allergen.${allergen}`)).join(', ');
-  const food = avoided ? t('settings.avoids', { avoided }) : t(`words.diet.${dietPref}`);
+  const diet = t(`words.diet.${dietPref}`);
+  const avoids = t('settings.avoids', { avoided });
+  const food = dietPref === 'none' ? avoids : `${diet} · ${avoids}`;
   return (
     <Screen title={t('common.settings')} backTo="/">
       <SyncNotice />
@@ -109,7 +112,12 @@ export function SettingsScreen(): ReactElement {
           title={t('settings.training')}
           detail={training.join(' · ')}
         />
-        <LinkRow to="/settings/food" glyph={Utensils} title={t('settings.food')} detail={food} />
+        <LinkRow
+          to="/settings/food"
+          glyph={Utensils}
+          title={t('settings.food')}
+          detail={avoided ? food : diet}
+        />
         <LinkRow to="/settings/body" glyph={Ruler} title={t('settings.body.title')} />
         <LinkRow to="/nutrition" glyph={Flame} title={t('settings.nutrition')} />
       </Group>
@@ -119,7 +127,12 @@ export function SettingsScreen(): ReactElement {
         <VoiceSettings />
       </Group>
       <Group title={t('settings.sections.membership')}>
-        <LinkRow to="/subscription" glyph={CreditCard} title={t('subscription.title')} />
+        <LinkRow
+          to="/subscription"
+          glyph={CreditCard}
+          title={t('subscription.title')}
+          detail={user.role === 'staff' ? undefined : t(`subscription.status.${status}`)}
+        />
         <SupportRow />
       </Group>
       <Group title={t('settings.sections.account')}>

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { type Exercise, type Listed, type Plan, type PlanDay, planDayKey } from '#domain';
+import { openUnlessLocked } from '../paywall/links';
 
 export function openPaywall(): void {
   router.push('/paywall');
 }
 
 export function openExercise({ id, locked }: Listed<Exercise>): void {
-  router.push(locked ? '/paywall' : `/exercises/${id}`);
+  openUnlessLocked(`/exercises/${id}`, locked);
 }
 
 export function openPlan({ id }: Plan): void {

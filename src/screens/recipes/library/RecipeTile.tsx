@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type MealState, recipeConflict } from '#domain';
+import { type MealState, recipeConflict, waitingHours } from '#domain';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
@@ -16,7 +15,8 @@ import { palette, radii, space } from '@/constants/theme';
 import { t } from '@/i18n';
 import { showNumber } from '@/i18n/format';
 import { pictureUrl } from '@/services/api/mediaUrl';
-import { showConflict } from '../../eat/wording';
+import { warningOf } from '../../eat/plannedMeal';
+import { openUnlessLocked } from '../../paywall/links';
 import type { RecipeProps } from '../RecipeGate';
 import { useIsFavourite } from '../useFavourites';
 
@@ -24,12 +24,14 @@ type Props = RecipeProps & Pick<MealState, 'eater' | 'library'>;
 
 export function RecipeTile({ recipe, eater, library }: Props): ReactElement {
   const isFavourite = useIsFavourite(recipe.id);
-  const conflict = recipeConflict(recipe, eater);
+  const warning = warningOf(recipeConflict(recipe, eater), { eater, library });
   const facts = { kcal: showNumber(recipe.kcal), protein: Math.round(recipe.proteinG) };
+  const time = t('units.minutes', { count: recipe.prepMin });
+  const wait = waitingHours(recipe);
   return (
     <Card
       style={styles.tile}
-      onPress={() => router.push(recipe.locked ? '/paywall' : `/recipes/${recipe.id}`)}
+      onPress={() => openUnlessLocked(`/recipes/${recipe.id}`, recipe.locked)}
     >
       <Picture source={pictureUrl(recipe.imageKey, 'full')} style={styles.picture} />
       <Column gap={space.tight} style={styles.words}>
@@ -37,17 +39,21 @@ export function RecipeTile({ recipe, eater, library }: Props): ReactElement {
         <Text variant="tag" tone="soft">
           {t('recipes.facts', facts)}
         </Text>
-        {conflict?.reason === 'allergen' && (
+        {warning && (
           <Row gap={space.tight}>
-            <Icon glyph={TriangleAlert} tone="danger" size={12} />
-            <Text variant="tag" tone="danger" style={styles.warning}>
-              {showConflict(conflict, { eater, library })}
+            <Icon glyph={TriangleAlert} tone={warning.tone} size={12} />
+            <Text variant="tag" tone={warning.tone} style={styles.warning}>
+              {warning.label}
             </Text>
           </Row>
         )}
       </Column>
       <Row spread wrap gap={space.tight} style={styles.marks}>
-        <Tag tone="text" glyph={Clock} label={t('units.minutes', { count: recipe.prepMin })} />
+        <Tag
+          tone="text"
+          glyph={Clock}
+          label={wait > 0 ? t('recipes.timeAndWait', { time, hours: wait }) : time}
+        />
         {recipe.locked && (
           <View role="img" aria-label={t('common.locked')} style={styles.disc}>
             <Icon glyph={Lock} tone="warning" size={14} />

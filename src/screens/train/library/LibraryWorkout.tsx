@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import { space } from '@/constants/theme';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { t } from '@/i18n';
 import { pictureUrl } from '@/services/api/mediaUrl';
+import { openUnlessLocked } from '../../paywall/links';
 import { LockedTag } from '../ExerciseRow';
 import { showEquipment } from '../wording';
 
@@ -27,7 +27,7 @@ export function LibraryWorkout({ workout, minutes }: Props): ReactElement {
   return (
     <Card
       style={styles.card}
-      onPress={() => router.push(workout.locked ? '/paywall' : `/workouts/${workout.id}`)}
+      onPress={() => openUnlessLocked(`/workouts/${workout.id}`, workout.locked)}
     >
       <Picture size={96} source={pictureUrl(cover?.posterKey ?? null, 'full')} />
       <Column grow gap={3}>
