@@ -17,6 +17,10 @@ test('a member posts with a photo, likes, comments and deletes', async ({ page, 
   await expect(page.getByText(/isn’t a picture/)).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  await button(page, 'Set name').click();
+  await page.getByLabel('Display name').fill('Early Riser');
+  await button(page, 'Save').click();
+  await expect(screenOf(page)).toContainText('Other members see you as Early Riser.');
   await addPhoto(page, await cameraPhoto());
   await expect(button(page, 'Remove photo')).toBeVisible();
   await button(page, 'Post').click();
@@ -32,7 +36,7 @@ test('a member posts with a photo, likes, comments and deletes', async ({ page, 
 
   const feed = await member.call<Paged<CommunityPost>>('GET', '/posts');
   const stored = feed.items.find((item) => item.body === body);
-  expect(stored).toMatchObject({ likeCount: 1, commentCount: 1 });
+  expect(stored).toMatchObject({ authorName: 'Early Riser', likeCount: 1, commentCount: 1 });
   const photo = await page.request.get(`/api/media/${stored?.photoKey}`, {
     headers: { authorization: `Bearer ${member.signIn.token}` },
   });
@@ -44,6 +48,31 @@ test('a member posts with a photo, likes, comments and deletes', async ({ page, 
   await button(page, 'Delete').click();
   await expect(page.getByRole('heading', { name: 'Community' })).toBeVisible();
   await expect(post).toHaveCount(0);
+});
+
+test('the browser asks before Back or a reload loses a draft', async ({ page, join }) => {
+  await join({ path: '/community' });
+  await button(page, 'New post').click();
+  await expect(page).toHaveURL('/posts/new');
+  await page.reload();
+  await page.getByLabel('Your post').pressSequentially('Half');
+  const pressBack = async () => {
+    await page.evaluate(() => history.back());
+    await expect(button(page, 'Keep editing')).toBeVisible();
+    await expect(page).toHaveURL('/posts/new');
+  };
+  await pressBack();
+  await button(page, 'Keep editing').click();
+
+  const warning = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await warning).dismiss();
+  await expect(page.getByLabel('Your post')).toHaveValue('Half');
+
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'Community' })).toBeVisible();
+  await expect(page).toHaveURL('/community');
 });
 
 test('the preview reads the feed and meets the paywall', async ({ page, server, join }) => {

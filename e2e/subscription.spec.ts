@@ -6,6 +6,7 @@ test('Acceptance check 8: Purchase', async ({ page, join }) => {
   await expect(screenOf(page)).toContainText('Free trial');
   await button(page, 'See the options').click();
   await page.getByRole('radio', { name: 'Annual' }).click();
+  await expect(screenOf(page)).toContainText('This ends your trial. You pay $89.99 a year');
   await button(page, 'Subscribe annually').click();
   await expect(screenOf(page)).toContainText('Active');
 
@@ -14,6 +15,19 @@ test('Acceptance check 8: Purchase', async ({ page, join }) => {
   const daysAhead = (Date.parse(entitlement.expiresAt ?? '') - Date.now()) / DAY_MS;
   expect(daysAhead).toBeGreaterThan(364);
   expect(daysAhead).toBeLessThan(367);
+});
+
+test('buying goes on to what was tapped, or linked to', async ({ page, join }) => {
+  await join({ access: 'none', path: '/community' });
+  await button(page, 'New post').click();
+  await button(page, 'Start 7-day free trial').click();
+  await expect(page.getByLabel('Your post')).toBeVisible();
+
+  const path = '/recipes/bircher-muesli?servings=3&portion=1.5';
+  await join({ access: 'expired', path });
+  await button(page, 'Subscribe annually').click();
+  await expect(page.getByRole('heading', { name: 'Bircher muesli' })).toBeVisible();
+  await expect(page).toHaveURL(path);
 });
 
 test('a cancelled or unreachable purchase changes nothing', async ({ page, join }) => {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { useFullAccess } from '@/hooks/useAccount';
 import { useOnline } from '@/hooks/useOnline';
 import { usePagedList } from '@/hooks/usePagedList';
 import { FEED } from '@/services/api/community';
+import { openUnlessLocked } from '../paywall/links';
 import { ServerList } from '../shell/ServerList';
 import { SupportRow } from '../support/SupportRow';
 import { OfflineNotice, ReadOnlyNotice } from './notices';
@@ -21,7 +21,7 @@ export function CommunityScreen(): ReactElement {
   const feed = usePagedList(FEED);
   const fullAccess = useFullAccess();
   const online = useOnline();
-  const write = (): void => router.push(fullAccess ? '/posts/new' : '/paywall');
+  const write = (): void => openUnlessLocked('/posts/new', !fullAccess);
   return (
     <Screen
       tab

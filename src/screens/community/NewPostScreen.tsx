@@ -1,23 +1,22 @@
-import { Redirect, router } from 'expo-router';
-import UserRound from 'lucide-react-native/icons/user-round';
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newPostSchema } from '#domain';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { goBack, Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
-import { useAccount, useFullAccess } from '@/hooks/useAccount';
+import { useFullAccess } from '@/hooks/useAccount';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useOnline } from '@/hooks/useOnline';
 import { FEED, sendPost } from '@/services/api/community';
 import { addToList } from '@/stores/pagedLists';
+import { paywallBefore } from '../paywall/links';
 import { PhotoField } from '../photos/PhotoField';
+import { AuthorName } from './AuthorName';
 import { OfflineNotice } from './notices';
 
 export function NewPostScreen(): ReactElement {
   const { t } = useTranslation();
-  const { user } = useAccount();
   const fullAccess = useFullAccess();
   const online = useOnline();
   const draft = useMessageDraft({
@@ -27,7 +26,7 @@ export function NewPostScreen(): ReactElement {
     deliver: async (post) => addToList(FEED, await sendPost(post), 'first'),
     onSent: () => goBack('/community'),
   });
-  if (!fullAccess) return <Redirect href="/paywall" />;
+  if (!fullAccess) return <Redirect href={paywallBefore('/posts/new')} />;
 
   return (
     <Screen
@@ -43,6 +42,7 @@ export function NewPostScreen(): ReactElement {
       }
     >
       {!online && <OfflineNotice />}
+      <AuthorName />
       <TextField
         autoFocus
         multiline
@@ -55,15 +55,6 @@ export function NewPostScreen(): ReactElement {
         onChangeText={draft.setBody}
       />
       <PhotoField photo={draft.photo} onChange={draft.setPhoto} />
-      <Banner
-        tone="soft"
-        glyph={UserRound}
-        message={t('community.postingAs', { name: user.displayName })}
-        action={{
-          label: t('community.changeName'),
-          onPress: () => router.push('/settings/profile'),
-        }}
-      />
     </Screen>
   );
 }

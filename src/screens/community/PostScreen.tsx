@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newCommentSchema, type PostComment } from '#domain';
+import { isStartingName, newCommentSchema, type PostComment } from '#domain';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -15,6 +15,7 @@ import { commentsOf, FEED, fetchPost, sendComment } from '@/services/api/communi
 import { addToList } from '@/stores/pagedLists';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { ServerList } from '../shell/ServerList';
+import { AuthorName } from './AuthorName';
 import { Byline } from './Byline';
 import { Composer } from './Composer';
 import { ReadOnlyNotice } from './notices';
@@ -49,6 +50,7 @@ export function PostScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const fullAccess = useFullAccess();
+  const needsName = isStartingName(useAccount().user.displayName);
   const feed = usePagedList(FEED);
   const comments = usePagedList(commentsOf(id));
   const post = feed.items?.find((item) => item.id === id);
@@ -83,7 +85,10 @@ export function PostScreen(): ReactElement {
       backTo="/community"
       footer={
         fullAccess ? (
-          <Composer label={t('community.commentLabel')} draft={draft} />
+          <>
+            {needsName && <AuthorName />}
+            <Composer label={t('community.commentLabel')} draft={draft} />
+          </>
         ) : (
           <ReadOnlyNotice />
         )
