@@ -10,12 +10,12 @@ import { orderedPlanDays, type Plan } from './training/plan';
 /** What members are offered now, without withdrawn items. */
 export type OfferedContent = { [Kind in ContentKind]: readonly ContentByKind[Kind][] };
 
-/** The recipes, meal weeks, workouts or plans that are made with the item. */
+/** The content that is made with the item, or has it as a variation. */
 export function contentUsing(
   kind: ContentKind,
   id: string,
   offered: OfferedContent,
-): readonly { title: string }[] {
+): ContentByKind[ContentKind][] {
   switch (kind) {
     case 'foods':
       return offered.recipes.filter(({ ingredients }) =>
@@ -26,9 +26,12 @@ export function contentUsing(
         slots.some(({ recipeId }) => recipeId === id),
       );
     case 'exercises':
-      return offered.workouts.filter(({ blocks }) =>
-        blocks.some((block) => block.exerciseId === id || block.alternativeIds.includes(id)),
-      );
+      return [
+        ...offered.workouts.filter(({ blocks }) =>
+          blocks.some((block) => block.exerciseId === id || block.alternativeIds.includes(id)),
+        ),
+        ...offered.exercises.filter(({ easierId, harderId }) => easierId === id || harderId === id),
+      ];
     case 'workouts':
       return offered.plans.filter(({ days }) => days.some(({ workoutId }) => workoutId === id));
     default:

@@ -194,6 +194,16 @@ describe('staff content', () => {
     expect(await findItem(await server.signIn(), 'workouts', firstId)).toHaveProperty('blocks');
   });
 
+  it('leaves a withdrawn open recipe readable in preview, and opens another', async () => {
+    const [member, coach] = [await server.signIn(), await server.coach()];
+    await coach.post('/staff/content/recipes/classic-porridge/withdraw');
+    const open = (await itemsAt<Listed<Recipe>>(member, '/recipes')).filter(
+      ({ locked }) => !locked,
+    );
+    expect(open.filter(({ withdrawn }) => !withdrawn)).toHaveLength(10);
+    expect(open.find(({ withdrawn }) => withdrawn)?.id).toBe('classic-porridge');
+  });
+
   it('keeps a withdrawn item readable, and offers it again on publishing', async () => {
     const coach = await server.coach();
     const workout = mustExist(starter.workouts.find(({ planOnly }) => !planOnly));

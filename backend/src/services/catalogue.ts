@@ -60,13 +60,20 @@ function servedLists<Kind extends ContentKind>(
   return { full, preview: servedList(items.map((item) => opened(item) ?? toTeaser(kind, item))) };
 }
 
+/** Withdrawing an open recipe doesn't lock it in the plans that members have made with it. */
+function readableRecipeIds(recipes: ContentLists['recipes']): Set<string> {
+  const wereOpen = openRecipeIds(recipes.map((recipe) => ({ ...recipe, withdrawn: undefined })));
+  const kept = recipes.filter(({ id, withdrawn }) => withdrawn && wereOpen.has(id));
+  return new Set([...openRecipeIds(recipes), ...kept.map(({ id }) => id)]);
+}
+
 function buildCatalogue(content: ContentLists): Catalogue {
   // Replaced plans count too, since a member in preview may be part-way through week 1 of one.
   const { workoutIds, exerciseIds } = openTrainingContent(content);
   const openIds: Partial<Record<ContentKind, ReadonlySet<string>>> = {
     workouts: workoutIds,
     exercises: exerciseIds,
-    recipes: openRecipeIds(content.recipes),
+    recipes: readableRecipeIds(content.recipes),
   };
   const lists = CONTENT_KINDS.map((kind) => [
     kind,

@@ -69,6 +69,7 @@ export const staff = {
     changed: 'Unpublished changes',
     published: 'Published',
     withdrawn: 'Withdrawn',
+    withdrawnChanged: 'Withdrawn, with a draft',
   },
 
   list: {
@@ -85,7 +86,7 @@ export const staff = {
     publish: 'Publish',
     publishTitle: 'Publish this change?',
     saved: 'Draft saved. Members don’t see it.',
-    published: 'Published.',
+    published: '“{{name}}” is published.',
     restored: 'These changes are on this device only, until you save.',
     checkFields: 'Not saved yet. Check what is marked in red.',
     uploading: 'Uploading. You can save when it’s done.',

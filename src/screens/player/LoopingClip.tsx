@@ -1,6 +1,7 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
+import { palette } from '@/constants/theme';
 import type { MediaSource } from '@/services/media/mediaSource';
 import { startPlayback } from '@/services/media/playback';
 
@@ -14,6 +15,7 @@ interface Props {
 
 export function LoopingClip({ source, standBy, playing, onFailure }: Props): ReactElement | null {
   const view = useRef<VideoView>(null);
+  const [hasFrame, setHasFrame] = useState(false);
   const player = useVideoPlayer(source, (created) => {
     created.loop = true;
     created.muted = true;
@@ -52,11 +54,14 @@ export function LoopingClip({ source, standBy, playing, onFailure }: Props): Rea
       contentFit="contain"
       // A surface view would ignore the rounded corners.
       surfaceType="textureView"
-      style={styles.video}
+      onFirstFrameRender={() => setHasFrame(true)}
+      style={[styles.video, hasFrame && styles.opaque]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
+  // The poster behind would otherwise show beside a clip that isn't square.
+  opaque: { backgroundColor: palette.page },
 });

@@ -13,6 +13,7 @@ import {
   weekPutInPlace,
 } from '#domain';
 import { t } from '@/i18n';
+import { nameOf } from './forms';
 
 const USERS_NAMED = 2;
 
@@ -24,7 +25,7 @@ export interface Situation {
 function usedIn(kind: ContentKind, id: string, { offered }: Situation): string[] {
   const users = contentUsing(kind, id, offered);
   if (users.length === 0) return [];
-  const named = users.slice(0, USERS_NAMED).map(({ title }) => `“${title}”`);
+  const named = users.slice(0, USERS_NAMED).map((user) => `“${nameOf(user)}”`);
   const count = users.length - named.length;
   return [t('staff.effects.usedIn', { names: named.join(', '), count })];
 }

@@ -20,12 +20,16 @@ export function useSituation(): Situation {
   };
 }
 
-function ask(action: 'publish' | 'discard' | 'withdraw', paragraphs: string[]): Promise<boolean> {
+function ask(
+  action: 'publish' | 'discard' | 'withdraw',
+  paragraphs: string[],
+  destructive = true,
+): Promise<boolean> {
   return askToConfirm({
     title: t(`staff.editor.${action}Title`),
     message: paragraphs.join('\n\n'),
     confirmLabel: t(`staff.editor.${action}`),
-    destructive: action !== 'publish',
+    destructive,
   });
 }
 
@@ -36,7 +40,7 @@ export async function confirmPublishing<Kind extends ContentKind>(
   situation: Situation,
 ): Promise<boolean> {
   const effects = effectsOfPublishing(kind, entry, situation);
-  return effects.length === 0 || ask('publish', effects);
+  return effects.length === 0 || ask('publish', effects, kind === 'plans');
 }
 
 export function confirmDiscarding(wasPublished: boolean): Promise<boolean> {

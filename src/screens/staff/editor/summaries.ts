@@ -76,6 +76,7 @@ export const STATE_TONES = {
   changed: 'warning',
   published: 'done',
   withdrawn: 'soft',
+  withdrawnChanged: 'warning',
 } satisfies Record<string, Tone>;
 export type EntryState = keyof typeof STATE_TONES;
 
@@ -85,6 +86,7 @@ export function isOffered(entry: StaffEntry<unknown> | undefined): boolean {
 
 export function entryState(entry: StaffEntry<unknown> | undefined, isUnsaved: boolean): EntryState {
   if (isUnsaved || !entry) return 'unsaved';
-  if (entry.draft) return isOffered(entry) ? 'changed' : 'draft';
-  return entry.withdrawn ? 'withdrawn' : 'published';
+  if (entry.withdrawn) return entry.draft ? 'withdrawnChanged' : 'withdrawn';
+  if (!entry.draft) return 'published';
+  return entry.published ? 'changed' : 'draft';
 }

@@ -186,7 +186,7 @@ export function useEditor<Kind extends ContentKind>({
     const found = await publishOrExplain(kind, saved, replacedPlanId);
     setProblems(found);
     if (found.length > 0) return showSheet('problems');
-    showToast(t('staff.editor.published'));
+    showToast(t('staff.editor.published', { name: nameOf(form).trim() }));
     if (!readDesk(kind).unsaved[id]) leave();
   }
 
