@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { SOLE_RECORD_ID } from '#domain';
 import { openAs } from '../tools/testing/signedInPage';
 import { addRecipes } from './testing/extraRecipes';
 import { button, expect, screenOf } from './testing/fixtures';
@@ -173,6 +174,24 @@ test('a range may cross weeks, and shop for another plan', async ({ page, joinTo
   expect(await member.records('fittedWeek')).toHaveLength(2);
 });
 
+test('a new allergy flags the list, and its meals are replaced in one tap', async ({
+  page,
+  joinToEat,
+}) => {
+  const member = await joinToEat({ path, slots });
+  await makeList(page);
+  await member.save('foodRestrictions', SOLE_RECORD_ID, { dietPref: 'none', allergens: ['milk'] });
+  await page.reload();
+  await expect(screenOf(page)).toContainText('This list buys for meals that don’t suit');
+  await button(screenOf(page), 'Fix').click();
+  await button(screenOf(page), 'Replace all').click();
+  await expect(screenOf(page)).not.toContainText('Contains milk');
+  await button(screenOf(page), 'Shopping list').click();
+  await button(page, 'Update list').click();
+  await expect(line(page, /^milk/)).toHaveCount(0);
+  await expect(screenOf(page)).not.toContainText('don’t suit');
+});
+
 test.describe('in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
@@ -218,7 +237,7 @@ test('locked recipes open the Paywall and leave the list as it is', async ({ pag
   await remakeList(page, /Monday,? 3 November/, /Sunday,? 16 November/);
   await expect(page).toHaveURL('/paywall');
   await page.goBack();
-  await expect(screenOf(page)).toContainText(/Mon,? 3 Nov – Sun,? 9 Nov/);
+  await expect(screenOf(page)).toContainText(/Wed,? 5 Nov – Sun,? 9 Nov/);
   await expect(line(page, 'milk 2 cup')).toBeChecked();
 });
 
@@ -230,8 +249,8 @@ test.describe('with requests intercepted', () => {
       { id: 'rice', baseServings: 2, ingredients: [{ foodId: 'basmati-rice', qty: 150 }] },
       { id: 'lemon', baseServings: 3, ingredients: [{ foodId: 'lemon', qty: 1 }] },
     ]);
-    const lemons = [1, 2, 3].map((day) => slot(day, 'lunch', 'lemon', { servings: 1 }));
-    await joinToEat({ path, slots: [...lemons, slot(1, 'dinner', 'rice', { servings: 6 })] });
+    const lemons = [3, 4, 5].map((day) => slot(day, 'lunch', 'lemon', { servings: 1 }));
+    await joinToEat({ path, slots: [...lemons, slot(3, 'dinner', 'rice', { servings: 6 })] });
     await makeList(page);
     await expect(line(page, /./)).toHaveText(['lemon ×1', 'basmati rice 450 g']);
   });

@@ -21,5 +21,5 @@ export async function addItem(page: Page, name: string): Promise<void> {
 export async function remakeList(page: Page, ...days: RegExp[]): Promise<void> {
   await button(page, 'Choose plan and days').click();
   for (const day of days) await page.getByRole('checkbox', { name: day }).click();
-  await button(page.getByRole('dialog'), 'Update list').click();
+  await button(page.getByRole('dialog'), /^(Update|Make my) list$/).click();
 }

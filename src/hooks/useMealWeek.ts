@@ -8,6 +8,7 @@ import {
   type Eater,
   type Listed,
   latestWeightKg,
+  localDate,
   type MealLibrary,
   type MealState,
   type NutritionSettings,
@@ -22,6 +23,7 @@ import {
   type WithId,
 } from '#domain';
 import { shared } from './shared';
+import { useAccount } from './useAccount';
 import { useContent } from './useContent';
 import { useFoodRestrictions, useProfile, useToday } from './useProfile';
 import { useRecord, useRecords } from './useRecords';
@@ -38,6 +40,7 @@ const libraryOf = shared(
       coachWeeks: [...coachWeeks.values()],
     }),
 );
+const joiningDateOf = shared(localDate);
 const weightOf = shared(latestWeightKg);
 const targetsOf = shared(
   (profile: Profile, weightKg: number | null, settings: NutritionSettings, today: CalendarDate) =>
@@ -84,29 +87,33 @@ export function useMealState(): MealState {
   const plans = useRecords('mealPlan');
   const choices = useRecords('mealWeekChoice');
   const fittedWeeks = useRecords('fittedWeek');
-  return { library, eater, plans, choices, fittedWeeks };
+  const today = useToday();
+  const joinedOn = joiningDateOf(useAccount().user.createdAt, useProfile().timeZone);
+  return { library, eater, plans, choices, fittedWeeks, today, joinedOn };
 }
 
 interface KnownWeek {
   library: MealLibrary;
   record: object | undefined;
+  today: CalendarDate | undefined;
   week: ResolvedWeek;
 }
 
 const knownWeeks = new WeakMap<Eater, Map<string, KnownWeek>>();
 
-/** A week is worked out again only when the member, the catalogue or its own record changes. */
+/** A week is worked out again only when the member, the catalogue, the day or its record changes. */
 function remembered(
   key: string,
   record: object | undefined,
-  { eater, library }: MealState,
+  { eater, library, today }: MealState,
   resolve: () => ResolvedWeek,
 ): ResolvedWeek {
   const weeks = knownWeeks.get(eater) ?? new Map<string, KnownWeek>();
   const known = weeks.get(key);
-  if (known?.library === library && known.record === record) return known.week;
+  if (known?.library === library && known.record === record && known.today === today)
+    return known.week;
   const week = resolve();
-  knownWeeks.set(eater, weeks.set(key, { library, record, week }));
+  knownWeeks.set(eater, weeks.set(key, { library, record, today, week }));
   return week;
 }
 

@@ -29,7 +29,7 @@ function nutrientShortfalls(
   const sodiumMg = average.kcal * STANDARDS.maxSodiumMgPerKcal;
   const lacksProtein = average.proteinG < targets.proteinG * STANDARDS.minProteinReached;
   const checks: [NutrientCode, boolean, number, number][] = [
-    ['protein', lacksProtein, Math.floor(average.proteinG), targets.proteinG],
+    ['protein', lacksProtein, Math.round(average.proteinG), targets.proteinG],
     ['lowFat', fatPercent < leastFat, Math.floor(fatPercent), leastFat],
     ['highFat', fatPercent > mostFat, Math.ceil(fatPercent), mostFat],
     ['fibre', average.fibreG < fibreG, Math.floor(average.fibreG), Math.ceil(fibreG)],

@@ -5,7 +5,7 @@ import { resolveWeek, type MealState, type ResolvedWeek } from '../meals/resolve
 import type { WithId } from '../sync/records';
 import { cookingsInRange, listLines } from './lines';
 import { lineKey } from './merge';
-import type { ListLine, ListRange, ShoppingList } from './records';
+import type { LineUse, ListLine, ListRange, ShoppingList } from './records';
 
 type Lists = readonly WithId<ShoppingList>[];
 
@@ -118,14 +118,14 @@ export function hasPlanChanged(list: ShoppingList, state: MealState): boolean {
   return result.status === 'ready' && summaryOf(result.items) !== summaryOf(list.items);
 }
 
-/** Whether the list buys for a meal still to come that is against the diet or an allergy. */
-export function buysForUnsafeMeal(
+/** A meal still to come that the list buys for, though it is against the diet or an allergy. */
+export function unsafeUseOf(
   list: ShoppingList,
   { eater, library, today }: MealState,
-): boolean {
+): LineUse | undefined {
   return list.items
     .flatMap(({ uses }) => uses)
-    .some(({ date, recipeId }) => {
+    .find(({ date, recipeId }) => {
       const recipe = library.recipes.get(recipeId);
       return date >= (today ?? date) && recipe !== undefined && !isSafeRecipe(recipe, eater);
     });

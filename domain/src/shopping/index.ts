@@ -1,6 +1,6 @@
 export * from './checklist';
 export * from './generate';
-export { leftoversCookedBefore } from './lines';
+export { cookingsInRange, leftoversCookedBefore } from './lines';
 export * from './merge';
 export * from './records';
 export * from './shelfMeasure';

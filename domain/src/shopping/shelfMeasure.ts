@@ -23,7 +23,7 @@ export function shelfMeasure(
     return { qty: roundSignificant(qty * ML_PER_CUP, 2), unit: 'ml' };
   }
   if ((unit === 'tbsp' || unit === 'tsp') && qty * gramsPerUnit >= LEAST.spoonedGrams) {
-    return { qty: roundSignificant(qty * gramsPerUnit, 2), unit: 'g' };
+    return { qty: Math.ceil((qty * gramsPerUnit) / 10) * 10, unit: 'g' };
   }
   return null;
 }

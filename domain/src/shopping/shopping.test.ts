@@ -18,7 +18,7 @@ import {
 } from '../meals/testing/fixtures';
 import type { WithId } from '../sync/records';
 import { buildChecklist, tickFor, type Checklist, type ChecklistRow } from './checklist';
-import { buysForUnsafeMeal, currentList, generateShoppingList, hasPlanChanged } from './generate';
+import { currentList, generateShoppingList, hasPlanChanged, unsafeUseOf } from './generate';
 import { mergeIngredients } from './merge';
 import {
   listRangeSchema,
@@ -141,8 +141,8 @@ describe('generateShoppingList', () => {
     const list = generate(state);
     const allergic = { ...state, eater: anEater({ allergens: ['peanut'] }) };
     const later = { ...allergic, today: '2027-11-03' };
-    const warnings = [state, allergic, later].map((now) => buysForUnsafeMeal(list, now));
-    expect(warnings).toEqual([false, true, false]);
+    const warnings = [state, allergic, later].map((now) => unsafeUseOf(list, now)?.recipeId);
+    expect(warnings).toEqual([undefined, 'nuts', undefined]);
   });
 
   it("holds the coach's weeks that it covers", () => {

@@ -14,6 +14,13 @@ export const shopping = {
   freeze: 'Freeze or buy later',
   extra: '{{amount}} more',
   changed: 'Your meal plan has changed since you made this list.',
+  unsafe: 'This list buys for meals that don’t suit your diet or allergies.',
+  about: 'About {{amount}}',
+  otherWeek: {
+    current: 'This week’s list',
+    next: 'Next week’s list',
+    shopNext: 'Shop for next week',
+  },
   update: 'Update list',
   updated: 'List updated. Your ticks and your own items are kept.',
   notLoaded: 'Some recipes haven’t reached this device yet. Try again when you have signal.',
@@ -23,7 +30,9 @@ export const shopping = {
     message: 'Turn your meals into one list, added up and sorted by aisle.',
     make: 'Make my list',
     change: 'Change',
-    otherList: 'Your latest list',
+    titleAhead: 'No list for {{range}} yet',
+    locked:
+      'This plan has locked recipes. In preview, you can shop for your own plan of the open ones.',
     nothingTitle: 'Nothing to buy',
     nothingMessage: 'No meal is cooked on these days. Plan some, or choose other days.',
     plan: 'Plan meals',
@@ -40,6 +49,8 @@ export const shopping = {
     planFor: 'Plan for the week of {{date}}',
     planHint: 'The week will follow the plan that you shop for.',
     unbought: 'Not on this list, as they are leftovers of an earlier day: {{meals}}.',
+    cookAfresh: 'Cook afresh',
+    cookedAfresh: 'Those meals are now cooked afresh',
     preset: {
       week: 'Whole week',
       rest: 'From today',

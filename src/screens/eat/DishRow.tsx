@@ -79,13 +79,13 @@ export function PlannedDishRow({ meal, planned, onAdd }: PlannedDishProps): Reac
       />
     );
   }
-  const { slot, recipe, title, portionNote, batchNote, warning } = planned;
+  const { slot, recipe, title, portionNote, batchNote, isAhead, warning } = planned;
   return (
     <DishRow
       {...{ recipe, title, overline, warning }}
       portion={slot.portion}
       isCooked={slot.leftoverOf !== null}
-      tags={[portionNote, batchNote]}
+      tags={[isAhead && t('eat.meal.ahead'), portionNote, batchNote]}
       onPress={() => openRecipe(planned)}
     />
   );

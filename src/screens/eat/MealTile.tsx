@@ -38,12 +38,18 @@ export function MealTile({ weekStart, place, planned, aspectRatio }: Props): Rea
     );
   }
 
-  const { slot, recipe, title, warning, portionNote, batchNote } = planned;
+  const { slot, recipe, title, warning, portionNote, batchNote, laterServings, isAhead } = planned;
+  const marks = [
+    slot.leftoverOf && t('eat.meal.leftovers'),
+    isAhead && t('eat.meal.aheadMark'),
+    laterServings > 0 && t('eat.meal.cookExtra'),
+  ].flatMap((mark) => mark || []);
   const facts = [
     title,
     warning?.label,
     portionNote,
     batchNote,
+    isAhead && t('eat.meal.ahead'),
     recipe?.locked && t('common.locked'),
   ];
   return (
@@ -64,9 +70,9 @@ export function MealTile({ weekStart, place, planned, aspectRatio }: Props): Rea
         <Text variant="tag" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
-        {slot.leftoverOf && (
+        {marks.length > 0 && (
           <Text variant="tag" tone="action" maxFontSizeMultiplier={1.4}>
-            {t('eat.meal.leftovers')}
+            {marks.join('\n')}
           </Text>
         )}
         {warning && (

@@ -1,7 +1,15 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dayTotals, type Meal, MEALS, type MealState, type ResolvedWeek, WEEK_DAYS } from '#domain';
+import {
+  dayTotals,
+  dayWithin,
+  type Meal,
+  MEALS,
+  type MealState,
+  type ResolvedWeek,
+  WEEK_DAYS,
+} from '#domain';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { layOutAhead } from '@/components/layOutAhead';
@@ -75,6 +83,9 @@ export function WeekGrid({ week, state, isWide }: Props): ReactElement {
       </Card>
     );
   }
+  // Today leads, so that it is in view on any day of the week.
+  const daysOver = dayWithin(weekStart, today) - 1;
+  const days = [...WEEK_DAYS.slice(daysOver), ...WEEK_DAYS.slice(0, daysOver)];
   return (
     <Column gap={space.tight} ref={layOutAhead}>
       <Row gap={6} style={styles.mealLabels}>
@@ -84,20 +95,26 @@ export function WeekGrid({ week, state, isWide }: Props): ReactElement {
           </View>
         ))}
       </Row>
-      {WEEK_DAYS.map((day) => (
-        <View
-          key={day}
-          style={[
-            styles.day,
-            day > DAYS_IN_VIEW && styles.later,
-            dateOfDay(weekStart, day) === today && styles.today,
-          ]}
-        >
-          {heading(day)}
-          <Row gap={6} style={styles.cells}>
-            {MEALS.map((meal) => tile(day, meal))}
-          </Row>
-        </View>
+      {days.map((day, index) => (
+        <Fragment key={day}>
+          {day === 1 && daysOver > 0 && (
+            <Text variant="label" tone="soft" style={styles.earlier}>
+              {t('eat.week.earlierDays')}
+            </Text>
+          )}
+          <View
+            style={[
+              styles.day,
+              index >= DAYS_IN_VIEW && styles.later,
+              dateOfDay(weekStart, day) === today && styles.today,
+            ]}
+          >
+            {heading(day)}
+            <Row gap={6} style={styles.cells}>
+              {MEALS.map((meal) => tile(day, meal))}
+            </Row>
+          </View>
+        </Fragment>
       ))}
     </Column>
   );
@@ -116,7 +133,13 @@ const styles = StyleSheet.create({
   },
   later: skippedOffScreen(DAY_HEIGHT),
   today: { borderColor: palette.action, backgroundColor: palette.card },
-  mealLabels: { marginTop: space.tight },
+  earlier: {
+    marginTop: space.gap,
+    paddingTop: space.gutter,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+  mealLabels: { marginVertical: space.tight },
   cells: { alignItems: 'flex-start' },
   cell: { flex: 1, minWidth: 0 },
 });

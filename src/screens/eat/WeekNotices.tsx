@@ -3,9 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type MealState, type ResolvedWeek, weekStartOf } from '#domain';
+import { dayWithin, type MealState, replaceUnsafe, type ResolvedWeek, weekStartOf } from '#domain';
 import { Banner } from '@/components/Banner';
-import { saveWithUndo } from '@/hooks/useMealWeekEdits';
+import { saveWeekSlots, saveWithUndo } from '@/hooks/useMealWeekEdits';
 import { useToday } from '@/hooks/useProfile';
 import { openPlanner } from './links';
 import { dateOfDay } from './wording';
@@ -19,13 +19,24 @@ interface Props {
 export function WeekNotices({ week, state }: Props): ReactElement {
   const { t } = useTranslation();
   const { weekStart, slots, conflicts, canRefit } = week;
-  const isPast = weekStart < weekStartOf(useToday());
-  const unsafe = conflicts.filter(({ reason }) => reason !== 'dislike');
+  const today = useToday();
+  const isPast = weekStart < weekStartOf(today);
+  const unsafe = conflicts.filter(
+    ({ reason, day }) => reason !== 'dislike' && dateOfDay(weekStart, day) >= today,
+  );
   const [firstUnsafe] = unsafe;
   const locked = slots.filter(({ recipeId }) => state.library.recipes.get(recipeId)?.locked);
 
   function refit(): void {
     void saveWithUndo([{ type: 'fittedWeek', id: weekStart, data: null }], t('eat.week.refitted'));
+  }
+
+  function replaceAll(): void {
+    const fromDay = dayWithin(weekStart, today);
+    const toCome = slots.filter(({ day }) => day >= fromDay);
+    const safe = replaceUnsafe(toCome, state.eater, state.library, { seed: weekStart, fromDay });
+    const over = slots.filter(({ day }) => day < fromDay);
+    void saveWeekSlots(week, [...over, ...safe], t('eat.week.replaced'));
   }
 
   return (
@@ -35,10 +46,15 @@ export function WeekNotices({ week, state }: Props): ReactElement {
           tone="danger"
           glyph={TriangleAlert}
           message={t('eat.week.unsafe', { count: unsafe.length })}
-          action={{
-            label: t('eat.week.fix'),
-            onPress: () => openPlanner(dateOfDay(weekStart, firstUnsafe.day), firstUnsafe.meal),
-          }}
+          action={
+            unsafe.length > 1
+              ? { label: t('eat.week.replaceAll'), onPress: replaceAll }
+              : {
+                  label: t('eat.week.fix'),
+                  onPress: () =>
+                    openPlanner(dateOfDay(weekStart, firstUnsafe.day), firstUnsafe.meal),
+                }
+          }
         />
       )}
       {locked.length > 0 && (

@@ -1,4 +1,6 @@
 import {
+  type CalendarDate,
+  isMadeAhead,
   isSamePlace,
   leftoversOf,
   type Listed,
@@ -15,7 +17,7 @@ import {
 } from '#domain';
 import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
-import { showConflict, showWeekday, showWeekdays } from './wording';
+import { dateOfDay, showConflict, showWeekday, showWeekdays } from './wording';
 
 export interface Warning {
   label: string;
@@ -29,6 +31,9 @@ export interface PlannedMeal {
   title: string;
   /** The servings cooked here for later meals. */
   laterServings: number;
+  /** For leftovers, the day that they were made. */
+  cookedOn: CalendarDate | null;
+  isAhead: boolean;
   /** Where it was cooked, or what it is cooked ahead for. */
   batchNote: string | null;
   portionNote: string | null;
@@ -37,7 +42,7 @@ export interface PlannedMeal {
 
 export function warningOf(
   conflict: RecipeConflict | null | undefined,
-  state: MealState,
+  state: Pick<MealState, 'eater' | 'library'>,
 ): Warning | null {
   if (!conflict) return null;
   const tone = conflict.reason === 'allergen' ? 'danger' : 'warning';
@@ -49,7 +54,9 @@ function batchNoteOf(slot: MealSlot, { slots, weekStart }: ResolvedWeek): string
     return t('eat.meal.leftoversFrom', { day: showWeekday(weekStart, slot.leftoverOf.day) });
   }
   const days = [...new Set(leftoversOf(slots, slot).map(({ day }) => day))];
-  return days.length > 0 ? t('eat.meal.cookExtra', { days: showWeekdays(weekStart, days) }) : null;
+  if (days.length === 0) return null;
+  const servings = withFraction(servingsToCook(slot, slots));
+  return t('eat.meal.cookExtraFor', { days: showWeekdays(weekStart, days), servings });
 }
 
 export function plannedMealAt(
@@ -67,6 +74,8 @@ export function plannedMealAt(
     recipe,
     title: recipe?.title ?? t('eat.meal.unknown'),
     laterServings: servingsToCook(slot, week.slots) - servingsEaten(slot),
+    cookedOn: slot.leftoverOf && dateOfDay(week.weekStart, slot.leftoverOf.day),
+    isAhead: isMadeAhead(slot, recipe),
     batchNote: batchNoteOf(slot, week),
     portionNote: slot.portion === 1 ? null : t('eat.meal.portion', { size }),
     warning: warningOf(conflict, state),

@@ -40,11 +40,13 @@ export function RecipeChoices({ place, planner, onClose }: SlotSheetProps): Reac
   const [follower] = leftoversOf(slots, place);
   const ranked = rankRecipes(slots, place, eater, library);
   const fits = new Map(ranked.map((fit) => [fit.recipe.id, fit]));
-  const isUnsuited = (recipe: Recipe): number => Number(recipeConflict(recipe, eater) !== null);
+  // What suits this meal, then other meals, then what the household can't eat.
+  const unsuitedness = (recipe: Recipe): number =>
+    recipeConflict(recipe, eater) ? 2 : Number(!fits.has(recipe.id));
   const recipes = isSearching
     ? found
         .filter(({ id }) => id !== current?.recipeId)
-        .sort((first, second) => isUnsuited(first) - isUnsuited(second))
+        .sort((first, second) => unsuitedness(first) - unsuitedness(second))
     : ranked.map(({ recipe }) => recipe);
 
   function choose({ id, locked }: Listed<Recipe>): void {

@@ -13,6 +13,7 @@ import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { showServings, showStep } from './amounts';
 import { servingsIn } from './batch';
 import { namedIngredients } from './cook/namedIngredients';
+import { Leftovers } from './detail/Leftovers';
 import { IngredientList } from './IngredientList';
 import { RecipeGate, type RecipeProps } from './RecipeGate';
 import { useLinkedBatch } from './useLinkedBatch';
@@ -20,7 +21,8 @@ import { useLinkedBatch } from './useLinkedBatch';
 function Cooking({ recipe }: RecipeProps): ReactElement {
   useScreenAwake();
   const { t } = useTranslation();
-  const servings = servingsIn(useLinkedBatch());
+  const batch = useLinkedBatch();
+  const servings = servingsIn(batch);
   // Page 0 lists the ingredients, and each later page is a step.
   const [page, setPage] = useState(0);
   const total = recipe.steps.length;
@@ -66,6 +68,9 @@ function Cooking({ recipe }: RecipeProps): ReactElement {
             </Text>
             <IngredientList large ingredients={needed} />
           </Card>
+        )}
+        {isLast && batch.leftovers > 0 && (
+          <Leftovers keepsDays={recipe.keepsDays} servings={batch.leftovers} />
         )}
       </ScrollView>
     </Screen>

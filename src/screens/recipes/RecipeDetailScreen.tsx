@@ -12,6 +12,7 @@ import { servingsIn } from './batch';
 import { AddToPlanSheet } from './detail/AddToPlanSheet';
 import { Allergens } from './detail/Allergens';
 import { BatchControls } from './detail/BatchControls';
+import { Leftovers } from './detail/Leftovers';
 import { Method } from './detail/Method';
 import { RecipeSummary } from './detail/RecipeSummary';
 import { IngredientList } from './IngredientList';
@@ -64,10 +65,18 @@ function RecipeDetail({ recipe }: RecipeProps): ReactElement {
     >
       <RecipeSummary recipe={recipe} />
       <Section title={t('recipes.detail.ingredients')}>
-        <BatchControls planned={planned} batch={batch} onChange={setBatch} />
+        <BatchControls
+          baseServings={recipe.baseServings}
+          planned={planned}
+          batch={batch}
+          onChange={setBatch}
+        />
         <IngredientList ingredients={scaledIngredients(recipe, servingsIn(batch))} />
       </Section>
       <Method steps={recipe.steps} />
+      {recipe.keepsDays > 0 && (
+        <Leftovers keepsDays={recipe.keepsDays} servings={batch.leftovers} />
+      )}
       <Allergens allergens={recipe.allergens} />
       {planning && (
         <AddToPlanSheet

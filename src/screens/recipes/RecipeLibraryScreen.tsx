@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { useEater } from '@/hooks/useMealWeek';
+import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
 import { useRecords } from '@/hooks/useRecords';
-import { filterRecipes, NO_FILTERS } from './library/filters';
+import { filterRecipes, NO_FILTERS, suitedFirst } from './library/filters';
 import { RecipeFilterBar } from './library/RecipeFilterBar';
 import { RecipeGrid } from './library/RecipeGrid';
 import { useRecipeSearch } from './useRecipeSearch';
@@ -20,7 +20,9 @@ export function RecipeLibraryScreen(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const matches = useRecipeSearch(query);
   const applied = useDeferredValue(filters);
-  const found = filterRecipes(matches, applied, { eater, favouriteIds });
+  const isBrowsing = matches === useMealLibrary().offered;
+  const ordered = isBrowsing ? suitedFirst(matches, eater) : matches;
+  const found = filterRecipes(ordered, applied, { eater, favouriteIds });
   const lack = applied.favourites && favouriteIds.size === 0 ? 'noFavourites' : 'noMatch';
 
   function showAll(): void {

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile, useToday } from '@/hooks/useProfile';
 import { useRecords, useRecordTable } from '@/hooks/useRecords';
 import { openPlanner } from '../eat/links';
 import { useDateParam } from '../eat/useDateParam';
@@ -22,11 +22,13 @@ import { SectionCard } from './checklist/SectionCard';
 import { useHiddenRows } from './checklist/useHiddenRows';
 import { UsesSheet } from './checklist/UsesSheet';
 import { ItemSheet } from './ItemSheet';
+import { OtherWeekRow } from './OtherWeekRow';
+import { MakeFirstList } from './setup/MakeFirstList';
 import { NoListYet } from './setup/NoListYet';
 import { SetupSheet } from './setup/SetupSheet';
 import { ShareSheet } from './ShareSheet';
 import { useMakeList } from './useMakeList';
-import { listOfWeek, wholeWeek } from './weekList';
+import { listOfWeek } from './weekList';
 import { listAsText, sectionsOf, showRange } from './wording';
 
 export function ShoppingScreen(): ReactElement {
@@ -34,7 +36,7 @@ export function ShoppingScreen(): ReactElement {
   const { units } = useProfile();
   const week = weekStartOf(useDateParam('week'));
   const makeList = useMakeList(week);
-  const list = listOfWeek(useRecords('shoppingList'), week);
+  const list = listOfWeek(useRecords('shoppingList'), week, useToday());
   const checklist = buildChecklist(list, useRecords('manualItem'), useRecordTable('shoppingTick'));
   const sections = sectionsOf(checklist);
   const hiding = useHiddenRows(sections.flatMap(({ rows }) => rows));
@@ -92,11 +94,7 @@ export function ShoppingScreen(): ReactElement {
             onPress={hiding.toggle}
           />
         ) : (
-          <Button
-            grow
-            label={t('shopping.empty.make')}
-            onPress={() => void makeList(wholeWeek(week))}
-          />
+          <MakeFirstList week={week} onMake={makeList} />
         )}
       </Row>
     </>
@@ -112,6 +110,7 @@ export function ShoppingScreen(): ReactElement {
       footer={footer}
     >
       {!list && <NoListYet week={week} onSetUp={() => setSheet('setup')} />}
+      <OtherWeekRow week={week} />
       {list?.items.length === 0 && (
         <EmptyState
           glyph={ShoppingBasket}

@@ -1,4 +1,11 @@
-import type { Checklist, ChecklistRow, ListRange, UnitSystem } from '#domain';
+import {
+  type Checklist,
+  type ChecklistRow,
+  type Food,
+  type ListRange,
+  shelfMeasure,
+  type UnitSystem,
+} from '#domain';
 import { t } from '@/i18n';
 import { showDate, showNumber } from '@/i18n/format';
 import { showFoodAmount } from '../recipes/amounts';
@@ -20,6 +27,17 @@ export function showRowAmount({ qty, unit, manual }: ChecklistRow, units: UnitSy
 /** Such as "milk 2 cup". */
 export function showRow(row: ChecklistRow, units: UnitSystem): string {
   return t('shopping.line', { name: row.name, amount: showRowAmount(row, units) }).trim();
+}
+
+/** Such as "About 9 bulbs", for an amount that no shop sells in the recipes' unit. */
+export function showShelfMeasure(
+  { qty, manual }: ChecklistRow,
+  food: Food | undefined,
+  units: UnitSystem,
+): string | undefined {
+  const measure = food && qty !== null && !manual && shelfMeasure(qty, food);
+  if (!measure) return undefined;
+  return t('shopping.about', { amount: showFoodAmount(measure.qty, measure.unit, units) });
 }
 
 export function showExtra({ extraQty, unit }: ChecklistRow, units: UnitSystem): string {

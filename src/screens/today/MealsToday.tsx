@@ -2,16 +2,18 @@ import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayTotals, MEALS, weekdayOf } from '#domain';
+import { addDays, dayTotals, MEALS, weekdayOf } from '#domain';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { MacroColumns } from '@/components/MacroColumns';
 import { Section } from '@/components/Section';
 import { mealWeekOf, useMealState, useNutritionTargets } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
-import { PlannedDishRow } from '../eat/DishRow';
-import { openPlanner, openShoppingList } from '../eat/links';
+import { recordsOf } from '@/stores/records';
+import { DishRow, PlannedDishRow } from '../eat/DishRow';
+import { openPlanner, openRecipe, openShoppingList } from '../eat/links';
 import { plannedMealAt } from '../eat/plannedMeal';
+import { weekToShop } from '../shopping/weekList';
 
 export function MealsToday(): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +23,11 @@ export function MealsToday(): ReactElement {
   const targets = useNutritionTargets();
   const week = mealWeekOf(today, state);
   const day = weekdayOf(today);
+  const tomorrow = addDays(today, 1);
+  const tomorrowsWeek = mealWeekOf(tomorrow, state);
+  const forTonight = MEALS.flatMap(
+    (meal) => plannedMealAt({ day: weekdayOf(tomorrow), meal }, tomorrowsWeek, state) ?? [],
+  ).filter(({ isAhead }) => isAhead);
   return (
     <Section
       title={t('eat.today.title')}
@@ -38,12 +45,24 @@ export function MealsToday(): ReactElement {
         <Card inset>
           <MacroColumns values={dayTotals(week.slots, day, state.library)} targets={targets} />
         </Card>
+        {forTonight.map((planned) => (
+          <DishRow
+            key={planned.slot.meal}
+            overline={t('eat.today.tonight')}
+            recipe={planned.recipe}
+            title={planned.title}
+            portion={planned.slot.portion}
+            tags={[planned.batchNote]}
+            warning={planned.warning}
+            onPress={() => openRecipe(planned)}
+          />
+        ))}
         <Button
           kind="secondary"
           compact
           glyph={ShoppingBasket}
           label={t('eat.shoppingList')}
-          onPress={() => openShoppingList(week.weekStart)}
+          onPress={() => openShoppingList(weekToShop(recordsOf('shoppingList').all(), today))}
         />
       </Card>
     </Section>

@@ -11,24 +11,34 @@ const DESCRIBING_WORDS = new Set(
     black brown dark green red white yellow baby spring sauce paste powder juice leaf seeds`),
 );
 
+/** How a step would name the food in full. */
+function phraseOf(name: string): string {
+  return ` ${wordsOf(name).slice(-2).join(' ')} `;
+}
+
 /**
  * The ingredients that a step names, since steps hold no amounts. One that shares a word with a
- * fuller match is left out: "black pepper" doesn't call for the red pepper.
+ * fuller match is left out: "black pepper" doesn't call for the red pepper, nor "almond milk" for
+ * the almonds.
  */
 export function namedIngredients<Item extends { name: string }>(
   step: string,
   ingredients: readonly Item[],
 ): Item[] {
   const said = ` ${wordsOf(step).join(' ')} `;
+  const phrases = ingredients.map(({ name }) => phraseOf(name));
   const matches = ingredients.map((ingredient) => {
-    const name = wordsOf(ingredient.name);
-    const words = name.filter((word) => said.includes(` ${word} `));
-    return { ingredient, words, isCertain: said.includes(` ${name.slice(-2).join(' ')} `) };
+    const phrase = phraseOf(ingredient.name);
+    const longer = phrases.filter((other) => other !== phrase && other.includes(phrase));
+    const rest = longer.reduce((text, other) => text.replaceAll(other, ' '), said);
+    const words = wordsOf(ingredient.name).filter((word) => rest.includes(` ${word} `));
+    return { ingredient, words, isCertain: rest.includes(phrase) };
   });
   const isOutdone = (words: string[]): boolean =>
     matches.some(
       (other) =>
-        other.words.length > words.length && words.every((word) => other.words.includes(word)),
+        (other.isCertain || other.words.length > words.length) &&
+        words.every((word) => other.words.includes(word)),
     );
   return matches
     .filter(

@@ -1,10 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { DIET_CLASSES, type DietTag, recipeConflict } from '#domain';
+import { dateSchema, DIET_CLASSES, type DietTag, recipeConflict, waitingHours } from '#domain';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
@@ -14,7 +15,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/theme';
 import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
-import { showNumber } from '@/i18n/format';
+import { showDate, showNumber } from '@/i18n/format';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import { showConflict } from '../../eat/wording';
 import type { RecipeProps } from '../RecipeGate';
@@ -34,6 +35,8 @@ export function RecipeSummary({ recipe }: RecipeProps): ReactElement {
   const library = useMealLibrary();
   const height = useWindowDimensions().height * PICTURE_SHARE_OF_HEIGHT;
   const conflict = recipeConflict(recipe, eater);
+  const { data: cookedOn } = dateSchema.safeParse(useLocalSearchParams().cooked);
+  const wait = waitingHours(recipe);
   const minor = { fibre: Math.round(recipe.fibreG), sodium: showNumber(recipe.sodiumMg) };
   return (
     <>
@@ -58,9 +61,17 @@ export function RecipeSummary({ recipe }: RecipeProps): ReactElement {
           })}
         />
       )}
+      {cookedOn && (
+        <Banner
+          tone="action"
+          glyph={Refrigerator}
+          message={`${t('recipes.detail.cookedOn', { day: showDate(cookedOn, 'weekdayLong') })} ${t('recipes.detail.reheat')}`}
+        />
+      )}
       {recipe.withdrawn && <Banner tone="soft" message={t('recipes.detail.withdrawn')} />}
       <Row wrap gap={6}>
         <Tag tone="text" glyph={Clock} label={t('units.minutes', { count: recipe.prepMin })} />
+        {wait > 0 && <Tag tone="warning" label={t('recipes.detail.wait', { count: wait })} />}
         <Tag
           tone="text"
           glyph={Refrigerator}

@@ -41,3 +41,11 @@ export function filterRecipes(
   );
   return [...passing.filter(({ locked }) => !locked), ...passing.filter(({ locked }) => locked)];
 }
+
+/** For browsing, where no search has ranked them: what the household can eat comes first. */
+export function suitedFirst(recipes: readonly Listed<Recipe>[], eater: Eater): Listed<Recipe>[] {
+  return [
+    ...recipes.filter((recipe) => !recipeConflict(recipe, eater)),
+    ...recipes.filter((recipe) => recipeConflict(recipe, eater)),
+  ];
+}

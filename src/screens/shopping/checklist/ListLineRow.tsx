@@ -21,6 +21,7 @@ const ROW_HEIGHT = 52;
 interface Props extends ChecklistRow {
   listId: string | null;
   units: UnitSystem;
+  shelfMeasure?: string;
   onOpen: (row: ChecklistRow) => void;
 }
 
@@ -28,6 +29,7 @@ interface Props extends ChecklistRow {
 export const ListLineRow = memo(function ListLineRow({
   listId,
   units,
+  shelfMeasure,
   onOpen,
   ...row
 }: Props): ReactElement {
@@ -55,6 +57,11 @@ export const ListLineRow = memo(function ListLineRow({
               </>
             )}
           </Text>
+          {!!shelfMeasure && (
+            <Text variant="small" tone="soft">
+              {shelfMeasure}
+            </Text>
+          )}
           {row.freezeOrBuyLater && (
             <Row gap={space.tight}>
               <Icon glyph={Snowflake} size={12} />

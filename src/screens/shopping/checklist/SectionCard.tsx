@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ChecklistRow } from '#domain';
+import type { ChecklistRow, Food } from '#domain';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { shared } from '@/hooks/shared';
+import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
-import { isBought, type ListSection } from '../wording';
+import { isBought, type ListSection, showShelfMeasure } from '../wording';
 import { ListLineRow } from './ListLineRow';
+
+const foodsByName = shared(
+  (foods: readonly Food[]) => new Map(foods.map((food) => [food.name, food])),
+);
 
 interface Props extends ListSection {
   listId: string | null;
@@ -19,6 +25,7 @@ interface Props extends ListSection {
 export function SectionCard({ title, hint, rows, listId, isHidden, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { units } = useProfile();
+  const foods = foodsByName(useContent('foods').items);
   const done = rows.filter(isBought).length;
   const isComplete = done === rows.length;
   return (
@@ -41,7 +48,14 @@ export function SectionCard({ title, hint, rows, listId, isHidden, onOpen }: Pro
       {rows
         .filter((row) => !isHidden(row))
         .map((row) => (
-          <ListLineRow key={row.tickId} {...row} listId={listId} units={units} onOpen={onOpen} />
+          <ListLineRow
+            key={row.tickId}
+            {...row}
+            listId={listId}
+            units={units}
+            shelfMeasure={showShelfMeasure(row, foods.get(row.name), units)}
+            onOpen={onOpen}
+          />
         ))}
     </Card>
   );

@@ -1,21 +1,23 @@
-import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type CalendarDate, currentList, weekStartOf } from '#domain';
+import { type CalendarDate, weekStartOf } from '#domain';
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { useFullAccess } from '@/hooks/useAccount';
 import { useMealLibrary, useMealWeek } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
-import { useRecords } from '@/hooks/useRecords';
 import { DishPicture } from '../../eat/DishPicture';
-import { wholeWeek } from '../weekList';
+import { showWeekRange } from '../../eat/wording';
 import { showRange } from '../wording';
+import { firstRangeOf } from './presets';
+import { UnboughtLeftovers } from './UnboughtLeftovers';
 
 const DISHES_SHOWN = 3;
 
@@ -28,8 +30,10 @@ export function NoListYet({ week, onSetUp }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { recipes } = useMealLibrary();
-  const { title, slots } = useMealWeek(week);
-  const otherList = currentList(useRecords('shoppingList').filter(({ to }) => to >= today));
+  const planned = useMealWeek(week);
+  const { title, slots } = planned;
+  const range = firstRangeOf(planned, today);
+  const isLocked = !useFullAccess() && slots.some(({ recipeId }) => recipes.get(recipeId)?.locked);
   const dinnersFirst = [...slots.filter(({ meal }) => meal === 'dinner'), ...slots];
   const dishIds = [...new Set(dinnersFirst.map(({ recipeId }) => recipeId))].slice(0, DISHES_SHOWN);
   return (
@@ -41,7 +45,9 @@ export function NoListYet({ week, onSetUp }: Props): ReactElement {
           ))}
         </Row>
         <Text variant="section" centred>
-          {t('shopping.empty.title')}
+          {week === weekStartOf(today)
+            ? t('shopping.empty.title')
+            : t('shopping.empty.titleAhead', { range: showWeekRange(week) })}
         </Text>
         <Text tone="soft" centred>
           {t('shopping.empty.message')}
@@ -52,7 +58,7 @@ export function NoListYet({ week, onSetUp }: Props): ReactElement {
           glyph={CalendarDays}
           overline={t('shopping.setup.title')}
           title={title || t('eat.plans.published')}
-          detail={showRange(wholeWeek(week))}
+          detail={showRange(range)}
           trailing={
             <Text variant="row" tone="action">
               {t('shopping.empty.change')}
@@ -60,15 +66,12 @@ export function NoListYet({ week, onSetUp }: Props): ReactElement {
           }
           onPress={onSetUp}
         />
-        {otherList && (
-          <ListRow
-            glyph={ListChecks}
-            title={t('shopping.empty.otherList')}
-            detail={showRange(otherList)}
-            onPress={() => router.setParams({ week: weekStartOf(otherList.from) })}
-          />
-        )}
       </Card>
+      {isLocked ? (
+        <Banner tone="action" glyph={Lock} message={t('shopping.empty.locked')} />
+      ) : (
+        <UnboughtLeftovers range={range} week={planned} />
+      )}
     </>
   );
 }

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import {
   type CalendarDate,
   datesInRange,
+  isSameShop,
   type ListRange,
-  leftoversCookedBefore,
   listRangeSchema,
   weekStartOf,
 } from '#domain';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChooseOne } from '@/components/Choose';
 import { Sheet } from '@/components/Sheet';
 import { chosenPlanOf, mealWeekOf, useMealState } from '@/hooks/useMealWeek';
+import { useToday } from '@/hooks/useProfile';
 import { showDate } from '@/i18n/format';
 import { fieldErrors } from '@/i18n/validation';
-import { showList, showPlace } from '../../eat/wording';
 import { type MakeList, withChoices } from '../useMakeList';
-import { wholeWeek } from '../weekList';
+import { firstRangeOf } from './presets';
 import { RangePicker } from './RangePicker';
+import { UnboughtLeftovers } from './UnboughtLeftovers';
 
 const COACH = 'coach';
 
@@ -33,7 +33,8 @@ interface Props {
 export function SetupSheet({ week, current, onMake, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const state = useMealState();
-  const [range, setRange] = useState<ListRange>(current ?? wholeWeek(week));
+  const today = useToday();
+  const [range, setRange] = useState(() => current ?? firstRangeOf(mealWeekOf(week, state), today));
   const [picked, setPicked] = useState<Partial<Record<CalendarDate, string>>>({});
   const { error } = listRangeSchema.safeParse(range);
   const mondays = [...new Set(datesInRange(range.from, range.to).map(weekStartOf))];
@@ -47,9 +48,6 @@ export function SetupSheet({ week, current, onMake, onClose }: Props): ReactElem
     .filter(({ chosen, followed }) => chosen !== followed)
     .map(({ monday, chosen }) => ({ id: monday, mealPlanId: chosen === COACH ? null : chosen }));
   const firstWeek = mealWeekOf(range.from, withChoices(state, newChoices));
-  const unbought = leftoversCookedBefore(range, firstWeek).map((slot) =>
-    showPlace(firstWeek.weekStart, slot),
-  );
 
   function make(): void {
     onClose();
@@ -74,11 +72,9 @@ export function SetupSheet({ week, current, onMake, onClose }: Props): ReactElem
             onChange={(planId) => setPicked({ ...picked, [monday]: planId })}
           />
         ))}
-      {unbought.length > 0 && (
-        <Banner tone="soft" message={t('shopping.setup.unbought', { meals: showList(unbought) })} />
-      )}
+      <UnboughtLeftovers range={range} week={firstWeek} canEdit={newChoices.length === 0} />
       <Button
-        label={t(current ? 'shopping.update' : 'shopping.empty.make')}
+        label={t(current && isSameShop(current, range) ? 'shopping.update' : 'shopping.empty.make')}
         disabled={error !== undefined}
         onPress={make}
       />

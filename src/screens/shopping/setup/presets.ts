@@ -1,4 +1,11 @@
-import { addDays, type CalendarDate, type ListRange, weekStartOf } from '#domain';
+import {
+  addDays,
+  type CalendarDate,
+  cookingsInRange,
+  type ListRange,
+  type ResolvedWeek,
+  weekStartOf,
+} from '#domain';
 import { wholeWeek } from '../weekList';
 
 interface Preset {
@@ -19,4 +26,16 @@ export function presetsFor(monday: CalendarDate, today: CalendarDate): Preset[] 
     ...(isUnderWay ? fromToday : []),
     { name: 'weekAfter', range: wholeWeek(addDays(monday, 7)) },
   ];
+}
+
+/** What a week's first list covers: no day that is over, unless that would leave one day or no meal. */
+export function firstRangeOf(
+  week: Pick<ResolvedWeek, 'weekStart' | 'slots'>,
+  today: CalendarDate,
+): ListRange {
+  const whole = wholeWeek(week.weekStart);
+  const rest = { from: today, to: whole.to };
+  const isWorthAShop =
+    today > whole.from && today < whole.to && cookingsInRange([week], rest).length > 0;
+  return isWorthAShop ? rest : whole;
 }
