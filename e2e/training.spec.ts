@@ -115,7 +115,7 @@ test('a workout adapts to the place, the time and the swaps', async ({ page, joi
   await expect(exerciseRow(page, 'Hack Squat')).toContainText('Swapped today');
   await button(page, 'Swap Barbell Bench Press').click();
   await choose(page, 'For good');
-  await button(page, /^Dumbbell Bench Press/).click();
+  await button(page, /^Easier Dumbbell Bench Press/i).click();
   await button(page, 'Back').click();
   await expect(planDayOnToday(page, 1, 1)).toContainText(/\D(1\d|20) min · .*Machine/);
 

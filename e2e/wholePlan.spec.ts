@@ -21,7 +21,7 @@ async function missDays(page: Page, { week, day }: PlanDay) {
   await expect(streakOf(page, 9)).toBeVisible();
   await wakeUp(page, MISSED.days);
   await expect(streakOf(page, 0)).toBeVisible();
-  await expect(planDayOnToday(page, week, day)).toBeVisible();
+  await expect(planDayOnToday(page, week, day)).toContainText('Welcome back');
 }
 
 async function takeABreak(page: Page, { week, day }: PlanDay) {
@@ -52,7 +52,7 @@ test('a member follows a whole plan to its end', async ({ page, context, server 
   for (const day of days) {
     const key = planDayKey(day);
     await expect(planDayOnToday(page, day.week, day.day)).toBeVisible();
-    await expect(planDayOnToday(page, day.week, day.day)).not.toContainText('Tomorrow ·');
+    await expect(planDayOnToday(page, day.week, day.day)).not.toContainText('· Tomorrow');
     if (key === MISSED.before) await missDays(page, day);
     if (key === PAUSED.on) await takeABreak(page, day);
     if (key === OFFLINE.from) await context.setOffline(true);

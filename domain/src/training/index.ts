@@ -2,6 +2,7 @@ export * from './exercise';
 export * from './fit/fittedWorkout';
 export * from './fit/fitWorkout';
 export { swapCandidates } from './fit/standIns';
+export { hasOutgrownSwap, ladderNeighbours, variationOf } from './fit/variations';
 export * from './library';
 export * from './openContent';
 export * from './plan';

@@ -4,8 +4,11 @@ export const today = {
   tomorrow: 'Tomorrow',
   startEarly: 'Start it today',
   restDone: 'Rest done',
-  next: 'Next: {{title}}',
   then: 'Then {{title}}',
+  bestGain: 'Your best gain so far',
+  welcomeBack: 'Welcome back. There’s nothing to catch up on, so start gently.',
+  firstSteps: 'New to training?',
+  firstStepsHint: 'What reps, sets and rounds mean',
 
   workout: 'Workout',
   logged_one: 'Done today · {{minutes}} min · 1 set',
@@ -21,7 +24,7 @@ export const today = {
   saveLog: 'Log this workout',
 
   paused: 'Plan paused',
-  pausedHint: '{{title}} waits here until you’re ready.',
+  pausedHint: '{{title}} waits here. Any workout from Train still adds to your streak.',
   resumePlan: 'Resume plan',
   lockedHint: 'Week 1 is free. Subscribe to carry on from where you are.',
   unlock: 'Unlock week {{week}}',
@@ -47,6 +50,7 @@ export const today = {
     longest: 'Your longest',
     rule: 'A day counts when you log a workout or take one of your plan’s rest days.',
     counted: 'Today already counts.',
+    resting: 'Today is a rest day, so it will count by itself at midnight.',
     open: 'You have until midnight to add today.',
   },
 };

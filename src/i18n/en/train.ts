@@ -73,7 +73,7 @@ export const train = {
     gain: '{{first}} → {{best}}',
     percent: '+{{percent}}%',
     method:
-      'Each gain compares your first workout with your best set: by estimated one-rep maximum, or by reps where there is no weight.',
+      'Each gain compares your first workout with your best set: by reps, or for a weight, by an estimate of the most that you could lift once.',
   },
 
   workout: {
@@ -86,13 +86,35 @@ export const train = {
     shortCounts: 'It still counts for your plan.',
     notDue: 'This isn’t your next plan day. You can do it and log it, but no plan moves on.',
     paused: 'Your plan is paused, so this won’t move it on.',
-    adapted: 'Adapted to suit you. As written, it uses: {{kit}}.',
+    adapted: 'Adapted to your level and equipment. The original uses: {{kit}}.',
     circuit_one: 'Circuit · 1 round',
     circuit_other: 'Circuit · {{count}} rounds',
     reps: '{{range}} reps',
     eachSide: '{{dose}} each side',
     rest: 'Rest {{time}}',
     aim: 'Aim for {{sets}}',
+  },
+
+  words: {
+    title: 'How a workout works',
+    rep: { name: 'Rep', meaning: 'The movement, done once. “8–12 reps” means from 8 to 12 times.' },
+    set: { name: 'Set', meaning: 'Reps in a row, and then a rest. “2 × 8–12” is two sets.' },
+    circuit: {
+      name: 'Circuit and round',
+      meaning: 'One set of each exercise in turn. Once through is a round.',
+    },
+    intervals: {
+      name: 'Intervals, or HIIT',
+      meaning: 'Short, brisk efforts against the clock, with rests between.',
+    },
+    effort: {
+      name: 'Effort, or RPE',
+      meaning: 'How hard it felt, from 1 to 10. Your next targets follow your answer.',
+    },
+    tooHard: {
+      name: 'Too hard?',
+      meaning: 'Log the reps that you managed, or swap to an easier move. Stop if anything hurts.',
+    },
   },
 
   second: {
@@ -115,6 +137,7 @@ export const train = {
     forToday: 'Swapped today',
     forGood: 'Swapped for good',
     undo: 'Undo the swap to {{name}}',
+    outgrown: 'Ready for more? Undo the swap to move up.',
     undone: 'Back to the coach’s pick.',
   },
 
@@ -132,11 +155,14 @@ export const train = {
     harder: 'Harder',
     history: 'Your history',
     noHistory: 'Log this in a workout, and your sets, bests and progress will show here.',
-    heaviest: 'Heaviest',
+    heaviest: 'Best set',
     mostReps: 'Most reps',
     longest: 'Longest',
     estimatedMax: 'Est. 1-rep max',
+    lighter: '{{date}} · lighter week',
+    perDumbbell: 'Weights are per dumbbell.',
     trend: {
+      estimatedMax: 'Estimated 1-rep max',
       weight: 'Heaviest set of each workout',
       reps: 'Most reps in a set, each workout',
       time: 'Longest set of each workout',

@@ -7,8 +7,20 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { palette, radii, space, tintOf, TOUCH_SIZE } from '@/constants/theme';
-import { useStreak } from '@/hooks/useTraining';
+import { usePlanProgress, useStreak } from '@/hooks/useTraining';
 import { StatRow } from '../train/StatRow';
+
+function TodaysStanding({ counts }: { counts: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const progress = usePlanProgress();
+  const isResting = progress?.status === 'active' && progress.current?.isRest;
+  const standing = (counts && 'counted') || (isResting && 'resting') || 'open';
+  return (
+    <Text tone="soft">
+      {t('today.streak.rule')} {t(`today.streak.${standing}`)}
+    </Text>
+  );
+}
 
 /** The flame fills once today counts. */
 export function StreakCounter(): ReactElement {
@@ -42,10 +54,7 @@ export function StreakCounter(): ReactElement {
               },
             ]}
           />
-          <Text tone="soft">
-            {t('today.streak.rule')}{' '}
-            {t(includesToday ? 'today.streak.counted' : 'today.streak.open')}
-          </Text>
+          <TodaysStanding counts={includesToday} />
         </Sheet>
       )}
     </>

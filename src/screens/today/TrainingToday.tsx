@@ -7,6 +7,7 @@ import { useContent } from '@/hooks/useContent';
 import { usePlanProgress } from '@/hooks/useTraining';
 import { useIsWeekLocked } from '../train/plan/usePlanActions';
 import { DoneToday } from './training/DoneToday';
+import { FirstSteps } from './training/FirstSteps';
 import { InProgress, LockedDay, PausedPlan } from './training/Interruptions';
 import { MainCard } from './training/MainCard';
 import { RestDay, TrainingDay } from './training/PlanDayCards';
@@ -40,6 +41,7 @@ export function TrainingToday(): ReactElement {
         {active ? <InProgress workout={active} /> : planned}
         {progress?.current && <WeekAtAGlance progress={progress} />}
       </MainCard>
+      <FirstSteps />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   type Listed,
   swapCandidates,
   type TrainingLocation,
+  variationOf,
 } from '#domain';
 import { Segments } from '@/components/Segments';
 import { Sheet } from '@/components/Sheet';
@@ -38,7 +39,17 @@ export function SwapSheet({ block, blocks, location, onSwap, onClose }: Props): 
   const [scope, setScope] = useState<SwapScope>('today');
   const setup = { ...profile, location: location ?? profile.location };
   const candidates = swapCandidates(block, blocks, setup, library);
-  const name = library.byId.get(block.exerciseId)?.name ?? '';
+  const current = library.byId.get(block.exerciseId);
+  const name = current?.name ?? '';
+
+  function labelOf(exercise: Exercise): string {
+    const variation = current && variationOf(exercise, current, library);
+    const labels = [
+      variation && t(`train.exercise.${variation}`),
+      exercise.id === block.baseExerciseId && t('train.swap.original'),
+    ];
+    return labels.filter(Boolean).join(' · ');
+  }
 
   async function choose(exercise: Listed<Exercise>): Promise<void> {
     onClose();
@@ -70,7 +81,7 @@ export function SwapSheet({ block, blocks, location, onSwap, onClose }: Props): 
         <ExerciseRow
           key={exercise.id}
           exercise={exercise}
-          overline={exercise.id === block.baseExerciseId ? t('train.swap.original') : undefined}
+          overline={labelOf(exercise)}
           trailing={null}
           onPress={() => void choose(exercise)}
         />

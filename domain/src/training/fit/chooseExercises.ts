@@ -8,6 +8,7 @@ import type { Level } from '../vocabulary';
 import type { Workout, WorkoutBlock } from '../workout';
 import type { ExerciseChange } from './fittedWorkout';
 import { findStandIn } from './standIns';
+import { ladderCap } from './variations';
 
 export interface ChoiceInputs {
   setup: TrainingSetup;
@@ -42,8 +43,7 @@ function personalise(
   if (swapped && isFree(swapped)) return { ...choice, exercise: swapped, change: 'swap' };
 
   if (!history || block.kind !== 'main' || block.workSec !== null) return choice;
-  // Only a beginner's level caps the ladder. Anyone else may earn a harder move.
-  const cap = setup.level === 'beginner' ? 'beginner' : 'advanced';
+  const cap = ladderCap(setup.level);
   const step = stepAlongLadder(choice.exercise, history, library, (next) => isFree(next, cap));
   return { ...choice, ...step };
 }

@@ -79,6 +79,12 @@ describe('swaps', () => {
     expect(idsOf(fit(heavySquats, { setup, swaps }))).toEqual(['back-squat']);
   });
 
+  it('are offered with a like load first, whatever order the coach listed', () => {
+    const blocks = fit(aWorkout({ exerciseId: 'goblet-squat', alternativeIds: ['squat'] }));
+    const offered = swapCandidates(required(blocks[0]), blocks, AT_GYM, LIBRARY);
+    expect(offered[0]?.id).toBe('back-squat');
+  });
+
   it('are offered from the same pattern, without what the workout already has', () => {
     const blocks = fit(aWorkout({ exerciseId: 'back-squat' }, { exerciseId: 'band-squat' }));
     const offered = swapCandidates(required(blocks[0]), blocks, AT_GYM, LIBRARY);

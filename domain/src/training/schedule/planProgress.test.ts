@@ -13,7 +13,7 @@ import {
   workoutDoneEvent,
 } from './planActions';
 import { currentPlanProgress, type PlanProgress } from './planProgress';
-import { trainingStreak } from './streak';
+import { isBackFromBreak, trainingStreak } from './streak';
 import { suggestPlan } from './suggestPlan';
 
 class Member {
@@ -184,6 +184,13 @@ describe('the streak', () => {
     const member = new Member('WRRRRW', MONDAY).train().at(WEDNESDAY).enrol();
     expect(trainingStreak(member, '2027-01-08')).toMatchObject({ current: 0, longest: 2 });
   });
+});
+
+it('knows a return from a break, which rest days and a first workout are not', () => {
+  const onJanuary9 = (...trainedOn: string[]): boolean => isBackFromBreak(trainedOn, '2027-01-09');
+  expect(onJanuary9('2027-01-04')).toBe(true);
+  expect(onJanuary9('2027-01-01', '2027-01-05')).toBe(false);
+  expect(onJanuary9()).toBe(false);
 });
 
 it('suggests the plan for the goal, or the one that there is', () => {

@@ -36,8 +36,10 @@ export interface PlanSummary {
 }
 
 function gainOf(exerciseId: string, sessions: readonly ExerciseSession[]): ExerciseGain[] {
+  // A lift whose weight was left blank can't be compared with one whose weight was entered.
+  const isLoaded = sessions.some(({ sets }) => sets.some(({ weightKg }) => weightKg));
   const counted = sessions
-    .map((session) => session.sets.filter((set) => set.reps > 0))
+    .map(({ sets }) => sets.filter(({ reps, weightKg }) => reps > 0 && (weightKg || !isLoaded)))
     .filter((sets) => sets.length > 0);
   const first = bestSetOf(counted[0] ?? []);
   const best = bestSetOf(counted.flat());

@@ -3,6 +3,9 @@ import type { CalendarDate } from '../../primitives';
 import type { SessionLog } from '../records';
 import { everyPlanProgress, type PlanRecords } from './planProgress';
 
+/** Longer than any gap that a plan leaves between two workouts. */
+const BREAK_DAYS = 5;
+
 export interface TrainingStreak {
   current: number;
   longest: number;
@@ -36,4 +39,9 @@ export function trainingStreak(
     includesToday: dates.has(today),
     dates,
   };
+}
+
+/** Whether the member has trained before, but not lately. `trainedOn` is oldest first. */
+export function isBackFromBreak(trainedOn: readonly CalendarDate[], today: CalendarDate): boolean {
+  return daysBetween(trainedOn.at(-1) ?? today, today) >= BREAK_DAYS;
 }

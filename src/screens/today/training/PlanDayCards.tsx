@@ -2,14 +2,23 @@ import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, type CalendarDate, type PlanDay, type PlanProgress, type Workout } from '#domain';
+import {
+  addDays,
+  type CalendarDate,
+  isBackFromBreak,
+  type PlanDay,
+  type PlanProgress,
+  type Workout,
+} from '#domain';
 import { Button } from '@/components/Button';
 import { useContent } from '@/hooks/useContent';
 import { useToday } from '@/hooks/useProfile';
+import { useTrainingHistory } from '@/hooks/useTraining';
 import { t as translate } from '@/i18n';
 import { showDate } from '@/i18n/format';
 import { CoachNote } from '../../train/CoachNote';
 import { openPlan, openPlanWorkout } from '../../train/links';
+import { GainRow, usePlanSummary } from '../../train/plan/PlanResults';
 import { usePlanActions } from '../../train/plan/usePlanActions';
 import { PosterStrip } from '../../train/PosterStrip';
 import { showLengthAndKit, showPlanDay } from '../../train/wording';
@@ -29,6 +38,10 @@ function showDueDate({ currentFrom }: PlanProgress, today: CalendarDate): string
     : showDate(currentFrom, 'weekdayLong');
 }
 
+function joined(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function TrainingDay({
   progress,
   day,
@@ -37,17 +50,19 @@ export function TrainingDay({
   const { t } = useTranslation();
   const { plan } = progress;
   const { fitted, start } = useSession(workout, { plan, day });
-  const due = showDueDate(progress, useToday());
+  const today = useToday();
+  const due = showDueDate(progress, today);
+  const isBack = isBackFromBreak(useTrainingHistory().trainedOn, today);
   return (
     <>
       <Headline
-        overline={showPlanDay(day)}
+        overline={joined(showPlanDay(day), due)}
         title={fitted.title}
-        detail={[due ?? [], showLengthAndKit(fitted)].flat().join(' · ')}
+        detail={joined(showLengthAndKit(fitted), fitted.lighter && t('train.lighterWeek'))}
         onPress={() => openPlanWorkout(plan, day)}
       >
         <PosterStrip blocks={fitted.blocks} count={4} />
-        {!due && <CoachNote note={day.note} />}
+        {!due && <CoachNote note={`${isBack ? t('today.welcomeBack') : ''} ${day.note}`.trim()} />}
       </Headline>
       <Button
         glyph={Play}
@@ -67,18 +82,19 @@ export function RestDay({ progress, day }: Props): ReactElement {
   const due = showDueDate(progress, useToday());
   const next = progress.days.find(({ state, isRest }) => state === 'upcoming' && !isRest);
   const nextWorkout = useContent('workouts').byId.get(next?.workoutId ?? '');
-  const then = nextWorkout && t(due ? 'today.then' : 'today.next', { title: nextWorkout.title });
+  const [bestGain] = usePlanSummary(progress).gains;
   return (
     <>
       <Headline
         glyph={Moon}
-        overline={showPlanDay(day)}
+        overline={joined(showPlanDay(day), due)}
         title={t('train.restDay')}
-        detail={[due, then].filter(Boolean).join(' · ')}
+        detail={nextWorkout && t('today.then', { title: nextWorkout.title })}
         onPress={() => openPlan(progress.plan)}
       >
         <CoachNote note={due || day.note === '' ? t('train.restAdvice') : day.note} />
       </Headline>
+      {!due && bestGain && <GainRow gain={bestGain} overline={t('today.bestGain')} />}
       <Button
         kind={due ? 'secondary' : 'primary'}
         compact={!!due}

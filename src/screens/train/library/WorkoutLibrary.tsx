@@ -9,7 +9,6 @@ import { space } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
 import { useWorkoutFitter } from '@/hooks/useTraining';
-import { usualLocationFor } from '../workout/useSession';
 import { EquipmentFilter } from './EquipmentFilter';
 import { FilterChip } from './FilterChip';
 import { filterWorkouts, type WorkoutFilters } from './filters';
@@ -26,9 +25,7 @@ export function WorkoutLibrary(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const change = (changed: Partial<WorkoutFilters>): void => setFilters({ ...filters, ...changed });
   const minutesOf = (workout: Listed<Workout>): number =>
-    workout.locked
-      ? workout.durationMin
-      : fit(workout, { location: usualLocationFor(workout, profile) }).durationMin;
+    workout.locked ? workout.durationMin : fit(workout).durationMin;
   const found = filterWorkouts(useContent('workouts').items, filters, {
     setup: profile,
     minutesOf,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type PlanProgress, type PlanSummary, summarisePlan } from '#domain';
+import { type ExerciseGain, type PlanProgress, type PlanSummary, summarisePlan } from '#domain';
 import { ListRow } from '@/components/ListRow';
 import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
@@ -21,6 +21,29 @@ export function usePlanSummary(progress: PlanProgress): PlanSummary {
   return summarisePlan(progress, { logs, plans, level });
 }
 
+export function GainRow({
+  gain: { exerciseId, first, best, percent },
+  overline,
+}: {
+  gain: ExerciseGain;
+  overline?: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const exercise = useExerciseLibrary().byId.get(exerciseId);
+  if (!exercise) return null;
+  return (
+    <ListRow
+      overline={overline}
+      title={exercise.name}
+      detail={t('train.results.gain', { first: showSet(first, units), best: showSet(best, units) })}
+      leading={<Picture size={48} source={pictureUrl(exercise.posterKey, 'small')} />}
+      trailing={<Tag status tone="done" label={t('train.results.percent', { percent })} />}
+      onPress={() => openExercise(exercise)}
+    />
+  );
+}
+
 /** What a plan has added up to, and the exercises that rose the most. */
 export function PlanResults({
   summary,
@@ -30,8 +53,6 @@ export function PlanResults({
   mostGains: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const { units } = useProfile();
-  const library = useExerciseLibrary();
   return (
     <>
       <StatRow
@@ -40,24 +61,9 @@ export function PlanResults({
           value: showNumber(summary[figure]),
         }))}
       />
-      {summary.gains.slice(0, mostGains).map(({ exerciseId, first, best, percent }) => {
-        const exercise = library.byId.get(exerciseId);
-        return (
-          exercise && (
-            <ListRow
-              key={exerciseId}
-              title={exercise.name}
-              detail={t('train.results.gain', {
-                first: showSet(first, units),
-                best: showSet(best, units),
-              })}
-              leading={<Picture size={48} source={pictureUrl(exercise.posterKey, 'small')} />}
-              trailing={<Tag status tone="done" label={t('train.results.percent', { percent })} />}
-              onPress={() => openExercise(exercise)}
-            />
-          )
-        );
-      })}
+      {summary.gains.slice(0, mostGains).map((gain) => (
+        <GainRow key={gain.exerciseId} gain={gain} />
+      ))}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { BLOCK_KINDS, type FittedBlock, suggestWorkout } from '#domain';
+import { BLOCK_KINDS, type FittedBlock, hasOutgrownSwap, suggestWorkout } from '#domain';
 import { useProfile, useToday } from '@/hooks/useProfile';
 import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { showReason } from '../../player/setWording';
@@ -31,6 +31,7 @@ export function BlockList({ session }: { session: Session }): ReactElement {
           {...{ exercise, block, inCircuit }}
           suggestion={suggestions[index]}
           swappedForToday={isSwappedForToday(block, session)}
+          swapOutgrown={hasOutgrownSwap(block, suggestions[index]?.sets ?? [], library)}
           onSwap={() => setSwapping(block)}
           onUndoSwap={() => void undoSwap(session, block)}
         />

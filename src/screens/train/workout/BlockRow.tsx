@@ -31,6 +31,8 @@ interface Props {
   /** Its circuit shows the rounds. */
   inCircuit: boolean;
   swappedForToday: boolean;
+  /** The member swapped to an easier move, and is now past the top of its range. */
+  swapOutgrown: boolean;
   onSwap: () => void;
   onUndoSwap: () => void;
 }
@@ -41,7 +43,12 @@ function Suggestion({ suggestion }: { suggestion: BlockSuggestion }): ReactEleme
   const counted = sets.filter(({ reps }) => reps > 0);
   const isPersonal = counted.length > 0 && (lastTime !== null || counted[0]?.weightKg !== null);
   const isLevel = counted.every(({ reps }) => reps === counted[0]?.reps);
-  const why = GENERAL_REASONS.includes(reason) ? null : showReason(reason);
+  const explained = GENERAL_REASONS.includes(reason) ? null : showReason(reason);
+  // The aim already says "a little more", so the figures to beat say more than the reason would.
+  const why =
+    reason === 'addReps' && lastTime && !lastTime.lighter
+      ? t('player.lastTime', { sets: showSets(lastTime.sets, units) })
+      : explained;
   return (
     <>
       {isPersonal && (
@@ -66,6 +73,7 @@ export function BlockRow({
   suggestion,
   inCircuit,
   swappedForToday,
+  swapOutgrown,
   onSwap,
   onUndoSwap,
 }: Props): ReactElement {
@@ -95,6 +103,11 @@ export function BlockRow({
           )}
         </Row>
         {suggestion && <Suggestion suggestion={suggestion} />}
+        {swapOutgrown && (
+          <Text variant="small" tone="action">
+            {t('train.swap.outgrown')}
+          </Text>
+        )}
       </ListRow>
       <Column gap={0}>
         <IconButton

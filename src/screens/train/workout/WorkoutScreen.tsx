@@ -1,13 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Feather from 'lucide-react-native/icons/feather';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { planDayKey, type Workout } from '#domain';
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
@@ -21,6 +23,7 @@ import { LockedScreen } from '../LockedScreen';
 import { useIsWeekLocked, usePlanActions } from '../plan/usePlanActions';
 import { PosterStrip } from '../PosterStrip';
 import { showEquipment, showPlanDay } from '../wording';
+import { WorkoutWords } from '../WorkoutWords';
 import { BlockList } from './BlockList';
 import { SessionOptions } from './SessionOptions';
 import { type DayOfPlan, type Session, useSession } from './useSession';
@@ -88,6 +91,7 @@ function WorkoutDetail({
 }): ReactElement {
   const { t } = useTranslation();
   const session = useSession(workout, dayOfPlan);
+  const [explaining, setExplaining] = useState(false);
   const { fitted } = session;
   const missingKit = workout.equipment.filter((kind) => !fitted.equipment.includes(kind));
 
@@ -96,6 +100,14 @@ function WorkoutDetail({
       backTo={dayOfPlan ? '/' : '/train'}
       overline={dayOfPlan ? showPlanDay(dayOfPlan.day) : t(`words.workoutType.${workout.type}`)}
       title={workout.title}
+      actions={
+        <IconButton
+          glyph={CircleQuestionMark}
+          tone="soft"
+          label={t('train.words.title')}
+          onPress={() => setExplaining(true)}
+        />
+      }
       footer={<StartButton workoutId={workout.id} session={session} />}
     >
       <PosterStrip blocks={fitted.blocks} count={3} />
@@ -114,6 +126,7 @@ function WorkoutDetail({
         <DownloadButton id={workout.id} title={workout.title} workouts={[fitted]} />
         <BlockList session={session} />
       </AfterFirstPaint>
+      {explaining && <WorkoutWords onClose={() => setExplaining(false)} />}
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import {
   planDayKey,
   type PlanProgress,
   planWeekOf,
-  type Profile,
   type TrainingLocation,
   type Workout,
 } from '#domain';
@@ -37,11 +36,6 @@ export interface Session {
   start: () => void;
 }
 
-/** Whoever picks a gym workout from the library means to do it in one. */
-export function usualLocationFor(workout: Workout, profile: Profile): TrainingLocation {
-  return workout.location === 'gym' && !workout.planOnly ? 'gym' : profile.location;
-}
-
 function standsOn({ plan, current }: PlanProgress, target: DayOfPlan): boolean {
   return plan.id === target.plan.id && !!current && planDayKey(current) === planDayKey(target.day);
 }
@@ -61,7 +55,7 @@ export function useSession(workout: Workout, dayOfPlan: DayOfPlan | null): Sessi
   const startWorkout = useStartWorkout();
   const today = useToday();
   const choices = useTodaysChoicesStore((day) => choicesOn(day, today)[workout.id]) ?? {};
-  const location = choices.location ?? usualLocationFor(workout, profile);
+  const location = choices.location ?? profile.location;
   const week = dayOfPlan ? planWeekOf(dayOfPlan.plan, dayOfPlan.day.week) : undefined;
   const fitted = useFittedWorkout(workout, { ...choices, location, week });
   const dueIn = progress && dayOfPlan && standsOn(progress, dayOfPlan) ? progress : null;
