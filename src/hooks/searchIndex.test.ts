@@ -34,3 +34,10 @@ test.each([
 test('a query with no words keeps the whole list', () => {
   expect(search(' (* ')).toBe(ITEMS);
 });
+
+test('a preferred item leads its equals, but not a better match', () => {
+  const namesFor = (query: string): unknown[] =>
+    search(query, ([name]) => name === 'Incline push-up').map(([name]) => name);
+  expect(namesFor('chest')).toEqual(['Chest press', 'Incline push-up', 'Push-up']);
+  expect(namesFor('push up')).toEqual(['Push-up', 'Incline push-up']);
+});

@@ -7,6 +7,9 @@ const TYPO_THRESHOLD = 0.34;
 /** The name first, then any other words that should find the item. */
 export type SearchTexts<Item> = (item: Item) => readonly string[];
 
+/** Among equally good matches, those that `comesFirst` accepts lead. */
+export type Search<Item> = (query: string, comesFirst?: (item: Item) => boolean) => readonly Item[];
+
 interface Entry<Item> {
   item: Item;
   /** Plain words, each with a space before it, so that ` word` finds the start of one. */
@@ -78,6 +81,14 @@ function rankOf(entry: Entry<unknown>, terms: Spelling[][], unspaced: string): n
   return eachTerm(({ word }) => entry.name.includes(word)) ? 2 : 3;
 }
 
+export function leadingWith<Item>(
+  items: readonly Item[],
+  comesFirst: ((item: Item) => boolean) | undefined,
+): readonly Item[] {
+  if (!comesFirst) return items;
+  return [...items.filter(comesFirst), ...items.filter((item) => !comesFirst(item))];
+}
+
 const vocabularyOf = shared((entries: readonly Entry<unknown>[]) => {
   const known = new Set<string>();
   for (const { everything } of entries) for (const word of everything.split(' ')) known.add(word);
@@ -92,7 +103,7 @@ const vocabularyOf = shared((entries: readonly Entry<unknown>[]) => {
 export function buildSearch<Item>(
   items: readonly Item[],
   textsOf: SearchTexts<Item>,
-): (query: string) => readonly Item[] {
+): Search<Item> {
   const entries = entriesOf(items, textsOf);
 
   function spellingsOf(word: string): string[] {
@@ -111,9 +122,9 @@ export function buildSearch<Item>(
     return near.filter(({ score }) => score === near[0]?.score).map(({ item }) => item);
   }
 
-  return (query) => {
+  return (query, comesFirst) => {
     const terms = wordsOf(query).map((word) => spellingsOf(word).map(spellingOf));
-    if (terms.length === 0) return items;
+    if (terms.length === 0) return leadingWith(items, comesFirst);
     const unspaced = terms.map(([first]) => first?.word).join('');
     const byRank: Item[][] = [[], [], [], []];
     for (const entry of entries) {
@@ -121,6 +132,6 @@ export function buildSearch<Item>(
         byRank[rankOf(entry, terms, unspaced)]?.push(entry.item);
       }
     }
-    return byRank.flat();
+    return byRank.flatMap((matches) => leadingWith(matches, comesFirst));
   };
 }

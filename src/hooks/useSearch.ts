@@ -1,19 +1,17 @@
 import { useEffect } from 'react';
 import { whenIdle } from '@/services/idle';
-import { buildSearch, type SearchTexts } from './searchIndex';
+import { buildSearch, leadingWith, type Search, type SearchTexts } from './searchIndex';
 
-type Search = (query: string) => readonly unknown[];
-
-const searches = new WeakMap<object, { textsOf: unknown; search: Search }>();
+const searches = new WeakMap<object, { textsOf: unknown; search: unknown }>();
 
 /** The index is kept for as long as the list is. */
-function searchOf<Item>(items: readonly Item[], textsOf: SearchTexts<Item>): Search {
+function searchOf<Item>(items: readonly Item[], textsOf: SearchTexts<Item>): Search<Item> {
   let known = searches.get(items);
   if (known?.textsOf !== textsOf) {
     known = { textsOf, search: buildSearch(items, textsOf) };
     searches.set(items, known);
   }
-  return known.search;
+  return known.search as Search<Item>;
 }
 
 /**
@@ -24,7 +22,10 @@ export function useSearch<Item>(
   items: readonly Item[],
   query: string,
   textsOf: SearchTexts<Item>,
+  comesFirst?: (item: Item) => boolean,
 ): readonly Item[] {
   useEffect(() => whenIdle(() => searchOf(items, textsOf)), [items, textsOf]);
-  return query.trim() === '' ? items : (searchOf(items, textsOf)(query) as readonly Item[]);
+  return query.trim() === ''
+    ? leadingWith(items, comesFirst)
+    : searchOf(items, textsOf)(query, comesFirst);
 }

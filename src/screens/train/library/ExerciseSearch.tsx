@@ -1,7 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type Exercise, type Muscle, MUSCLES } from '#domain';
+import {
+  type Exercise,
+  isWithinLevel,
+  type Level,
+  type Muscle,
+  MUSCLES,
+  suitsSetup,
+} from '#domain';
 import { ChipBar } from '@/components/ChipBar';
 import { Column } from '@/components/Layout';
 import { SearchField } from '@/components/SearchField';
@@ -9,21 +16,22 @@ import { space } from '@/constants/theme';
 import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
 import { useSearch } from '@/hooks/useSearch';
+import { t as translate } from '@/i18n';
 import { words } from '@/i18n/en/vocabulary';
 import { ExerciseRow } from '../ExerciseRow';
 import { openExercise } from '../links';
 import { EquipmentFilter } from './EquipmentFilter';
+import { exerciseTexts } from './exerciseTexts';
 import { FilterChip } from './FilterChip';
 import { type EquipmentChoice, matchesEquipment } from './filters';
 import { ResultList } from './ResultList';
 
-// Straight from the strings, since thousands of look-ups through i18next would stall the first key.
-function textsOf({ name, muscles, equipment }: Exercise): string[] {
-  return [
-    name,
-    ...muscles.map((muscle) => words.muscle[muscle]),
-    ...equipment.map((kind) => words.equipment[kind]),
-  ];
+/** Warns of an exercise that the member's plan would not give them yet. */
+function cautionFor(exercise: Exercise, level: Level): string | undefined {
+  if (isWithinLevel(exercise, level)) return undefined;
+  return exercise.difficulty === level
+    ? translate('train.exercise.highImpact')
+    : words.level[exercise.difficulty];
 }
 
 export function ExerciseSearch(): ReactElement {
@@ -32,7 +40,9 @@ export function ExerciseSearch(): ReactElement {
   const [query, setQuery] = useState('');
   const [muscle, setMuscle] = useState<Muscle | null>(null);
   const [equipment, setEquipment] = useState<EquipmentChoice | null>(null);
-  const found = useSearch(useContent('exercises').items, query, textsOf).filter(
+  const { items } = useContent('exercises');
+  const matches = useSearch(items, query, exerciseTexts, (each) => suitsSetup(each, profile));
+  const found = matches.filter(
     (exercise) =>
       (muscle === null || exercise.muscles.includes(muscle)) &&
       matchesEquipment(exercise.equipment, equipment, profile),
@@ -65,7 +75,11 @@ export function ExerciseSearch(): ReactElement {
         searchKey={`${query} ${muscle} ${equipment}`}
         onClear={clear}
         renderItem={(exercise) => (
-          <ExerciseRow exercise={exercise} onPress={() => openExercise(exercise)} />
+          <ExerciseRow
+            exercise={exercise}
+            overline={cautionFor(exercise, profile.level)}
+            onPress={() => openExercise(exercise)}
+          />
         )}
       />
     </>
