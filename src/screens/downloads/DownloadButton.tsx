@@ -3,11 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FittedWorkout } from '#domain';
+import { type FittedWorkout, ladderNeighbours } from '#domain';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { attempt } from '@/hooks/useAction';
+import { useProfile } from '@/hooks/useProfile';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import { CAN_DOWNLOAD } from '@/services/media/mediaShelf';
@@ -30,13 +31,18 @@ interface Props {
 export function DownloadButton({ id, title, workouts }: Props): ReactElement | null {
   const { t } = useTranslation();
   const downloads = useDownloadsStore((state) => state.downloads);
-  const exercises = exercisesIn(workouts, useExerciseLibrary());
-  if (!CAN_DOWNLOAD || exercises.length === 0) return null;
+  const profile = useProfile();
+  const library = useExerciseLibrary();
+  const needed = exercisesIn(workouts, library);
+  if (!CAN_DOWNLOAD || needed.length === 0) return null;
 
+  // One log can move a bodyweight exercise up or down its ladder while there is no signal.
+  const blocks = workouts.flatMap((workout) => workout.blocks);
+  const exercises = [...new Set([...needed, ...ladderNeighbours(blocks, profile, library)])];
   const keys = mediaKeysOf(exercises);
   const own = downloads.find((download) => download.id === id);
   const held = new Set(downloads.flatMap((each) => (each.status === 'ready' ? each.keys : [])));
-  const isHeld = keys.every((key) => held.has(key));
+  const isHeld = mediaKeysOf(needed).every((key) => held.has(key));
   if (own && (isHeld || own.status !== 'ready')) {
     return <DownloadCard download={own} heading={t(`downloads.${HEADINGS[own.status]}`)} />;
   }
