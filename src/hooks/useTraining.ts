@@ -9,6 +9,7 @@ import {
   type PlanProgress,
   type PlanRecords,
   type PlanWeek,
+  type Profile,
   type SessionLog,
   type TrainingHistory,
   type TrainingStreak,
@@ -67,8 +68,11 @@ export interface FitChoices extends TodaysChoices {
 }
 
 /** Fits any workout to the member, with their saved swaps and their logs. */
-export function useWorkoutFitter(): (workout: Workout, choices?: FitChoices) => FittedWorkout {
-  const profile = useProfile();
+export function useWorkoutFitter(
+  unsavedProfile?: Profile,
+): (workout: Workout, choices?: FitChoices) => FittedWorkout {
+  const savedProfile = useProfile();
+  const profile = unsavedProfile ?? savedProfile;
   const library = useExerciseLibrary();
   const history = useTrainingHistory();
   const savedSwaps = useRecords('exerciseSwap');

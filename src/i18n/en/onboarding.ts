@@ -19,19 +19,16 @@ export const onboarding = {
     title: 'Your plan',
     intro: 'Here’s where we’d start you. You can switch whenever you like.',
   },
-  suggested: 'Suggested for you',
   reason: {
     strengthGoal:
       'You want to get stronger, so you’ll repeat the main lifts and add to them each week.',
     fatLossGoal:
       'You want to lose fat, so this pairs lifting, which keeps your muscle, with intervals.',
-    fitnessMix: 'You want all-round fitness, so this mixes strength work with conditioning.',
+    fitnessMix: 'You want all-round fitness, so this builds both your strength and your stamina.',
     onlyChoice: 'This is the plan that the coach team is running now.',
   },
   fromWeek: 'From week {{week}}',
-  weeks: '{{count}} weeks',
-  daysAWeek: '{{count}} workouts a week',
-  startPlan: 'Start plan',
+  daysAWeek: '{{range}} workouts a week',
   signOut: 'Sign out',
   decideLater: 'Decide later',
   safety:
@@ -56,7 +53,7 @@ export const profile = {
   level: 'Level',
   location: 'Where you train',
   equipment: 'What do you have at home?',
-  equipmentHint: 'Nothing is fine: every workout has a bodyweight version.',
+  equipmentHint: 'None of these? Every workout can be done with no equipment.',
   diet: 'Diet',
   allergens: 'Allergens in your household',
   allergensHint:

@@ -62,7 +62,7 @@ function Steps(): ReactElement {
           <Button
             grow
             busy={busy}
-            label={t(step === 'plan' ? 'onboarding.startPlan' : 'common.next')}
+            label={t(step === 'plan' ? 'train.plan.start' : 'common.next')}
             onPress={step === 'plan' ? () => finish(suggestion?.plan) : flow.next}
           />
         </>

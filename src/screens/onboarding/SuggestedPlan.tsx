@@ -6,6 +6,7 @@ import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { PlanPosters } from '../train/plan/PlanOverview';
 
 interface Props {
   plan: Plan;
@@ -13,21 +14,30 @@ interface Props {
   profile: Profile;
 }
 
+/** "4", or "4–5" where the weeks differ. */
+function showWorkoutsAWeek({ weeks, days }: Plan): string {
+  const counts = Array.from(
+    { length: weeks },
+    (_, index) => days.filter(({ week, isRest }) => week === index + 1 && !isRest).length,
+  );
+  return [...new Set([Math.min(...counts), Math.max(...counts)])].join('–');
+}
+
 export function SuggestedPlan({ plan, reason, profile }: Props): ReactElement {
   const { t } = useTranslation();
-  const workoutsAWeek = plan.days.filter((day) => day.week === 1 && !day.isRest).length;
   return (
     <Card edge="action">
       <Text variant="label" tone="action">
-        {t('onboarding.suggested')}
+        {t('train.plan.suggested')}
       </Text>
       <Text variant="title" role="heading" aria-level={2}>
         {plan.title}
       </Text>
+      <PlanPosters plan={plan} unsavedProfile={profile} />
       <Text tone="soft">{t(`onboarding.reason.${reason}`)}</Text>
       <Row wrap gap={6}>
-        <Tag label={t('onboarding.weeks', { count: plan.weeks })} />
-        <Tag label={t('onboarding.daysAWeek', { count: workoutsAWeek })} />
+        <Tag label={t('train.plan.weeks', { count: plan.weeks })} />
+        <Tag label={t('onboarding.daysAWeek', { range: showWorkoutsAWeek(plan) })} />
         <Tag label={t(`words.level.${profile.level}`)} />
         <Tag label={t(`words.location.${profile.location}`)} />
       </Row>

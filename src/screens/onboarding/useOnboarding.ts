@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   type FoodRestrictions,
   newEnrollment,
@@ -8,12 +8,15 @@ import {
 } from '#domain';
 import { STARTING_PROFILE, useFoodRestrictions, useToday } from '@/hooks/useProfile';
 import type { FieldErrors } from '@/i18n/validation';
+import { warnBeforeUnload } from '@/services/browserExits';
 import { newId } from '@/services/ids';
 import { type RecordEdit, saveRecords } from '@/stores/records';
 import { type BodyDraft, readBodyDraft, toBodyDraft } from '../profile/bodyDraft';
 import { weighIn } from '../profile/weighIn';
 import { type Step, STEPS } from './StepFrame';
+import { usualUnitsIn } from './usualUnits';
 
+const FIRST_ANSWERS = { ...STARTING_PROFILE, units: usualUnitsIn(STARTING_PROFILE.timeZone) };
 const NO_BODY_FIGURES = toBodyDraft({ profile: STARTING_PROFILE, weightKg: null });
 
 interface Onboarding {
@@ -34,12 +37,14 @@ interface Onboarding {
 export function useOnboarding(): Onboarding {
   const today = useToday();
   const [step, setStep] = useState<Step>('goal');
-  const [profile, setProfile] = useState(STARTING_PROFILE);
+  const [profile, setProfile] = useState(FIRST_ANSWERS);
   const [restrictions, setRestrictions] = useState(useFoodRestrictions());
   const [body, setBody] = useState(NO_BODY_FIGURES);
   const [bodyChecked, setBodyChecked] = useState(false);
   const { figures, errors } = readBodyDraft(body, profile, today);
   const move = (by: number): void => setStep(STEPS[STEPS.indexOf(step) + by] ?? step);
+  const hasAnswers = step !== 'goal';
+  useEffect(() => (hasAnswers ? warnBeforeUnload() : undefined), [hasAnswers]);
 
   function save(planToStart: Plan | undefined): Promise<void> {
     const edits: RecordEdit[] = [

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EnrollmentStatus, Plan, PlanProgress } from '#domain';
+import type { EnrollmentStatus, Plan, PlanProgress, Profile } from '#domain';
 import { Column, Row } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Tag } from '@/components/Tag';
@@ -18,9 +18,15 @@ export const STATUS_TONES = {
 } satisfies Record<EnrollmentStatus, Tone>;
 
 /** Three different movements from the first week, as this member would do them. */
-export function PlanPosters({ plan }: { plan: Plan }): ReactElement {
+export function PlanPosters({
+  plan,
+  unsavedProfile,
+}: {
+  plan: Plan;
+  unsavedProfile?: Profile;
+}): ReactElement {
   const { byId } = useContent('workouts');
-  const fit = useWorkoutFitter();
+  const fit = useWorkoutFitter(unsavedProfile);
   const library = useExerciseLibrary();
   const workouts = plan.days
     .filter(({ week }) => week === 1)
