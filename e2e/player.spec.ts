@@ -69,6 +69,32 @@ test('one tap logs a set as suggested on a small phone, and a new best is called
   await expectWholeAndAccessible(page);
   await finishEarly(page);
   await expect(page.getByText('20 kg × 10, up from 20 kg × 8')).toBeVisible();
+
+  await saveWorkout(page);
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await button(screenOf(page), /20 kg × 10 .* up from 20 kg × 8/).click();
+  await expect(screenOf(page).getByText('27 kg', { exact: true }).first()).toBeVisible();
+});
+
+test('the next weight is typed while the rest runs on, and a slip is questioned', async ({
+  page,
+  join,
+}) => {
+  await page.clock.install();
+  await join({ ...LIFTING, profile: { ...profile, units: 'imperial' } });
+  await stopTheClock(page);
+  await startAtMainWork(page);
+  await button(page, 'Log set').click();
+  await button(page, 'Change the next set').click();
+  const weight = page.getByLabel('Weight', { exact: true });
+  await weight.fill('550');
+  await button(page, 'Done').click();
+  await expect(page.getByText(/^550 lb is far more than usual/)).toBeVisible();
+  await page.clock.fastForward('05:00');
+  await weight.fill('55');
+  await button(page, 'Done').click();
+  await expect(button(page, /^Per dumbbell: 55 lb/)).toBeVisible();
+  await expect(button(page, 'Log set')).toBeVisible();
 });
 
 test('killed after four sets, it resumes at the fifth with the entered weights', async ({
@@ -176,7 +202,7 @@ test('muted, a member goes back, swaps an exercise and discards the workout', as
   await expect(screenOf(page).getByText(/0 of 19 sets/)).toBeVisible();
 
   await button(page, 'Swap').click();
-  await button(page.getByRole('dialog'), /^Bodyweight Squat/).click();
+  await button(page.getByRole('dialog'), /Bodyweight Squat/).click();
   await expect(page.getByRole('heading', { name: 'Bodyweight Squat' })).toBeVisible();
   await expect(button(page, 'Pause')).toBeVisible();
   await expectDemoToPlay(page);

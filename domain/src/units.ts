@@ -23,3 +23,17 @@ export function lengthToCm(typed: number, units: UnitSystem): number {
 export function lengthFromCm(cm: number, units: UnitSystem): number {
   return roundTo(units === 'imperial' ? cm / CM_PER_INCH : cm, 2);
 }
+
+/** Two decimals for a figure typed in this unit, and one for a figure converted from the other. */
+function readable(exact: number): number {
+  const asTyped = roundTo(exact, 2);
+  return Math.abs(exact - asTyped) < 1e-6 ? asTyped : roundTo(exact, 1);
+}
+
+export function readableWeight(kg: number, units: UnitSystem): number {
+  return readable(kg / weightToKg(1, units));
+}
+
+export function readableLength(cm: number, units: UnitSystem): number {
+  return readable(cm / lengthToCm(1, units));
+}

@@ -1,4 +1,10 @@
-import { type CalendarDate, lengthFromCm, localDate, type UnitSystem, weightFromKg } from '#domain';
+import {
+  type CalendarDate,
+  readableLength,
+  localDate,
+  type UnitSystem,
+  readableWeight,
+} from '#domain';
 import { t } from './index';
 
 const DATE_STYLES = {
@@ -47,11 +53,11 @@ export function showNumber(value: number): string {
 }
 
 export function showWeight(kg: number, units: UnitSystem): string {
-  const value = showNumber(weightFromKg(kg, units));
+  const value = showNumber(readableWeight(kg, units));
   return t('units.amount', { value, unit: t(`units.weight.${units}`) });
 }
 
 export function showLength(cm: number, units: UnitSystem): string {
-  const value = showNumber(lengthFromCm(cm, units));
+  const value = showNumber(readableLength(cm, units));
   return t('units.amount', { value, unit: t(`units.length.${units}`) });
 }

@@ -26,6 +26,7 @@ export const progress = {
     choose: 'Chart',
     label: '{{measure}} over time',
     change: '{{change}} since {{date}}',
+    same: 'No change since {{date}}',
     first: 'Add another on a later day to see a trend.',
     none: 'Nothing measured yet. Add it in your next entry.',
   },
@@ -57,10 +58,14 @@ export const progress = {
     delete: 'Delete entry',
     deleted: 'Entry deleted',
   },
+  bests: {
+    title: 'Personal bests',
+    gain: '{{date}} · up from {{first}}',
+  },
   history: {
     title: 'Workout history',
     recent: 'Workouts completed',
-    detail: '{{minutes}} min · effort {{rpe}} of 10',
+    detail: '{{minutes}} min · {{sets}} · effort {{rpe}} of 10',
     emptyTitle: 'No workouts yet',
     emptyMessage: 'Each workout that you finish and log shows here.',
     find: 'Find a workout',

@@ -1,7 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type LogEntry, MAX_SETS_PER_EXERCISE, type UnitSystem } from '#domain';
+import {
+  type Exercise,
+  isUnlikelyLoad,
+  loadKindOf,
+  type LogEntry,
+  MAX_SETS_PER_EXERCISE,
+  type UnitSystem,
+} from '#domain';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -9,14 +16,16 @@ import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { space } from '@/constants/theme';
-import { useExerciseLibrary } from '@/hooks/useTraining';
+import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { t } from '@/i18n';
+import { showWeight } from '@/i18n/format';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import type { TypedSet } from '@/stores/activeWorkout';
-import { typedSet } from './logForm';
+import { isTimed, readSet, typedSet } from './logForm';
 import { SetRow } from './SetRow';
 
 interface Props {
+  logId: string;
   /** What a first set of this exercise starts as. */
   template: LogEntry;
   /** The whole log's, of which this card shows its own. */
@@ -26,13 +35,28 @@ interface Props {
   onEdit: (edit: (sets: TypedSet[]) => TypedSet[]) => void;
 }
 
-export function ExerciseSets({ template, sets, units, isChecked, onEdit }: Props): ReactElement {
-  const exercise = useExerciseLibrary().byId.get(template.exerciseId);
+/** What the figures of a set stand for, where that could be read two ways. */
+function showCounting(exercise: Exercise | undefined, set: LogEntry): string {
+  return [
+    exercise && loadKindOf(exercise) === 'dumbbells' && t('player.perDumbbell'),
+    exercise?.perSide && t(isTimed(set) ? 'player.log.timePerSide' : 'player.log.perSide'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function ExerciseSets(props: Props): ReactElement {
+  const { logId, template, sets, units, isChecked, onEdit } = props;
+  const library = useExerciseLibrary();
+  const history = useTrainingHistory();
+  const exercise = library.byId.get(template.exerciseId);
   const [wasRefused, setWasRefused] = useState(false);
   const name = exercise?.name ?? t('player.log.unknownExercise');
   const own = sets.filter(({ entry }) => entry.exerciseId === template.exerciseId);
   const isFull = own.length >= MAX_SETS_PER_EXERCISE;
-  const sides = exercise?.perSide ? t('player.log.perSide') : undefined;
+  const doubtedKg = own
+    .flatMap((set) => readSet(set, units).entry ?? [])
+    .find((entry) => isUnlikelyLoad(entry, { history, library }, logId))?.weightKg;
 
   function add(): void {
     setWasRefused(isFull);
@@ -51,7 +75,7 @@ export function ExerciseSets({ template, sets, units, isChecked, onEdit }: Props
     <Card style={styles.card}>
       <ListRow
         title={name}
-        detail={own.length === 0 ? t('player.log.noSets') : sides}
+        detail={own.length === 0 ? t('player.log.noSets') : showCounting(exercise, template)}
         leading={<Picture source={pictureUrl(exercise?.posterKey ?? null, 'small')} size={44} />}
         trailing={
           <Button
@@ -84,6 +108,11 @@ export function ExerciseSets({ template, sets, units, isChecked, onEdit }: Props
           onRemove={() => remove(set)}
         />
       ))}
+      {!!doubtedKg && (
+        <Text role="status" variant="small" tone="warning">
+          {t('player.unlikelyWeight', { weight: showWeight(doubtedKg, units) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ import { NewBests } from './NewBests';
 interface Props {
   words: { title: string; save: string; remove: string };
   workoutTitle: string;
+  logId: string;
   log: DraftLog;
   /** A set of each exercise that may be logged, in the order to show them. */
   templates: readonly LogEntry[];
@@ -78,6 +79,7 @@ export function LogEditor(props: Props): ReactElement {
       {oneForEachExercise(templates).map((template) => (
         <ExerciseSets
           key={template.exerciseId}
+          logId={props.logId}
           template={template}
           sets={sets}
           units={units}

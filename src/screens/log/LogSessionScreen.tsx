@@ -71,6 +71,7 @@ function LogSession({ active }: { active: ActiveWorkout }): ReactElement {
       }}
       backTo="/"
       workoutTitle={active.player.workout.title}
+      logId={active.logId}
       log={draft}
       templates={templatesOf(active.player, draft.entries)}
       typed={active.typed ?? prefilled}

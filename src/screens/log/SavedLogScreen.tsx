@@ -52,6 +52,7 @@ function SavedLog({ log }: { log: WithId<SessionLog> }): ReactElement {
       }}
       backTo={HISTORY}
       workoutTitle={workout?.title ?? t('player.log.unknownWorkout')}
+      logId={log.id}
       log={log}
       templates={opened.sets.map(({ entry }) => entry)}
       typed={typed}

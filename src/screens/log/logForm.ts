@@ -3,7 +3,7 @@ import {
   logEntrySchema,
   renumberSets,
   type UnitSystem,
-  weightFromKg,
+  readableWeight,
   weightToKg,
 } from '#domain';
 import { fieldErrors, readNumber } from '@/i18n/validation';
@@ -21,7 +21,7 @@ export function isTimed(entry: LogEntry): boolean {
 export function typedSet(entry: LogEntry, units: UnitSystem): TypedSet {
   return {
     entry,
-    weight: entry.weightKg === null ? '' : String(weightFromKg(entry.weightKg, units)),
+    weight: entry.weightKg === null ? '' : String(readableWeight(entry.weightKg, units)),
     amount: String(entry.workSec ?? entry.reps),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SetInView, UnitSystem } from '#domain';
+import { rampUpTo, type SetInView, type UnitSystem } from '#domain';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { showReason, showSets } from './setWording';
@@ -14,11 +14,15 @@ interface Props {
 
 export function CoachNotes({ current, cue, units }: Props): ReactElement {
   const { t } = useTranslation();
-  const { lastTime, reason, rampUp } = current.suggestion;
+  const { set, target, suggestion } = current;
+  const { lastTime, reason, rack } = suggestion;
+  const rampUp = set === 1 ? rampUpTo(target.weightKg, rack) : [];
+  // Once the member is under way with a weight, how to lift it matters more than why.
+  const isUnderWay = set > 1 && target.weightKg !== null && cue !== '';
   return (
     <Column gap={0}>
-      <Text variant="small">{showReason(reason) ?? cue}</Text>
-      {current.set === 1 && rampUp.length > 0 && (
+      <Text variant="small">{isUnderWay ? cue : (showReason(reason) ?? cue)}</Text>
+      {rampUp.length > 0 && (
         <Text variant="small" tone="soft">
           {t('player.rampUp', { sets: showSets(rampUp, units) })}
         </Text>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { TOUCH_SIZE } from '@/constants/theme';
 
@@ -12,6 +13,7 @@ interface Props {
   what: string;
   /** The figure in words, for a screen reader. */
   figure: string;
+  caption?: string | null;
   /** Null where it can go no further that way. */
   onDown: (() => void) | null;
   onUp: (() => void) | null;
@@ -22,6 +24,7 @@ interface Props {
 export function FigureStepper({
   what,
   figure,
+  caption,
   onDown,
   onUp,
   onType,
@@ -38,11 +41,16 @@ export function FigureStepper({
         onPress={onDown ?? undefined}
       />
       <Touchable
-        aria-label={t('player.typeFigure', { figure })}
+        aria-label={t('player.typeFigure', { figure: caption ? `${caption}: ${figure}` : figure })}
         onPress={onType}
         style={styles.figure}
       >
         <Row style={styles.words}>{children}</Row>
+        {!!caption && (
+          <Text variant="small" tone="soft" centred style={styles.caption}>
+            {caption}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         raised
@@ -61,5 +69,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
   },
-  words: { alignItems: 'baseline', justifyContent: 'center' },
+  words: { justifyContent: 'center' },
+  caption: { marginTop: -2 },
 });

@@ -20,11 +20,13 @@ function Player({ active }: { active: ActiveWorkout }): ReactElement {
   if (view.status === 'finished') return <Redirect href="/log" />;
   const isPaused = view.status === 'paused';
   const work = view.remainingSec === null ? 'counted' : 'timed';
+  const isTimed = view.current.block.reps === null;
 
-  // The clock waits while a sheet covers it, so that the set on show can't change underneath.
+  // A timed set waits while a sheet covers it, so that the set on show can't change underneath.
+  // The rest before a counted one runs on.
   function open(kind: SheetKind): void {
-    setSheet({ kind, resumes: !isPaused });
-    sendToPlayer({ type: 'pause' });
+    setSheet({ kind, resumes: isTimed && !isPaused });
+    if (isTimed) sendToPlayer({ type: 'pause' });
   }
 
   function close(): void {

@@ -11,7 +11,7 @@ import { FormTips } from './FormTips';
 import { OptionsSheet } from './OptionsSheet';
 import { TypeSetSheet } from './TypeSetSheet';
 
-export type SheetKind = 'tips' | 'swap' | 'type' | 'options';
+export type SheetKind = 'tips' | 'swap' | 'reps' | 'weight' | 'options';
 
 interface Props {
   kind: SheetKind;
@@ -54,8 +54,9 @@ export function PlayerSheet({ kind, active, current, onDiscard, onClose }: Props
           onClose={onClose}
         />
       );
-    case 'type':
-      return <TypeSetSheet name={name} current={current} onClose={onClose} />;
+    case 'reps':
+    case 'weight':
+      return <TypeSetSheet exercise={exercise} first={kind} current={current} onClose={onClose} />;
     case 'options':
       return <OptionsSheet name={name} onDiscard={onDiscard} onClose={onClose} />;
   }

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { PlayerView } from '#domain';
 import { Column } from '@/components/Layout';
-import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useProfile } from '@/hooks/useProfile';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { CoachNotes } from './CoachNotes';
 import { DemoVideo } from './DemoVideo';
 import { ExerciseHeading } from './ExerciseHeading';
+import { NextTarget } from './NextTarget';
 import { NextUp } from './NextUp';
 import type { SheetKind } from './PlayerSheet';
 import { RestPanel } from './RestPanel';
-import { showTarget } from './setWording';
 import { WorkPanel } from './WorkPanel';
 
 interface Props {
@@ -52,12 +51,12 @@ export function PlayerStage({ view, isDemoPaused, onOpen }: Props): ReactElement
           onTips={() => onOpen('tips')}
           onSwap={() => onOpen('swap')}
         />
-        {step.kind !== 'work' && <Text variant="section">{showTarget(current, units)}</Text>}
+        {step.kind !== 'work' && <NextTarget current={current} units={units} onChange={onOpen} />}
         <CoachNotes current={current} cue={exercise?.cue ?? ''} units={units} />
       </Column>
       {step.kind === 'work' ? (
         <>
-          <WorkPanel view={view} onType={() => onOpen('type')} />
+          <WorkPanel view={view} onType={onOpen} />
           <NextUp current={current} next={next} />
         </>
       ) : (
@@ -73,5 +72,5 @@ export function PlayerStage({ view, isDemoPaused, onOpen }: Props): ReactElement
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, gap: space.small, paddingHorizontal: space.gutter },
-  demo: { flex: 1, minHeight: 120 },
+  demo: { flex: 1, minHeight: 96 },
 });

@@ -13,19 +13,26 @@ import {
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { useProfile } from '@/hooks/useProfile';
 import { showWeight } from '@/i18n/format';
 import { sendToPlayer } from '@/stores/workoutRunner';
 import { BigFigure } from './BigFigure';
 import { FigureStepper } from './FigureStepper';
-import { showClock } from './setWording';
+import { showClock, showLoading } from './setWording';
 
 function editing(values: Partial<SetTarget>): () => void {
   return () => sendToPlayer({ type: 'editSet', ...values });
 }
 
-function RepCount({ current, onType }: { current: SetInView; onType: () => void }): ReactElement {
+interface FigureProps {
+  current: SetInView;
+  onType: () => void;
+}
+
+function RepCount({ current, onType }: FigureProps): ReactElement {
   const { t } = useTranslation();
   const { reps } = current.target;
+  const { reps: bottom, repsMax: top } = current.block;
   const unit = t('player.repsUnit', { count: reps });
   const words = current.block.perSide ? t('player.eachSide', { amount: unit }) : unit;
   return (
@@ -37,28 +44,33 @@ function RepCount({ current, onType }: { current: SetInView; onType: () => void 
       onType={onType}
     >
       <BigFigure size={72}>{reps}</BigFigure>
-      <Text variant="section" tone="soft" style={styles.unit}>
-        {words}
-      </Text>
+      <Column gap={0} style={styles.unit}>
+        <Text variant="section">{words}</Text>
+        {top !== null && top !== bottom && (
+          <Text variant="small" tone="soft">
+            {t('player.range', { bottom, top })}
+          </Text>
+        )}
+      </Column>
     </FigureStepper>
   );
 }
 
-interface WeightProps {
-  weightKg: number | null;
-  rack: Rack;
-  onType: () => void;
-}
-
-function Weight({ weightKg, rack, onType }: WeightProps): ReactElement {
+function Weight({ current, onType }: FigureProps): ReactElement | null {
   const { t } = useTranslation();
+  const { units } = useProfile();
+  const { weightKg } = current.target;
+  if (!current.suggestion.rack && !weightKg) return null;
+  // Weight added to a bodyweight move goes up in a cable stack's even steps.
+  const rack: Rack = { kind: current.suggestion.rack?.kind ?? 'cable', units };
   const kg = weightKg ?? 0;
   const [down, up] = [nextLoadDown(kg, rack), nextLoadUp(kg, rack)];
-  const figure = weightKg === null ? t('player.addWeight') : showWeight(weightKg, rack.units);
+  const figure = weightKg === null ? t('player.addWeight') : showWeight(weightKg, units);
   return (
     <FigureStepper
       what={t('player.log.weight').toLowerCase()}
       figure={figure}
+      caption={showLoading(weightKg, current.suggestion.rack && rack)}
       onDown={down === kg ? null : editing({ weightKg: down })}
       onUp={up === kg ? null : editing({ weightKg: up })}
       onType={onType}
@@ -76,17 +88,16 @@ export function WorkPanel({
   onType,
 }: {
   view: PlayerView;
-  onType: () => void;
+  onType: (figure: 'reps' | 'weight') => void;
 }): ReactElement {
   const { t } = useTranslation();
   const { current, remainingSec, step, status } = view;
-  const { rack } = current.suggestion;
   const caption =
     status === 'paused' ? t('player.paused') : step.side && t(`player.sides.${step.side}`);
   return (
     <Column gap={0}>
       {remainingSec === null ? (
-        <RepCount current={current} onType={onType} />
+        <RepCount current={current} onType={() => onType('reps')} />
       ) : (
         <>
           <BigFigure role="timer" size={96} tone={status === 'paused' ? 'soft' : 'action'}>
@@ -99,7 +110,7 @@ export function WorkPanel({
           )}
         </>
       )}
-      {rack && <Weight weightKg={current.target.weightKg} rack={rack} onType={onType} />}
+      <Weight current={current} onType={() => onType('weight')} />
     </Column>
   );
 }

@@ -1,6 +1,14 @@
-import type { LogEntry, SetInView, SuggestionReason, UnitSystem } from '#domain';
+import {
+  barLoading,
+  type LogEntry,
+  type Rack,
+  type SetInView,
+  type SuggestionReason,
+  type UnitSystem,
+  weightToKg,
+} from '#domain';
 import { t } from '@/i18n';
-import { showWeight } from '@/i18n/format';
+import { showNumber, showWeight } from '@/i18n/format';
 
 type SetFigures = Pick<LogEntry, 'reps' | 'weightKg' | 'workSec'>;
 
@@ -41,6 +49,19 @@ export function showSets(sets: readonly SetFigures[], units: UnitSystem): string
 export function showTarget({ block, target }: SetInView, units: UnitSystem): string {
   const amount = showSet({ ...target, workSec: block.workSec ?? undefined }, units);
   return block.perSide ? t('player.eachSide', { amount }) : amount;
+}
+
+/** How to make up a weight, such as "45 lb bar + 45, 25 a side"; null where it is plain. */
+export function showLoading(weightKg: number | null, rack: Rack | null): string | null {
+  if (rack?.kind === 'dumbbells') return t('player.perDumbbell');
+  if (!rack) return weightKg ? t('player.addedWeight') : null;
+  const loading = barLoading(weightKg, rack);
+  if (!loading) return null;
+  if (loading.plates.length === 0) return t('player.emptyBar');
+  return t('player.plates', {
+    bar: showWeight(weightToKg(loading.bar, rack.units), rack.units),
+    plates: loading.plates.map(showNumber).join(', '),
+  });
 }
 
 /** "0:40", "12:05" or "1:02:05". */

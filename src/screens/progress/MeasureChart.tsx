@@ -29,19 +29,21 @@ function Trend({ measure }: { measure: BodyMeasure }): ReactElement {
         </Text>
         <Text variant="small" tone="soft">
           {hasTrend
-            ? t('progress.chart.change', {
+            ? t(change === 0 ? 'progress.chart.same' : 'progress.chart.change', {
                 change: `${change < 0 ? '−' : '+'}${show(Math.abs(change))}`,
                 date: showDate(first.date, 'withYear'),
               })
             : t('progress.chart.first')}
         </Text>
       </Column>
-      <LineChart
-        points={readings}
-        label={t('progress.chart.label', { measure: t(`progress.measure.${measure}`) })}
-        show={show}
-        target={measure === 'weightKg' ? targetWeightKg : null}
-      />
+      {hasTrend && (
+        <LineChart
+          points={readings}
+          label={t('progress.chart.label', { measure: t(`progress.measure.${measure}`) })}
+          show={show}
+          target={measure === 'weightKg' ? targetWeightKg : null}
+        />
+      )}
     </>
   );
 }

@@ -3,16 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { exercisesByUse } from '#domain';
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { space } from '@/constants/theme';
-import { useStreak } from '@/hooks/useTraining';
+import { useProfile } from '@/hooks/useProfile';
+import { useStreak, useTrainingHistory } from '@/hooks/useTraining';
 import { showNumber } from '@/i18n/format';
 import { SyncNotice } from '../shell/SyncNotice';
 import { StatRow } from '../train/StatRow';
+import { BestRow } from './BestRow';
 import { NoEntries, NoWorkouts } from './emptyStates';
 import { GoalCard } from './GoalCard';
 import { MeasureChart } from './MeasureChart';
@@ -42,11 +45,24 @@ function Recent({
   );
 }
 
+function TopBests(): ReactElement | null {
+  const { t } = useTranslation();
+  const exerciseIds = exercisesByUse(useTrainingHistory()).slice(0, RECENT_ROWS);
+  return exerciseIds.length === 0 ? null : (
+    <Recent title={t('progress.bests.title')} allAt="/bests">
+      {exerciseIds.map((id) => (
+        <BestRow key={id} exerciseId={id} />
+      ))}
+    </Recent>
+  );
+}
+
 export function ProgressTab(): ReactElement {
   const { t } = useTranslation();
   const entries = useNewestEntries();
   const logs = useNewestLogs();
   const streak = useStreak();
+  const liftsLead = useProfile().goal === 'strength';
   return (
     <Screen
       tab
@@ -70,6 +86,7 @@ export function ProgressTab(): ReactElement {
         ]}
       />
       <GoalCard />
+      {liftsLead && <TopBests />}
       {entries.length > 0 ? <MeasureChart /> : <NoEntries />}
       <AfterFirstPaint>
         {entries.length > 0 && (
@@ -82,6 +99,7 @@ export function ProgressTab(): ReactElement {
             </Recent>
           </>
         )}
+        {!liftsLead && <TopBests />}
         {logs.length > 0 ? (
           <Recent title={t('progress.history.recent')} allAt="/history">
             {logs.slice(0, RECENT_ROWS).map((log) => (

@@ -2,9 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { exercisesByUse } from '#domain';
 import { Card } from '@/components/Card';
 import { listPadding, Screen } from '@/components/Screen';
 import { space } from '@/constants/theme';
+import { useTrainingHistory } from '@/hooks/useTraining';
+import { BestRow } from './BestRow';
 import { NoEntries, NoWorkouts } from './emptyStates';
 import { EntryRow, LogRow } from './rows';
 import { useNewestEntries, useNewestLogs } from './useTimeline';
@@ -43,6 +46,18 @@ export function WorkoutHistoryScreen(): ReactElement {
       title={t('progress.history.title')}
       items={useNewestLogs()}
       rowOf={(log) => <LogRow log={log} />}
+      empty={<NoWorkouts />}
+    />
+  );
+}
+
+export function PersonalBestsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Timeline
+      title={t('progress.bests.title')}
+      items={exercisesByUse(useTrainingHistory()).map((id) => ({ id }))}
+      rowOf={({ id }) => <BestRow exerciseId={id} />}
       empty={<NoWorkouts />}
     />
   );

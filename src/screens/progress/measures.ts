@@ -1,9 +1,9 @@
 import {
   type BodyMeasure,
-  lengthFromCm,
+  readableLength,
   lengthToCm,
   type UnitSystem,
-  weightFromKg,
+  readableWeight,
   weightToKg,
 } from '#domain';
 import { showLength, showWeight } from '@/i18n/format';
@@ -17,13 +17,13 @@ interface Scale {
 
 const WEIGHT: Scale = {
   kind: 'weight',
-  toTyped: weightFromKg,
+  toTyped: readableWeight,
   toStored: weightToKg,
   show: showWeight,
 };
 const LENGTH: Scale = {
   kind: 'length',
-  toTyped: lengthFromCm,
+  toTyped: readableLength,
   toStored: lengthToCm,
   show: showLength,
 };

@@ -33,11 +33,12 @@ export function EntryRow({ entry }: { entry: WithId<ProgressEntry> }): ReactElem
 export function LogRow({ log }: { log: WithId<SessionLog> }): ReactElement {
   const workout = useContent('workouts').byId.get(log.workoutId);
   const minutes = Math.max(1, Math.round(log.durationSec / 60));
+  const sets = t('player.log.sets', { count: log.entries.length });
   return (
     <ListRow
       overline={showDate(log.date, 'withYear')}
       title={workout?.title ?? t('player.log.unknownWorkout')}
-      detail={t('progress.history.detail', { minutes, rpe: log.rpe })}
+      detail={t('progress.history.detail', { minutes, sets, rpe: log.rpe })}
       onPress={() => router.push(`/logs/${log.id}`)}
     />
   );

@@ -1,15 +1,17 @@
 import { expect, it } from 'vitest';
 import { weightToKg } from '../../units';
-import { aLog, setsOf } from '../testing/fixtures';
-import { exerciseBests, exerciseTrend, newBestsIn } from './bests';
-import { buildTrainingHistory } from './history';
+import type { Exercise } from '../exercise';
+import { LIBRARY, aLog, required, setsOf } from '../testing/fixtures';
+import { exerciseBests, exerciseTrend, newBestsIn, standingBest } from './bests';
+import { buildTrainingHistory, exercisesByUse } from './history';
 
+const exercise = (id: string): Exercise => required(LIBRARY.byId.get(id));
 const inKilograms = aLog('2027-01-04', setsOf('back-squat', 40, [8]));
 const inPounds = aLog('2027-01-06', setsOf('back-squat', weightToKg(80, 'imperial'), [10]));
 const history = buildTrainingHistory([inPounds, inKilograms]);
 
 it('keeps 40 kg as the best over 80 lb', () => {
-  expect(exerciseBests(history, 'back-squat').heaviest).toMatchObject({
+  expect(exerciseBests(history, exercise('back-squat')).heaviest).toMatchObject({
     weightKg: 40,
     date: '2027-01-04',
   });
@@ -33,16 +35,47 @@ it('makes no best of a first attempt or of a weight that wasn’t lifted', () =>
   expect(newBestsIn(aLog('2027-01-08', setsOf('back-squat', 100, [0])), history)).toEqual([]);
 });
 
-it('charts weight where there is one, and time for a hold', () => {
+it('charts a lift as rising when only its reps rise, and leaves out a lighter week', () => {
+  const logs = [
+    aLog('2027-01-04', setsOf('back-squat', 90, [8])),
+    aLog('2027-01-11', setsOf('back-squat', 90, [10])),
+    aLog('2027-01-18', setsOf('back-squat', 75, [8]), { lighter: true }),
+  ];
+  const { measure, points } = exerciseTrend(buildTrainingHistory(logs), exercise('back-squat'));
+  expect([measure, ...points.map(({ value }) => Math.round(value))]).toEqual([
+    'estimatedMax',
+    114,
+    120,
+  ]);
+});
+
+it('estimates no maximum from weight added to a bodyweight move', () => {
+  const weighted = buildTrainingHistory([aLog('2027-01-04', setsOf('push-up', 10, [8]))]);
+  expect(exerciseBests(weighted, exercise('push-up')).estimatedMaxKg).toBeNull();
+  expect(exerciseTrend(weighted, exercise('push-up')).measure).toBe('weight');
+});
+
+it('charts time for a hold', () => {
   const plank = aLog('2027-01-04', [
     { exerciseId: 'plank', set: 1, reps: 0, weightKg: null, workSec: 45 },
   ]);
-  expect(exerciseTrend(history, 'back-squat')).toMatchObject({
-    measure: 'weight',
-    points: [{ value: 40 }, {}],
-  });
-  expect(exerciseTrend(buildTrainingHistory([plank]), 'plank')).toEqual({
+  expect(exerciseTrend(buildTrainingHistory([plank]), exercise('plank'))).toEqual({
     measure: 'time',
     points: [{ date: '2027-01-04', value: 45 }],
   });
+});
+
+it('lists the most trained lifts first, each with its best and where it began', () => {
+  const pushUps = setsOf('push-up', null, [10]);
+  const trained = buildTrainingHistory([
+    aLog('2027-01-04', [...pushUps, ...setsOf('goblet-squat', 20, [8])]),
+    aLog('2027-01-06', [...pushUps, ...setsOf('back-squat', 60, [8])]),
+    aLog('2027-01-08', [...pushUps, ...setsOf('back-squat', 65, [8])]),
+  ]);
+  expect(exercisesByUse(trained)).toEqual(['back-squat', 'goblet-squat', 'push-up']);
+  expect(standingBest(trained, 'back-squat')).toMatchObject({
+    best: { weightKg: 65, date: '2027-01-08' },
+    first: { weightKg: 60 },
+  });
+  expect(standingBest(trained, 'push-up')?.first).toBeNull();
 });

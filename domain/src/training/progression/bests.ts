@@ -1,5 +1,7 @@
 import { roundTo } from '../../numbers';
 import type { CalendarDate } from '../../primitives';
+import type { Exercise } from '../exercise';
+import { loadKindOf } from '../library';
 import type { LogEntry, SessionLog } from '../records';
 import {
   compareByCompletion,
@@ -20,6 +22,7 @@ export interface ExerciseBests {
   heaviest: DatedSet | null;
   mostReps: DatedSet | null;
   longest: DatedSet | null;
+  /** Null for weight added to a bodyweight move, which is only part of what is lifted. */
   estimatedMaxKg: number | null;
 }
 
@@ -34,6 +37,11 @@ export interface NewBest {
 /** Epley's estimate of the most that could be lifted once. */
 export function estimatedMaxKg(weightKg: number, reps: number): number {
   return reps <= 1 ? weightKg : weightKg * (1 + reps / 30);
+}
+
+/** 0 for a timed set, or one with no weight. */
+function estimateFrom({ weightKg, reps }: LogEntry): number {
+  return reps > 0 ? estimatedMaxKg(weightKg ?? 0, reps) : 0;
 }
 
 const MEASURES: Record<BestMeasure, (set: LogEntry) => number> = {
@@ -68,33 +76,55 @@ function highest(sets: readonly DatedSet[], measure: BestMeasure): DatedSet | nu
   return top > 0 ? bestSetOf(sets.filter((set) => valueOf(set) === top)) : null;
 }
 
-export function exerciseBests(history: TrainingHistory, exerciseId: string): ExerciseBests {
-  const sets = datedSets(exerciseSessions(history, exerciseId));
-  const estimate = sets
-    .filter((set) => set.reps > 0)
-    .reduce((most, set) => Math.max(most, estimatedMaxKg(set.weightKg ?? 0, set.reps)), 0);
+export function exerciseBests(history: TrainingHistory, exercise: Exercise): ExerciseBests {
+  const sets = datedSets(exerciseSessions(history, exercise.id));
+  const estimate = sets.reduce((most, set) => Math.max(most, estimateFrom(set)), 0);
   return {
     heaviest: highest(sets, 'weight'),
     mostReps: highest(sets, 'reps'),
     longest: highest(sets, 'time'),
-    estimatedMaxKg: estimate > 0 ? roundTo(estimate, 1) : null,
+    estimatedMaxKg: estimate > 0 && loadKindOf(exercise) ? estimate : null,
   };
 }
 
-/** One point a session for a chart, oldest first, in the first measure that the logs hold. */
+export type TrendMeasure = BestMeasure | 'estimatedMax';
+
+/** The estimate comes first, since it rises with reps as well as with weight. */
+const TRENDS: [TrendMeasure, (set: LogEntry) => number][] = [
+  ['estimatedMax', estimateFrom],
+  ['weight', (set) => set.weightKg ?? 0],
+  ['reps', MEASURES.reps],
+  ['time', MEASURES.time],
+];
+
+/**
+ * One point a session for a chart, oldest first, in the first measure that the logs hold. Lighter
+ * weeks are left out, as they would read as lost strength.
+ */
 export function exerciseTrend(
   history: TrainingHistory,
-  exerciseId: string,
-): { measure: BestMeasure; points: { date: CalendarDate; value: number }[] } {
-  const sessions = exerciseSessions(history, exerciseId);
-  const trends = MEASURES_IN_ORDER.map((measure) => {
-    const valueOf = measure === 'weight' ? (set: LogEntry) => set.weightKg ?? 0 : MEASURES[measure];
+  exercise: Exercise,
+): { measure: TrendMeasure; points: { date: CalendarDate; value: number }[] } {
+  const sessions = exerciseSessions(history, exercise.id).filter(({ lighter }) => !lighter);
+  for (const [measure, valueOf] of TRENDS) {
+    if (measure === 'estimatedMax' && !loadKindOf(exercise)) continue;
     const points = sessions
       .map(({ date, sets }) => ({ date, value: Math.max(...sets.map(valueOf)) }))
       .filter(({ value }) => value > 0);
-    return { measure, points };
-  });
-  return trends.find(({ points }) => points.length > 0) ?? { measure: 'reps', points: [] };
+    if (points.length > 0) return { measure, points };
+  }
+  return { measure: 'reps', points: [] };
+}
+
+/** The best set on record, and the best of the first session once that has been beaten. */
+export function standingBest(
+  history: TrainingHistory,
+  exerciseId: string,
+): { best: DatedSet; first: LogEntry | null } | null {
+  const sessions = exerciseSessions(history, exerciseId);
+  const best = bestSetOf(datedSets(sessions));
+  const first = bestSetOf(sessions[0]?.sets ?? []);
+  return best && first && { best, first: winningMeasure(best, first) ? first : null };
 }
 
 /** What a log, saved or not, does better than every earlier one. A first attempt is no best. */

@@ -66,7 +66,8 @@ export function nextLoadedAttempt(attempts: Attempts, range: RepRange, rack: Rac
   }
   const repeat = repeatAdvice(attempts, range);
   if (repeat) return { ...repeat, weightKg };
-  const step = latest.rpe <= COMFORTABLE_RPE ? 2 : 1;
+  // RPE is for the whole session, so it says little about a lift that only just stopped missing.
+  const step = latest.rpe <= COMFORTABLE_RPE && !attempts[1]?.missed ? 2 : 1;
   if (fewestReps < top)
     return { reason: 'addReps', weightKg, reps: moreReps(latest, step, bottom, top) };
 

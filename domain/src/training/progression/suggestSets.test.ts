@@ -96,6 +96,12 @@ describe('a lift with a weight', () => {
     expect(lineAfter([miss, miss, [squats(55, 8, 8, 7)]])).toBe('repeatAfterMiss 55 x 8,8,8');
   });
 
+  it('adds two reps after a comfortable session, but one if the session before was a miss', () => {
+    const comfortable: Session = [squats(60, 8, 8, 8), { rpe: 7 }];
+    expect(lineAfter([comfortable])).toBe('addReps 60 x 10,10,10');
+    expect(lineAfter([[squats(60, 8, 8, 6)], comfortable])).toBe('addReps 60 x 9,9,9');
+  });
+
   it('lowers at once when no set came near the range', () => {
     expect(lineAfter([[squats(125, 4, 3, 3)]])).toBe('tooHeavy 107.5 x 8,8,8');
     expect(lineAfter([[squats(125, 8, 8, 3)]])).toBe('repeatAfterMiss 125 x 8,8,8');

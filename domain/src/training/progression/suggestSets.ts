@@ -6,7 +6,6 @@ import { loadKindOf, type ExerciseLibrary } from '../library';
 import { MAX_REPS } from '../workout';
 import type { Advice, RepRange, SetTarget, SuggestionReason } from './advice';
 import { recentAttempts, type Attempt } from './attempts';
-import { rampUpTo } from './barbell';
 import { bestSetOf, estimatedMaxKg } from './bests';
 import { exerciseSessions, type ExerciseSession, type TrainingHistory } from './history';
 import { inOwnUnits, nearestLoad, type Rack } from './loadSteps';
@@ -24,7 +23,6 @@ export interface BlockSuggestion {
   /** One for each set of the block. */
   sets: SetTarget[];
   reason: SuggestionReason;
-  rampUp: SetTarget[];
   /** The weights on offer, for a stepper; null when the block logs no weight. */
   rack: Rack | null;
   lastTime: ExerciseSession | null;
@@ -146,7 +144,7 @@ export function suggestSets(
     reps: Math.min(MAX_REPS, reps[index] ?? reps.at(-1) ?? 0),
     weightKg,
   }));
-  return { sets, reason, rampUp: rampUpTo(weightKg, rack), rack, lastTime };
+  return { sets, reason, rack, lastTime };
 }
 
 /** One suggestion for each block, in the same order. */

@@ -2,12 +2,16 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  type BestMeasure,
+  type Exercise,
   type ExerciseBests,
   exerciseBests,
   exerciseSessions,
   exerciseTrend,
+  loadKindOf,
+  type TrendMeasure,
   type UnitSystem,
+  weightFromKg,
+  weightToKg,
 } from '#domain';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -18,38 +22,41 @@ import { useProfile } from '@/hooks/useProfile';
 import { useTrainingHistory } from '@/hooks/useTraining';
 import { t as translate } from '@/i18n';
 import { showDate, showNumber, showWeight } from '@/i18n/format';
-import { showSets } from '../../player/setWording';
+import { showSet, showSets } from '../../player/setWording';
 import { type Stat, StatRow } from '../StatRow';
 import { showSeconds } from '../wording';
 
 const FIRST_SESSIONS = 5;
 const MORE_SESSIONS = 20;
 
-function showMeasure(measure: BestMeasure, value: number, units: UnitSystem): string {
+function showMeasure(measure: TrendMeasure, value: number, units: UnitSystem): string {
+  if (measure === 'estimatedMax') {
+    // An estimate deserves no decimals.
+    return showWeight(weightToKg(Math.round(weightFromKg(value, units)), units), units);
+  }
   if (measure === 'weight') return showWeight(value, units);
   return measure === 'time' ? showSeconds(value) : showNumber(value);
 }
 
 function statsOf(bests: ExerciseBests, units: UnitSystem): Stat[] {
+  const { heaviest, estimatedMaxKg: max, mostReps, longest } = bests;
   const figures = [
-    ['heaviest', 'weight', bests.heaviest?.weightKg],
-    ['mostReps', 'reps', bests.mostReps?.reps],
-    ['longest', 'time', bests.longest?.workSec],
-    ['estimatedMax', 'weight', bests.estimatedMaxKg],
+    ['heaviest', heaviest && showSet(heaviest, units)],
+    ['estimatedMax', max && showMeasure('estimatedMax', max, units)],
+    ['mostReps', !max && mostReps && showNumber(mostReps.reps)],
+    ['longest', longest && showSeconds(longest.workSec ?? 0)],
   ] as const;
-  return figures.flatMap(([name, measure, value]) =>
-    value
-      ? { label: translate(`train.exercise.${name}`), value: showMeasure(measure, value, units) }
-      : [],
+  return figures.flatMap(([name, value]) =>
+    value ? { label: translate(`train.exercise.${name}`), value } : [],
   );
 }
 
-export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactElement {
+export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation();
   const { units } = useProfile();
   const history = useTrainingHistory();
   const [shown, setShown] = useState(FIRST_SESSIONS);
-  const sessions = exerciseSessions(history, exerciseId);
+  const sessions = exerciseSessions(history, exercise.id);
   if (sessions.length === 0) {
     return (
       <Card>
@@ -58,11 +65,16 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactEl
     );
   }
 
-  const { measure, points } = exerciseTrend(history, exerciseId);
+  const { measure, points } = exerciseTrend(history, exercise);
   const chartTitle = t(`train.exercise.trend.${measure}`);
   return (
     <>
-      <StatRow stats={statsOf(exerciseBests(history, exerciseId), units)} />
+      <StatRow stats={statsOf(exerciseBests(history, exercise), units)} />
+      {loadKindOf(exercise) === 'dumbbells' && (
+        <Text variant="small" tone="soft">
+          {t('train.exercise.perDumbbell')}
+        </Text>
+      )}
       {points.length > 1 && (
         <Card>
           <Text variant="label" tone="soft">
@@ -79,10 +91,14 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactEl
         {sessions
           .slice(-shown)
           .reverse()
-          .map(({ logId, date, sets }) => (
+          .map(({ logId, date, sets, lighter }) => (
             <ListRow
               key={logId}
-              overline={showDate(date, 'withYear')}
+              overline={
+                lighter
+                  ? t('train.exercise.lighter', { date: showDate(date, 'withYear') })
+                  : showDate(date, 'withYear')
+              }
               title={showSets(sets, units)}
               onPress={() => router.push(`/logs/${logId}`)}
             />

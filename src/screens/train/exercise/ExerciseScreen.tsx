@@ -2,14 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Exercise } from '#domain';
+import { type Exercise, exerciseSessions } from '#domain';
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Tag } from '@/components/Tag';
-import { useExerciseLibrary } from '@/hooks/useTraining';
+import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { DemoVideo } from '../../player/DemoVideo';
 import { FormTips } from '../../player/FormTips';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
@@ -49,8 +49,15 @@ export function ExerciseScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const exercise = useExerciseLibrary().byId.get(id);
+  const isTrained = exerciseSessions(useTrainingHistory(), id).length > 0;
   if (!exercise) return <NotFoundScreen />;
   if (exercise.locked) return <LockedScreen />;
+
+  const history = (
+    <Section title={t('train.exercise.history')}>
+      <ExerciseHistory exercise={exercise} />
+    </Section>
+  );
 
   return (
     <Screen backTo="/train" overline={t(`words.pattern.${exercise.pattern}`)} title={exercise.name}>
@@ -61,6 +68,7 @@ export function ExerciseScreen(): ReactElement {
         {exercise.perSide && <Tag label={t('train.exercise.perSide')} />}
         {exercise.highImpact && <Tag tone="warning" label={t('train.exercise.highImpact')} />}
       </Row>
+      {isTrained && <AfterFirstPaint>{history}</AfterFirstPaint>}
       <CoachNote note={exercise.cue} />
       <Section title={t('train.exercise.tips')}>
         <FormTips tips={exercise.formTips} />
@@ -71,9 +79,7 @@ export function ExerciseScreen(): ReactElement {
             <BodyMap worked={exercise} />
           </Section>
         )}
-        <Section title={t('train.exercise.history')}>
-          <ExerciseHistory exerciseId={exercise.id} />
-        </Section>
+        {!isTrained && history}
         <Variations exercise={exercise} />
       </AfterFirstPaint>
     </Screen>

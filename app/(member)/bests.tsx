@@ -1,0 +1,1 @@
+export { PersonalBestsScreen as default } from '@/screens/progress/historyScreens';

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { standingBest } from '#domain';
+import { ListRow } from '@/components/ListRow';
+import { Picture } from '@/components/Picture';
+import { Text } from '@/components/Text';
+import { useProfile } from '@/hooks/useProfile';
+import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
+import { showDate } from '@/i18n/format';
+import { pictureUrl } from '@/services/api/mediaUrl';
+import { showSet } from '../player/setWording';
+import { openExercise } from '../train/links';
+
+export function BestRow({ exerciseId }: { exerciseId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const exercise = useExerciseLibrary().byId.get(exerciseId);
+  const standing = standingBest(useTrainingHistory(), exerciseId);
+  if (!standing) return null;
+  const { best, first } = standing;
+  const date = showDate(best.date, 'withYear');
+  return (
+    <ListRow
+      title={exercise?.name ?? t('player.log.unknownExercise')}
+      leading={<Picture size={56} source={pictureUrl(exercise?.posterKey ?? null, 'small')} />}
+      onPress={exercise && (() => openExercise(exercise))}
+    >
+      <Text variant="section" tone="action">
+        {showSet(best, units)}
+      </Text>
+      <Text variant="small" tone="soft">
+        {first ? t('progress.bests.gain', { date, first: showSet(first, units) }) : date}
+      </Text>
+    </ListRow>
+  );
+}
