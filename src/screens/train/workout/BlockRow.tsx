@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { BlockSuggestion, Exercise, FittedBlock, SuggestionReason } from '#domain';
+import type { BlockSuggestion, Exercise, FittedBlock, SuggestionReason, UnitSystem } from '#domain';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -37,18 +37,20 @@ interface Props {
   onUndoSwap: () => void;
 }
 
+function showWhy({ reason, lastTime }: BlockSuggestion, units: UnitSystem): string | null {
+  if (reason !== 'addReps') return GENERAL_REASONS.includes(reason) ? null : showReason(reason);
+  // The aim already says "a little more", so this gives the figures to beat.
+  if (!lastTime || lastTime.lighter) return null;
+  return t('player.lastTime', { sets: showSets(lastTime.sets, units) });
+}
+
 function Suggestion({ suggestion }: { suggestion: BlockSuggestion }): ReactElement {
   const { units } = useProfile();
-  const { sets, reason, lastTime } = suggestion;
+  const { sets, lastTime } = suggestion;
   const counted = sets.filter(({ reps }) => reps > 0);
   const isPersonal = counted.length > 0 && (lastTime !== null || counted[0]?.weightKg !== null);
   const isLevel = counted.every(({ reps }) => reps === counted[0]?.reps);
-  const explained = GENERAL_REASONS.includes(reason) ? null : showReason(reason);
-  // The aim already says "a little more", so the figures to beat say more than the reason would.
-  const why =
-    reason === 'addReps' && lastTime && !lastTime.lighter
-      ? t('player.lastTime', { sets: showSets(lastTime.sets, units) })
-      : explained;
+  const why = showWhy(suggestion, units);
   return (
     <>
       {isPersonal && (
