@@ -194,6 +194,17 @@ describe('staff content', () => {
     expect(await findItem(await server.signIn(), 'workouts', firstId)).toHaveProperty('blocks');
   });
 
+  it('keeps the rest days of a published plan, from which streaks are counted', async () => {
+    const plan = mustExist(starter.plans[1]);
+    const workoutId = mustExist(plan.days[0]?.workoutId ?? undefined);
+    const days = plan.days.map((day) =>
+      day.week === 1 && day.day === 2 ? { ...day, isRest: false, workoutId } : day,
+    );
+    expect((await publish('plans', { ...plan, days })).error?.message).toContain('its rest days');
+    expect(await findItem(await server.coach(), 'plans', plan.id)).toEqual(plan);
+    expect((await publish('plans', { ...plan, title: 'Renamed' })).status).toBe(200);
+  });
+
   it('leaves a withdrawn open recipe readable in preview, and opens another', async () => {
     const [member, coach] = [await server.signIn(), await server.coach()];
     await coach.post('/staff/content/recipes/classic-porridge/withdraw');

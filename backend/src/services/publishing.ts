@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import {
+  changesSchedule,
   mealPublishProblems,
   mediaKindOf,
   PUBLISHED_PLAN_COUNT,
@@ -36,6 +37,15 @@ function contentProblems<Kind extends ContentKind>(
   live: ContentLists,
 ): string[] {
   return CHECKS[kind](item, live);
+}
+
+/** A replaced plan is held to this too, since members may still be following it. */
+function scheduleProblems(item: ContentItem, earlier: ContentItem | null): string[] {
+  return earlier && 'days' in earlier && 'days' in item && changesSchedule(earlier, item)
+    ? [
+        'A published plan keeps its rest days and its length, because members’ places and streaks are counted from them. Duplicate it, and publish the copy in its place.',
+      ]
+    : [];
 }
 
 function mediaOf(item: ContentItem | null): Partial<Record<MediaKind, string | null>> {
@@ -109,6 +119,7 @@ export function publishItem(
 
     const problems = [
       ...contentProblems(kind, item, withoutWithdrawn(await readPublished(transaction))),
+      ...scheduleProblems(item, entry.published),
       ...(await mediaProblems(transaction, item, entry.published)),
     ];
     if (problems.length > 0) throw new ApiError(422, 'notPublishable', problems.join('\n'));

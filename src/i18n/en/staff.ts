@@ -135,8 +135,6 @@ export const staff = {
       'This changes this week’s meals. Members who have made their list keep what they had.',
     anotherWeek:
       'This week’s meals become “{{title}}”. Members who have made their list keep what they had.',
-    schedule:
-      'Its rest days or its length have changed. Members who are past that point can lose their streak or be moved to another day. To leave them as they are, cancel, duplicate the plan and publish the copy in its place.',
     withdrawn: {
       recipes: 'Members get another dish, unless they have shopped for it or chose it themselves.',
       foods: 'It leaves the ingredient search. Recipes that have it stay as they are.',

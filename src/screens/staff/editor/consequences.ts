@@ -1,6 +1,5 @@
 import {
   type CalendarDate,
-  changesSchedule,
   changesShopping,
   type CoachWeek,
   type ContentByKind,
@@ -68,8 +67,6 @@ const ON_PUBLISHING: {
       ? [...whoMayEat(before, after), t('staff.effects.shopping')]
       : [],
   'meal-plans': (_before, after, situation) => thisWeek(after.id, after, situation),
-  plans: (before, after) =>
-    before && changesSchedule(before, after) ? [t('staff.effects.schedule')] : [],
 };
 
 /** What publishing would do to things that members already have. Empty if it upsets nothing. */
