@@ -4,9 +4,11 @@ import {
   DIET_CLASSES,
   DIET_PREFS,
   fittedWeekSchema,
+  fitWeek,
   relinkLeftovers,
   sumOf,
   WEEK_DAYS,
+  weekShortfalls,
 } from '#domain';
 import { loadCoachWeeks, loadFoods, loadRecipes } from '#content/meals';
 import {
@@ -109,3 +111,26 @@ describe('fitting over 1,072 profiles', () => {
     expect(ratesBelow(0.95, hardest)).toEqual([]);
   });
 });
+
+it.each([2, 3, 4, 5])(
+  'starts every week on day %d with no earlier leftovers and no shortfall',
+  (day) => {
+    const members = [
+      { dietPref: 'none', targets: null },
+      { dietPref: 'none', targets: { kcal: 2100, proteinG: 130 } },
+      { dietPref: 'vegan', targets: { kcal: 1600, proteinG: 115 } },
+    ] as const;
+    const tastes = { allergens: [], dislikedFoodIds: [], householdSize: 5, fitToGoal: true };
+    const faults = members.flatMap((member) =>
+      library.coachWeeks.flatMap((week) => {
+        const { slots } = fitWeek(week, { ...member, ...tastes }, library, day);
+        const neverCooked = slots.filter(
+          (slot) => slot.day >= day && (slot.leftoverOf?.day ?? day) < day,
+        );
+        const found = [...neverCooked, ...weekShortfalls(slots, member.targets, library)];
+        return found.map((fault) => `${week.id}, ${member.dietPref}: ${JSON.stringify(fault)}`);
+      }),
+    );
+    expect(faults).toEqual([]);
+  },
+);

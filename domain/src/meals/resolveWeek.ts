@@ -3,7 +3,7 @@ import type { CalendarDate } from '../primitives';
 import type { WithId } from '../sync/records';
 import { fittingTargets, recipeConflict, type Eater, type RecipeConflict } from './eater';
 import { fittingDigest, fitWeek, recheckFittedWeek } from './fit/fitWeek';
-import { cookedFrom, placeOf, relinkLeftovers } from './leftovers';
+import { placeOf, relinkLeftovers } from './leftovers';
 import { coachWeekFor, type MealLibrary } from './library';
 import type { MealSlot, SlotPlace } from './mealPlan';
 import type { CustomMealPlan, FittedWeek, MealWeekChoice, SlotChange } from './records';
@@ -95,11 +95,10 @@ export function resolveCoachWeek(date: CalendarDate, state: MealState): Resolved
   const held = state.fittedWeeks.find(({ id }) => id === weekStart);
   const fit = held
     ? recheckFittedWeek(held, eater, library, dayWithin(weekStart, state.today))
-    : current && fitWeek(current, eater, library);
+    : current && fitWeek(current, eater, library, dayWithin(weekStart, state.joinedOn));
   if (!fit) return judged(weekStart, NO_PLAN, state);
 
-  const { coachWeekId, changes, fittedTo } = fit;
-  const slots = cookedFrom(dayWithin(weekStart, state.joinedOn), fit.slots, library);
+  const { coachWeekId, slots, changes, fittedTo } = fit;
   const source = library.coachWeeks.find(({ id }) => id === coachWeekId);
   const facts: WeekFacts = {
     kind: 'published',

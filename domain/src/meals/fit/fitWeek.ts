@@ -14,6 +14,7 @@ import type { FittedWeek, SlotChange, SwapReason } from '../records';
 import { digestOf } from './digest';
 import { dishOf, kitchenFor } from './dishes';
 import { fitDishes } from './fitDishes';
+import { startMidweek } from './startMidweek';
 
 function reasonToReplace(recipeId: string, eater: Eater, library: MealLibrary): SwapReason | null {
   const recipe = library.recipes.get(recipeId);
@@ -61,7 +62,12 @@ export function fittingDigest(week: CoachWeek, eater: Eater): string {
  * The coach's week for one member: recipes that don't suit are replaced, as few others as meet the
  * targets are swapped, and the member's own plates are sized. The same input gives the same week.
  */
-export function fitWeek(week: CoachWeek, eater: Eater, library: MealLibrary): FittedWeek {
+export function fitWeek(
+  week: CoachWeek,
+  eater: Eater,
+  library: MealLibrary,
+  firstDay = 1,
+): FittedWeek {
   const planned = forHousehold(week.slots, eater, library);
   const kitchen = kitchenFor(eater, library, week.id);
   const whenSuited = fittingTargets(eater) ? 'prefer' : 'keep';
@@ -69,12 +75,14 @@ export function fitWeek(week: CoachWeek, eater: Eater, library: MealLibrary): Fi
     dishOf(slots, reasonToReplace(recipeId, eater, library) ? 'replace' : whenSuited, kitchen),
   );
   const { slots, purposes } = fitDishes({ dishes, pinned: [], planned }, kitchen);
+  const started = startMidweek(slots, firstDay, kitchen);
   const changes = changesBetween(
     planned,
-    slots,
-    (recipeId) => reasonToReplace(recipeId, eater, library) ?? purposes.get(recipeId),
+    started,
+    (recipeId) =>
+      reasonToReplace(recipeId, eater, library) ?? purposes.get(recipeId) ?? 'practical',
   );
-  return { coachWeekId: week.id, slots, changes, fittedTo: fittingDigest(week, eater) };
+  return { coachWeekId: week.id, slots: started, changes, fittedTo: fittingDigest(week, eater) };
 }
 
 /** A later change at the same place takes over, and still tells what the coach had planned. */
