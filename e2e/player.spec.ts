@@ -72,7 +72,7 @@ test('one tap logs a set as suggested on a small phone, and a new best is called
 
   await saveWorkout(page);
   await page.getByRole('tab', { name: 'Progress' }).click();
-  await button(screenOf(page), /20 kg × 10 .* up from 20 kg × 8/).click();
+  await button(screenOf(page), /20 kg × 10 Up from 20 kg × 8/).click();
   await expect(screenOf(page).getByText('27 kg', { exact: true }).first()).toBeVisible();
 });
 

@@ -60,7 +60,7 @@ export const progress = {
   },
   bests: {
     title: 'Personal bests',
-    gain: '{{date}} · up from {{first}}',
+    gain: 'Up from {{first}}',
   },
   history: {
     title: 'Workout history',

@@ -29,7 +29,7 @@ export function BestRow({ exerciseId }: { exerciseId: string }): ReactElement | 
         {showSet(best, units)}
       </Text>
       <Text variant="small" tone="soft">
-        {first ? t('progress.bests.gain', { date, first: showSet(first, units) }) : date}
+        {first ? t('progress.bests.gain', { first: showSet(first, units) }) : date}
       </Text>
     </ListRow>
   );

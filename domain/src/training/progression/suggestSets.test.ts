@@ -134,6 +134,11 @@ describe('a lift with a weight', () => {
     expect(lineAfter(sessions, { lighter: true })).toBe('lighterWeek 85 x 8,8,8');
   });
 
+  it('recalls the last full session, not a lighter week’s', () => {
+    const { lastTime } = suggestAfter([[squats(100, 9)], [squats(85, 8), { lighter: true }]]);
+    expect(lastTime?.sets).toMatchObject([{ weightKg: 100 }]);
+  });
+
   it('works out a weight for a new rep range', () => {
     const { reason, sets } = suggestAfter([[squats(80, 10, 10)]], {
       block: { reps: 4, repsMax: 6 },

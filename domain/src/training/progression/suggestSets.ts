@@ -25,6 +25,7 @@ export interface BlockSuggestion {
   reason: SuggestionReason;
   /** The weights on offer, for a stepper; null when the block logs no weight. */
   rack: Rack | null;
+  /** The session to beat, which is not a lighter week's if there is any other. */
   lastTime: ExerciseSession | null;
 }
 
@@ -133,9 +134,8 @@ export function suggestSets(
   const exercise = inputs.library.byId.get(block.exerciseId);
   const kind = isMain && exercise ? loadKindOf(exercise) : null;
   const rack = kind && { kind, units: inputs.units };
-  const lastTime = isMain
-    ? (exerciseSessions(inputs.history, block.exerciseId).at(-1) ?? null)
-    : null;
+  const sessions = isMain ? exerciseSessions(inputs.history, block.exerciseId) : [];
+  const lastTime = sessions.findLast(({ lighter }) => !lighter) ?? sessions.at(-1) ?? null;
   const { reason, weightKg, reps } =
     isMain && block.reps !== null
       ? countedAdvice(block, { bottom: block.reps, top: block.repsMax ?? block.reps }, rack, inputs)

@@ -29,12 +29,13 @@ import { showSeconds } from '../wording';
 const FIRST_SESSIONS = 5;
 const MORE_SESSIONS = 20;
 
+/** An estimate deserves no decimals in the member's unit. */
+function wholeWeight(kg: number, units: UnitSystem): number {
+  return weightToKg(Math.round(weightFromKg(kg, units)), units);
+}
+
 function showMeasure(measure: TrendMeasure, value: number, units: UnitSystem): string {
-  if (measure === 'estimatedMax') {
-    // An estimate deserves no decimals.
-    return showWeight(weightToKg(Math.round(weightFromKg(value, units)), units), units);
-  }
-  if (measure === 'weight') return showWeight(value, units);
+  if (measure === 'weight' || measure === 'estimatedMax') return showWeight(value, units);
   return measure === 'time' ? showSeconds(value) : showNumber(value);
 }
 
@@ -42,7 +43,7 @@ function statsOf(bests: ExerciseBests, units: UnitSystem): Stat[] {
   const { heaviest, estimatedMaxKg: max, mostReps, longest } = bests;
   const figures = [
     ['heaviest', heaviest && showSet(heaviest, units)],
-    ['estimatedMax', max && showMeasure('estimatedMax', max, units)],
+    ['estimatedMax', max && showWeight(wholeWeight(max, units), units)],
     ['mostReps', !max && mostReps && showNumber(mostReps.reps)],
     ['longest', longest && showSeconds(longest.workSec ?? 0)],
   ] as const;
@@ -66,6 +67,10 @@ export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactElem
   }
 
   const { measure, points } = exerciseTrend(history, exercise);
+  const charted =
+    measure === 'estimatedMax'
+      ? points.map(({ date, value }) => ({ date, value: wholeWeight(value, units) }))
+      : points;
   const chartTitle = t(`train.exercise.trend.${measure}`);
   return (
     <>
@@ -81,7 +86,7 @@ export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactElem
             {chartTitle}
           </Text>
           <LineChart
-            points={points}
+            points={charted}
             label={chartTitle}
             show={(value) => showMeasure(measure, value, units)}
           />
