@@ -5,6 +5,7 @@ import {
   DIET_PREFS,
   fittedWeekSchema,
   fitWeek,
+  isMadeAhead,
   relinkLeftovers,
   sumOf,
   WEEK_DAYS,
@@ -113,7 +114,7 @@ describe('fitting over 1,072 profiles', () => {
 });
 
 it.each([2, 3, 4, 5])(
-  'starts every week on day %d with no earlier leftovers and no shortfall',
+  'starts every week on day %d with nothing made earlier and no shortfall',
   (day) => {
     const members = [
       { dietPref: 'none', targets: null },
@@ -127,7 +128,14 @@ it.each([2, 3, 4, 5])(
         const neverCooked = slots.filter(
           (slot) => slot.day >= day && (slot.leftoverOf?.day ?? day) < day,
         );
-        const found = [...neverCooked, ...weekShortfalls(slots, member.targets, library)];
+        const neverStarted = slots.filter(
+          (slot) => slot.day === day && isMadeAhead(slot, library.recipes.get(slot.recipeId)),
+        );
+        const found = [
+          ...neverCooked,
+          ...neverStarted,
+          ...weekShortfalls(slots, member.targets, library),
+        ];
         return found.map((fault) => `${week.id}, ${member.dietPref}: ${JSON.stringify(fault)}`);
       }),
     );

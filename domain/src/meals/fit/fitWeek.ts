@@ -75,7 +75,7 @@ export function fitWeek(
     dishOf(slots, reasonToReplace(recipeId, eater, library) ? 'replace' : whenSuited, kitchen),
   );
   const { slots, purposes } = fitDishes({ dishes, pinned: [], planned }, kitchen);
-  const started = startMidweek(slots, firstDay, kitchen);
+  const started = startMidweek({ planned: slots, firstDay }, kitchen);
   const changes = changesBetween(
     planned,
     started,
