@@ -19,6 +19,8 @@ export type RecordEdit = {
 interface RecordsState {
   tables: Tables;
   hasPulled: boolean;
+  /** False for a moment after a launch, when the shopping tables may lack stored records. */
+  isLoaded: boolean;
   unsent: number;
   refused: QueuedChange[];
   /** Unsent saves that could not be read back from the device. */
@@ -42,6 +44,7 @@ function readTables(types: Iterable<string>): Tables {
 export const useRecordsStore = create<RecordsState>(() => ({
   tables: readTables(Object.keys(recordSchemas)),
   hasPulled: false,
+  isLoaded: false,
   unsent: 0,
   refused: [],
   damaged: 0,
@@ -51,12 +54,13 @@ export const useRecordsStore = create<RecordsState>(() => ({
 
 function publish(types: Iterable<string> = []): void {
   if (!replica) return;
-  const { hasPulled, isCopyStored, outbox } = replica;
+  const { hasPulled, isLoaded, isCopyStored, outbox } = replica;
   const queued = outbox.all();
   const refused = queued.filter((change) => change.refusal);
   useRecordsStore.setState((state) => ({
     tables: { ...state.tables, ...readTables(types) },
     hasPulled,
+    isLoaded,
     isCopyStored,
     unsent: queued.length - refused.length,
     refused: refused.length === 0 && state.refused.length === 0 ? state.refused : refused,
@@ -73,6 +77,11 @@ export async function openRecords(folders: AccountFolders): Promise<void> {
     onChange: publish,
   });
   publish(Object.keys(recordSchemas));
+}
+
+/** Shopping records are read after the first screen, so whatever needs them waits for this. */
+export async function loadShoppingRecords(): Promise<void> {
+  await replica?.loadRest();
 }
 
 export function closeRecords(): void {

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { ApiError } from '@/services/api/apiError';
 import { watchConnection } from '@/services/connection';
+import { whenIdle } from '@/services/idle';
 import { watchOtherTabs } from '@/services/storage/otherTabs';
 import { refreshCatalogue, useCatalogueStore } from './catalogue';
 import { tickClock } from './clock';
@@ -95,8 +96,12 @@ export function startSyncLoop(): () => void {
     void (state === 'active' ? refreshEverything() : syncNow());
   });
 
-  void refreshEverything();
+  // A device with something to show draws it first.
+  const { hasPulled } = useRecordsStore.getState();
+  const callOffRefresh = hasPulled ? whenIdle(() => void refreshEverything()) : null;
+  if (!hasPulled) void refreshEverything();
   return () => {
+    callOffRefresh?.();
     clearInterval(timer);
     clearTimeout(afterSave);
     stopFollowingSaves();

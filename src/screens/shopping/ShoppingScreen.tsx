@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildChecklist, type ChecklistRow, weekStartOf } from '#domain';
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
@@ -11,8 +11,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
 import { useProfile, useToday } from '@/hooks/useProfile';
 import { useRecords, useRecordTable } from '@/hooks/useRecords';
+import { loadShoppingRecords, useRecordsStore } from '@/stores/records';
 import { openPlanner } from '../eat/links';
 import { useDateParam } from '../eat/useDateParam';
 import { SyncNotice } from '../shell/SyncNotice';
@@ -31,7 +33,7 @@ import { useMakeList } from './useMakeList';
 import { listOfWeek } from './weekList';
 import { listAsText, sectionsOf, showRange } from './wording';
 
-export function ShoppingScreen(): ReactElement {
+function WeeksList(): ReactElement {
   const { t } = useTranslation();
   const { units } = useProfile();
   const week = weekStartOf(useDateParam('week'));
@@ -131,6 +133,18 @@ export function ShoppingScreen(): ReactElement {
       {sheet === 'newItem' && <ItemSheet row={null} onClose={closeSheet} />}
       {openRow?.manual && <ItemSheet row={openRow} onClose={closeRow} />}
       {openRow?.manual === false && <UsesSheet row={openRow} onClose={closeRow} />}
+    </Screen>
+  );
+}
+
+export function ShoppingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isLoaded = useRecordsStore((state) => state.isLoaded);
+  useEffect(() => void loadShoppingRecords(), []);
+  if (isLoaded) return <WeeksList />;
+  return (
+    <Screen title={t('shopping.title')} backTo="/eat">
+      <Skeleton />
     </Screen>
   );
 }

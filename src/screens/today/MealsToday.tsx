@@ -2,18 +2,23 @@ import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, dayTotals, MEALS, weekdayOf } from '#domain';
+import { addDays, type CalendarDate, dayTotals, MEALS, weekdayOf } from '#domain';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { MacroColumns } from '@/components/MacroColumns';
 import { Section } from '@/components/Section';
 import { mealWeekOf, useMealState, useNutritionTargets } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
-import { recordsOf } from '@/stores/records';
+import { loadShoppingRecords, recordsOf } from '@/stores/records';
 import { DishRow, PlannedDishRow } from '../eat/DishRow';
 import { openPlanner, openRecipe, openShoppingList } from '../eat/links';
 import { plannedMealAt } from '../eat/plannedMeal';
 import { weekToShop } from '../shopping/weekList';
+
+async function openListToShop(today: CalendarDate): Promise<void> {
+  await loadShoppingRecords();
+  openShoppingList(weekToShop(recordsOf('shoppingList').all(), today));
+}
 
 export function MealsToday(): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +67,7 @@ export function MealsToday(): ReactElement {
           compact
           glyph={ShoppingBasket}
           label={t('eat.shoppingList')}
-          onPress={() => openShoppingList(weekToShop(recordsOf('shoppingList').all(), today))}
+          onPress={() => void openListToShop(today)}
         />
       </Card>
     </Section>

@@ -37,9 +37,13 @@ export class Folder {
   }
 
   /** In name order. An unreadable value is listed as undefined. */
-  async readAll<Value>(): Promise<[name: string, value: Value | undefined][]> {
+  async readAll<Value>(
+    isWanted: (name: string) => boolean = () => true,
+  ): Promise<[name: string, value: Value | undefined][]> {
     const texts = await Promise.all(
-      (await this.names()).map(async (name) => ({ name, text: await this.textOf(name) })),
+      (await this.names())
+        .filter(isWanted)
+        .map(async (name) => ({ name, text: await this.textOf(name) })),
     );
     // A value that another tab removed meanwhile is gone, not damaged.
     return texts.filter(({ text }) => text !== null).map(({ name, text }) => [name, decode(text)]);

@@ -1,4 +1,4 @@
-import type { Change } from '#domain';
+import { type Change, shoppingRecordSchemas } from '#domain';
 import type { Folder } from '../storage/folder';
 import { ChangeSet, isChange } from './changeSet';
 
@@ -11,6 +11,17 @@ interface Segment {
 }
 
 const MAX_SEGMENTS = 40;
+/** Starts the name of a segment that a launch can do without. It sorts before the others. */
+const LATE = '0-late-';
+
+/** Shopping is most of what a member piles up, and the first screen shows none of it. */
+export function isReadLate({ type }: Pick<Change, 'type'>): boolean {
+  return type in shoppingRecordSchemas;
+}
+
+function isEarlySegment(name: string): boolean {
+  return !name.startsWith(LATE);
+}
 
 function isReadable(segment: Segment | undefined): segment is Segment {
   return (
@@ -34,23 +45,35 @@ export class Archive {
   isStored = true;
   private unstored = new ChangeSet();
   private readonly segmentNames = new Set<string>();
+  private isDamaged = false;
+  private expectedCount = 0;
 
   constructor(
     private readonly folder: Folder,
     private readonly device: string,
   ) {}
 
-  async load(): Promise<void> {
-    const stored = await this.folder.readAll<Segment>();
-    for (const [name] of stored) this.segmentNames.add(name);
-    const segments = stored.map(([, segment]) => segment).filter(isReadable);
-    for (const { changes } of segments) for (const change of changes) this.records.add(change);
+  /** Reads all but the late segments, and resolves to whether the rest can wait. */
+  async loadEarly(): Promise<boolean> {
+    const segments = await this.takeIn(isEarlySegment);
     const { cursor, clockOffset = 0, recordCount = 0 } = segments.at(-1) ?? {};
     this.clockOffset = clockOffset;
-    const isWhole = segments.length === stored.length && this.records.size >= recordCount;
-    // The server still has whatever was lost, so with no cursor the next pull brings it back.
-    if (isWhole) this.cursor = cursor;
-    else await this.compact();
+    this.expectedCount = recordCount;
+    this.cursor = cursor;
+    return !this.isDamaged && !(await this.folder.names()).every(isEarlySegment);
+  }
+
+  /** Returns what it read. Call it, then `mend`, before anything is appended. */
+  async loadRest(): Promise<Change[]> {
+    const segments = await this.takeIn((name) => !this.segmentNames.has(name));
+    return segments.flatMap(({ changes }) => changes);
+  }
+
+  /** The server still has whatever was lost, so with no cursor the next pull brings it back. */
+  async mend(): Promise<void> {
+    if (!this.isDamaged && this.records.size >= this.expectedCount) return;
+    this.cursor = undefined;
+    await this.compact();
   }
 
   /** Takes in the segments that other tabs have written, and returns what was news. */
@@ -80,19 +103,35 @@ export class Archive {
     this.isStored = await this.writeSegment(this.unstored.all());
     if (!this.isStored) return;
     this.unstored = new ChangeSet();
-    if (this.segmentNames.size > MAX_SEGMENTS) await this.compact();
+    if ([...this.segmentNames].filter(isEarlySegment).length > MAX_SEGMENTS) await this.compact();
   }
 
-  /** Resolves to whether the device stored it. */
+  private async takeIn(isWanted: (name: string) => boolean): Promise<Segment[]> {
+    const stored = await this.folder.readAll<Segment>(isWanted);
+    for (const [name] of stored) this.segmentNames.add(name);
+    const segments = stored.map(([, segment]) => segment).filter(isReadable);
+    for (const { changes } of segments) for (const change of changes) this.records.add(change);
+    if (segments.length < stored.length) this.isDamaged = true;
+    return segments;
+  }
+
+  /** Resolves to whether the device stored it. The part with the cursor is written last. */
   private async writeSegment(changes: Change[]): Promise<boolean> {
     const position = Math.max(0, ...[...this.segmentNames].map((held) => parseInt(held, 10) || 0));
     const name = `${String(position + 1).padStart(10, '0')}-${this.device}`;
-    const { cursor, clockOffset, records } = this;
+    const { cursor, clockOffset } = this;
+    const recordCount = this.records.size;
+    const late = changes.filter(isReadLate);
+    const early = changes.filter((change) => !isReadLate(change));
     try {
-      await this.folder.write(name, { changes, cursor, clockOffset, recordCount: records.size });
+      if (late.length > 0) await this.folder.write(LATE + name, { changes: late, clockOffset });
+      await this.folder.write(name, { changes: early, cursor, clockOffset, recordCount });
     } catch {
+      // On a full device, half a segment would only take up the last of the room.
+      if (late.length > 0) await this.folder.remove(LATE + name).catch(() => undefined);
       return false;
     }
+    if (late.length > 0) this.segmentNames.add(LATE + name);
     this.segmentNames.add(name);
     return true;
   }

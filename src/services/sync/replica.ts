@@ -9,7 +9,7 @@ import {
   stampTime,
 } from '#domain';
 import type { AccountFolders } from '../storage/accountFolders';
-import { Archive } from './archive';
+import { Archive, isReadLate } from './archive';
 import { Outbox, type QueuedChange } from './outbox';
 import {
   checkedReply,
@@ -36,7 +36,10 @@ const STAMPS_KEPT = 8;
 /** One account's records on this device: what the server confirmed, under what is unsent. */
 export class Replica {
   readonly outbox: Outbox;
+  /** False while stored shopping records are still unread. */
+  isLoaded = false;
   private readonly archive: Archive;
+  private loading: Promise<void> | undefined;
   private lastSync: Promise<unknown> = Promise.resolve();
   private closed = false;
 
@@ -49,8 +52,19 @@ export class Replica {
     const replica = new Replica(options);
     // The outbox first: another tab moves changes from it to the archive, never back.
     await replica.outbox.load();
-    await replica.archive.load();
+    const canRestWait = await replica.archive.loadEarly();
+    if (!canRestWait) await replica.loadRest();
     return replica;
+  }
+
+  /** Reads the shopping records, which `open` leaves until after the first screen. */
+  loadRest(): Promise<void> {
+    this.loading ??= this.archive.loadRest().then(async (read) => {
+      if (!this.closed) await this.archive.mend();
+      this.isLoaded = true;
+      this.announce(read);
+    });
+    return this.loading;
   }
 
   /** False until everything that the server holds has been fetched once. */
@@ -70,6 +84,7 @@ export class Replica {
 
   /** Takes in what other browser tabs have saved, sent or discarded. */
   async catchUp(): Promise<void> {
+    await this.loadRest();
     const before = this.outbox.all();
     await this.outbox.load();
     const confirmed = await this.archive.catchUp();
@@ -88,6 +103,8 @@ export class Replica {
 
   /** Shows the edits at once, and resolves when they are safely queued. */
   async write(edits: Edit[]): Promise<void> {
+    // An edit's stamp has to follow the stored one.
+    if (!this.isLoaded && edits.some(isReadLate)) await this.loadRest();
     const editedAt = this.options.now();
     const unsent = this.outbox.latest();
     const changes = edits.map((edit) => {
@@ -112,6 +129,7 @@ export class Replica {
   /** Sends what is queued, then fetches what is new. Calls run one after another. */
   sync(): Promise<void> {
     const run = this.lastSync.then(async () => {
+      await this.loadRest();
       await this.push();
       await this.pull();
     });
