@@ -35,9 +35,15 @@
           content-visibility: hidden;
         }
       }
+      /* White, since a teal border already means "chosen". */
       :focus-visible:not(input, textarea) {
-        outline: 2px solid #00c9b1;
+        outline: 2px solid #fff;
+      }
+      :where(:focus-visible) {
         outline-offset: 1px;
+      }
+      :is(h1, main):focus-visible {
+        outline: none !important;
       }
     </style>
   </head>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { palette, radii, space, type Tone, TOUCH_SIZE } from '@/constants/theme';
+import { palette, radii, space, textGrowth, type Tone, TOUCH_SIZE } from '@/constants/theme';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -43,7 +43,13 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {glyph && !busy && <Icon glyph={glyph} tone={tone} size={18} />}
-      <Text variant={compact ? 'row' : 'button'} tone={tone} centred style={styles.label}>
+      <Text
+        variant={compact ? 'row' : 'button'}
+        tone={tone}
+        centred
+        maxFontSizeMultiplier={textGrowth.control}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -19,7 +19,14 @@ export function ChipBar({ label, children }: { label: string; children: ReactNod
   );
 }
 
+const FOCUS_RING_ROOM = 3;
+
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
-  chips: { gap: space.small, paddingHorizontal: space.gutter },
+  bar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -space.gutter,
+    marginVertical: -FOCUS_RING_ROOM,
+  },
+  chips: { gap: space.small, paddingHorizontal: space.gutter, paddingVertical: FOCUS_RING_ROOM },
 });

@@ -5,6 +5,7 @@ import type { OptionsProps } from './Choose';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 interface Props<Value extends string> extends OptionsProps<Value> {
   label: string;
@@ -14,7 +15,7 @@ interface Props<Value extends string> extends OptionsProps<Value> {
   glyphs: Record<Value, Glyph>;
 }
 
-/** One choice, as cards in two columns. */
+/** One choice, as cards in two columns, or in one where words would break. */
 export function ChoiceCards<Value extends string>({
   label,
   options,
@@ -24,6 +25,7 @@ export function ChoiceCards<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map((option) => {
@@ -34,7 +36,7 @@ export function ChoiceCards<Value extends string>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
-            style={[styles.card, chosen && styles.chosen]}
+            style={[styles.card, isCramped && styles.fullWidth, chosen && styles.chosen]}
           >
             <Icon glyph={glyphs[option]} size={26} tone={chosen ? 'action' : 'soft'} />
             <Text variant="row" tone={chosen ? 'action' : 'text'} style={styles.name}>
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  fullWidth: { flexBasis: '100%' },
   chosen: { borderColor: palette.action, backgroundColor: tintOf('action') },
   name: { marginTop: space.tight },
 });

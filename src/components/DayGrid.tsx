@@ -91,7 +91,13 @@ export function DayGrid(props: Props): ReactElement {
 const styles = StyleSheet.create({
   weekday: { flex: 1 },
   week: { overflow: 'hidden', borderRadius: radii.control },
-  day: { flex: 1, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  day: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    outlineOffset: -3,
+  },
   within: { backgroundColor: tintOf('action') },
   end: { borderRadius: radii.control, backgroundColor: palette.action },
   today: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { palette, radii, space } from '@/constants/theme';
 import { Button } from './Button';
 import { DialogLayer } from './DialogLayer';
@@ -28,7 +28,7 @@ export function Dialog({
   const cancel = (): void => onAnswer(false);
   return (
     <DialogLayer label={title} onDismiss={cancel}>
-      <View style={styles.scrim}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <Column style={styles.dialog}>
           <Text variant="section" role="heading" aria-level={2}>
             {title}
@@ -44,18 +44,18 @@ export function Dialog({
             />
           </Column>
         </Column>
-      </View>
+      </ScrollView>
     </DialogLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
+  scrim: { backgroundColor: palette.scrim },
+  centre: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.wide,
-    backgroundColor: palette.scrim,
   },
   dialog: {
     width: '100%',

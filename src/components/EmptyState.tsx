@@ -14,15 +14,17 @@ interface Props {
   title: string;
   message: string;
   action?: LabelledAction;
+  /** It fills a screen that has no other title. */
+  titlesScreen?: boolean;
 }
 
-export function EmptyState({ glyph, title, message, action }: Props): ReactElement {
+export function EmptyState({ glyph, title, message, action, titlesScreen }: Props): ReactElement {
   return (
     <Column style={styles.state}>
       <View style={styles.disc}>
         <Icon glyph={glyph} tone="action" size={28} />
       </View>
-      <Text variant="section" centred>
+      <Text variant="section" role={titlesScreen ? 'heading' : undefined} centred>
         {title}
       </Text>
       <Text tone="soft" centred>

@@ -7,6 +7,7 @@ import { showNumber } from '@/i18n/format';
 import { Column, Row } from './Layout';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 const MACROS = [
   { field: 'kcal', name: 'calories' },
@@ -26,8 +27,9 @@ interface Props {
 
 export function MacroColumns({ values, targets }: Props): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
-    <Row gap={space.gap} style={styles.columns}>
+    <Row gap={isCramped ? space.tight : space.gap} style={styles.columns}>
       {MACROS.map(({ field, name }) => {
         const unit = field === 'kcal' ? 'kcal' : 'grams';
         const value = showNumber(Math.round(values[field]));
@@ -46,13 +48,13 @@ export function MacroColumns({ values, targets }: Props): ReactElement {
             <Text variant="label" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {spoken.name}
             </Text>
-            <Text variant="section" tone={name} maxFontSizeMultiplier={1.4} style={styles.value}>
+            <Text variant="section" tone={name} maxFontSizeMultiplier={1.15} style={styles.value}>
               {field === 'kcal' ? value : amount}
             </Text>
             {targets && (
               <Column gap={space.tight}>
                 <ProgressBar share={values[field] / targets[field]} tone={name} height={3} />
-                <Text variant="tag" tone="faint" maxFontSizeMultiplier={1.4}>
+                <Text variant="tag" tone="faint" maxFontSizeMultiplier={1.15}>
                   {t('eat.macros.ofTarget', { target })}
                 </Text>
               </Column>

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, palette, space, WIDE_COLUMN_WIDTH } from '@/constants/theme';
+import { COLUMN_WIDTH, palette, space, textGrowth, WIDE_COLUMN_WIDTH } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { layOutAhead } from './layOutAhead';
+import { ScreenFocus } from './ScreenFocus';
 import { Text } from './Text';
 
 /** Back where the member came from, or to `fallback` after a reload or a deep link. */
@@ -31,6 +32,8 @@ interface Props {
   footer?: ReactNode;
   /** False when the child scrolls itself, as a list does; give that `listPadding`. */
   scroll?: boolean;
+  /** Nothing in the content takes the focus, so the keyboard needs a stop there to scroll it. */
+  textOnly?: boolean;
   /** May use the width of a desktop browser. */
   wide?: boolean;
   children: ReactNode;
@@ -47,15 +50,18 @@ export function Screen({
   pinned,
   footer,
   scroll = true,
+  textOnly,
   wide,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const main = useRef<View>(null);
   const column = [styles.column, { maxWidth: wide ? WIDE_COLUMN_WIDTH : COLUMN_WIDTH }];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View
+        ref={main}
         role="main"
         style={[styles.fill, { paddingTop: insets.top, paddingBottom: tab ? 0 : insets.bottom }]}
       >
@@ -71,12 +77,17 @@ export function Screen({
             )}
             <Column grow gap={2} ref={tab ? layOutAhead : undefined}>
               {!!overline && (
-                <Text variant="label" tone="soft">
+                <Text variant="label" tone="soft" maxFontSizeMultiplier={textGrowth.control}>
                   {overline}
                 </Text>
               )}
               {!!title && (
-                <Text role="heading" variant={tab ? 'title' : 'section'} numberOfLines={2}>
+                <Text
+                  role="heading"
+                  variant={tab ? 'title' : 'section'}
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={tab ? 1.15 : textGrowth.control}
+                >
                   {title}
                 </Text>
               )}
@@ -87,6 +98,7 @@ export function Screen({
         {!!pinned && <Column style={[column, styles.pinned]}>{pinned}</Column>}
         {scroll ? (
           <ScrollView
+            tabIndex={textOnly ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
           >
@@ -101,6 +113,7 @@ export function Screen({
           </View>
         )}
       </View>
+      <ScreenFocus screen={main} />
     </KeyboardAvoidingView>
   );
 }
@@ -109,7 +122,13 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: 56, paddingLeft: space.gutter, paddingRight: space.small },
+  header: {
+    minHeight: 56,
+    paddingTop: space.tight,
+    paddingBottom: space.tight,
+    paddingLeft: space.gutter,
+    paddingRight: space.small,
+  },
   tabHeader: { paddingTop: space.gap, paddingBottom: space.small },
   back: { marginLeft: -space.gap },
   pinned: { paddingHorizontal: space.gutter, paddingBottom: space.small },

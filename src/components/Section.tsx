@@ -5,6 +5,7 @@ import type { LabelledAction } from './Banner';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   title: string;
@@ -13,9 +14,10 @@ interface Props {
 }
 
 export function Section({ title, action, children }: Props): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Column gap={10} style={styles.section}>
-      <Row>
+      <Row wrap={isCramped}>
         <Text variant="section" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
@@ -28,6 +30,6 @@ export function Section({ title, action, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   section: { marginTop: space.small },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -10, marginRight: -space.gap },
 });

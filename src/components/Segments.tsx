@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, radii, space, TOUCH_SIZE } from '@/constants/theme';
+import { palette, radii, space, textGrowth, TOUCH_SIZE } from '@/constants/theme';
 import type { OptionsProps } from './Choose';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCramped } from './useIsCramped';
 
 interface Props<Value> extends OptionsProps<Value> {
   label: string;
@@ -18,6 +19,7 @@ export function Segments<Value extends string | number>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
@@ -26,9 +28,18 @@ export function Segments<Value extends string | number>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.active]}
+          style={[
+            styles.segment,
+            isCramped ? styles.fitted : styles.equal,
+            option === value && styles.active,
+          ]}
         >
-          <Text variant="smallStrong" tone={option === value ? 'onAction' : 'soft'} centred>
+          <Text
+            variant="smallStrong"
+            tone={option === value ? 'onAction' : 'soft'}
+            centred
+            maxFontSizeMultiplier={textGrowth.control}
+          >
             {labelOf(option)}
           </Text>
         </Touchable>
@@ -40,6 +51,7 @@ export function Segments<Value extends string | number>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -47,11 +59,12 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   segment: {
-    flex: 1,
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: space.tight,
     borderRadius: radii.control - 3,
   },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, minWidth: TOUCH_SIZE },
   active: { backgroundColor: palette.action },
 });

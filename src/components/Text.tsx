@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
-import { palette, type Tone, typeScale } from '@/constants/theme';
+import { palette, textGrowth, type Tone, typeScale } from '@/constants/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
   tone?: Tone;
   centred?: boolean;
+}
+
+function growthOf(variant: Props['variant']): number {
+  const isLarge = variant === 'hero' || variant === 'title' || variant === 'section';
+  return textGrowth[isLarge ? variant : 'text'];
 }
 
 export function Text({
@@ -17,7 +22,7 @@ export function Text({
 }: Props): ReactElement {
   return (
     <PlainText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={growthOf(variant)}
       style={[variants[variant], tones[tone], centred && styles.centred, style]}
       {...rest}
     />

@@ -8,7 +8,7 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { inter, palette, radii, space } from '@/constants/theme';
+import { inter, palette, radii, space, textGrowth } from '@/constants/theme';
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
 
@@ -52,7 +52,7 @@ export function TextField({
           placeholderTextColor={palette.faint}
           selectionColor={palette.action}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textGrowth.text}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -64,7 +64,11 @@ export function TextField({
           style={[styles.input, input.multiline && [styles.multiline, compact && styles.compact]]}
           {...input}
         />
-        {!!unit && <Text tone="soft">{unit}</Text>}
+        {!!unit && (
+          <Text tone="soft" maxFontSizeMultiplier={textGrowth.control}>
+            {unit}
+          </Text>
+        )}
         {trailing}
       </View>
     </Field>

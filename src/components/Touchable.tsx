@@ -19,7 +19,7 @@ function spaceBarProps(onPress: (() => void) | undefined): object {
     onKeyDown: (event: KeyboardEvent) => {
       if (event.key !== ' ') return;
       event.preventDefault();
-      onPress?.();
+      if (!event.repeat) onPress?.();
     },
   };
 }

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import ToastContainer from 'react-native-toast-notifications';
 import { palette, radii, space } from '@/constants/theme';
 import { Button } from './Button';
@@ -13,6 +13,7 @@ import { Text } from './Text';
 
 const GLYPHS = { done: CircleCheck, danger: CircleAlert, soft: Info };
 const ABOVE_TAB_BAR = 88;
+const SLIDE_MS = 120;
 
 interface ToastOptions {
   tone?: keyof typeof GLYPHS;
@@ -21,6 +22,10 @@ interface ToastOptions {
 
 // A phone's sheet covers the app's own host, so it brings another.
 const hosts = new Set<ToastContainer>();
+
+let reducesMotion = false;
+void AccessibilityInfo.isReduceMotionEnabled().then((reduces) => (reducesMotion = reduces));
+AccessibilityInfo.addEventListener('reduceMotionChanged', (reduces) => (reducesMotion = reduces));
 
 function addHost(host: ToastContainer): () => void {
   hosts.add(host);
@@ -56,7 +61,8 @@ function ToastBody({
 export function showToast(message: string, options: ToastOptions = {}): void {
   clearToasts();
   const duration = options.onUndo || options.tone === 'danger' ? 6000 : 2500;
-  hosts.forEach((host) => host.show(<ToastBody message={message} {...options} />, { duration }));
+  const timing = { duration, animationDuration: reducesMotion ? 0 : SLIDE_MS };
+  hosts.forEach((host) => host.show(<ToastBody message={message} {...options} />, timing));
 }
 
 export function ToastHost(): ReactElement {
@@ -64,7 +70,6 @@ export function ToastHost(): ReactElement {
     <ToastContainer
       ref={addHost}
       offset={ABOVE_TAB_BAR}
-      animationDuration={120}
       renderToast={({ message }) => <>{message}</>}
     />
   );

@@ -26,6 +26,9 @@ export function skippedOffScreen(height: number): ViewStyle {
   return Platform.OS === 'web' ? (skipped as ViewStyle) : {};
 }
 
+/** How far type grows with the system's text size. What is large already grows less. */
+export const textGrowth = { hero: 1.3, title: 1.4, section: 1.7, text: 2, control: 1.4 } as const;
+
 export const typeScale = {
   hero: { ...inter('800'), fontSize: 32, lineHeight: 38, fontVariant: ['tabular-nums'] },
   title: { ...inter('700'), fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useIsCramped } from '@/components/useIsCramped';
 import { space } from '@/constants/theme';
 import { SyncNotice } from '../shell/SyncNotice';
 import { openShoppingList } from './links';
@@ -22,6 +23,7 @@ const SEVEN_COLUMN_WIDTH = 1000;
 export function EatScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= SEVEN_COLUMN_WIDTH;
+  const isCramped = useIsCramped();
   const weekStart = weekStartOf(useDateParam('week'));
   // The tab and the pager answer at once, and the week is fitted after that paint.
   const fittedWeekStart = useDeferredValue<CalendarDate | null>(weekStart, null);
@@ -35,14 +37,14 @@ export function EatScreen(): ReactElement {
           <Button
             kind="secondary"
             compact
-            glyph={BookOpen}
+            glyph={isCramped ? undefined : BookOpen}
             label={t('eat.recipes')}
             onPress={() => router.push('/recipes')}
             style={styles.action}
           />
           <Button
             compact
-            glyph={ShoppingBasket}
+            glyph={isCramped ? undefined : ShoppingBasket}
             label={t('eat.shoppingList')}
             onPress={() => openShoppingList(weekStart)}
             style={styles.action}

@@ -10,6 +10,7 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { useIsCramped } from '@/components/useIsCramped';
 import { palette, space } from '@/constants/theme';
 import { t as translate } from '@/i18n';
 import { showNumber } from '@/i18n/format';
@@ -48,10 +49,11 @@ export function WeekSummary({ week, state, onEdit }: Props): ReactElement {
   const [isExplaining, setExplaining] = useState(false);
   const { shortfalls } = week;
   const hasNothingToExplain = !state.eater.targets && shortfalls.length + week.changes.length === 0;
+  const isCramped = useIsCramped();
   return (
     <Card style={styles.card}>
       <Column gap={2}>
-        <Row>
+        <Row wrap={isCramped}>
           <Text variant="section" role="heading" aria-level={2} style={styles.title}>
             {week.title}
           </Text>
@@ -95,7 +97,7 @@ export function WeekSummary({ week, state, onEdit }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingBottom: 10 },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   edit: { marginVertical: -10, marginRight: -space.gap },
   fit: { paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.line },
 });

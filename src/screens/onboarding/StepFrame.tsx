@@ -24,6 +24,7 @@ export function StepFrame({ step, aside, buttons, children }: Props): ReactEleme
   const position = STEPS.indexOf(step);
   return (
     <Screen
+      textOnly={step === 'plan'}
       pinned={
         <Column style={styles.heading}>
           <Row style={styles.counter}>

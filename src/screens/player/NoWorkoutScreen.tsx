@@ -10,6 +10,7 @@ export function NoWorkoutScreen(): ReactElement {
   return (
     <Screen backTo="/">
       <EmptyState
+        titlesScreen
         glyph={Dumbbell}
         title={t('player.emptyTitle')}
         message={t('player.emptyMessage')}

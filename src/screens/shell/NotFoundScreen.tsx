@@ -11,6 +11,7 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen backTo="/">
       <EmptyState
+        titlesScreen
         glyph={Compass}
         title={t('common.notFoundTitle')}
         message={t('common.notFoundMessage')}

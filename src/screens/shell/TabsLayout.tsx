@@ -45,7 +45,7 @@ function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
             >
               <Icon glyph={glyph} tone={tone} size={22} />
               {name === 'community' && unread > 0 && <UnreadDot style={styles.dot} />}
-              <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.05}>
                 {t(`tabs.${name}`)}
               </Text>
             </Touchable>
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: palette.line, backgroundColor: palette.page },
   tabs: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', flexDirection: 'row' },
   dot: { position: 'absolute', top: space.tight, left: '60%' },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.small },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.small, outlineOffset: -3 },
 });
