@@ -3,6 +3,9 @@ import { t } from '@/i18n';
 
 type ShownUnit = FoodUnit | 'bulb' | 'kg' | 'l' | 'oz' | 'lb' | 'flOz';
 
+/** No measuring spoon is smaller than an eighth. */
+const PINCH_BELOW_TSP = 0.1;
+
 /** English says "½ can" as it says "1 can". */
 function pluralCount(qty: number): number {
   return Math.max(1, qty);
@@ -10,6 +13,7 @@ function pluralCount(qty: number): number {
 
 /** Such as "500 g", "2 cup" or "3 cloves", in the member's units. */
 export function showFoodAmount(qty: number, unit: string, units: UnitSystem): string {
+  if (unit === 'tsp' && qty < PINCH_BELOW_TSP) return t('recipes.amount.pinch');
   const amount = displayAmount(qty, unit, units);
   const count = pluralCount(amount.qty);
   return t(`recipes.amount.${amount.unit as ShownUnit}`, { value: amount.text, count });
