@@ -55,7 +55,10 @@ export function PlannerScreen(): ReactElement {
   );
   const [showsOptions, setShowsOptions] = useState(false);
 
-  const { week, state } = planner;
+  // The servings sheet answers each step at once, and the screen behind it follows that paint.
+  const lagging = useDeferredValue(planner);
+  const shown = job?.task === 'servings' ? lagging : planner;
+  const { week, state } = shown;
   const { slots, weekStart } = week;
   const day = weekdayOf(date);
   const plan = chosenPlanOf(date, state);
@@ -104,7 +107,7 @@ export function PlannerScreen(): ReactElement {
           <Button
             glyph={WandSparkles}
             label={t('eat.planner.fillGaps')}
-            onPress={() => planner.fillFrom(firstOpenDay)}
+            onPress={() => shown.fillFrom(firstOpenDay)}
           />
         )
       }
@@ -121,7 +124,7 @@ export function PlannerScreen(): ReactElement {
           compact
           glyph={Scale}
           label={t('eat.planner.sizePortions')}
-          onPress={() => planner.sizeDay(day, targets)}
+          onPress={() => shown.sizeDay(day, targets)}
         />
       )}
       {!isOpen && <Skeleton heights={MEALS.map(() => 140)} />}
@@ -130,7 +133,7 @@ export function PlannerScreen(): ReactElement {
           <SlotCard
             key={meal}
             place={{ day, meal }}
-            planner={planner}
+            planner={shown}
             onTask={(task) => setJob({ task, meal })}
           />
         ))}
