@@ -61,8 +61,13 @@ function spellingOf(word: string): Spelling {
   return { word, start: ` ${word}` };
 }
 
-function holds(entry: Entry<unknown>, { word, start }: Spelling): boolean {
-  return entry.name.includes(word) || entry.everything.includes(start);
+/** How well an entry matches. Lower is better. */
+const RANK = { wholeName: 0, wordOfName: 1, partOfName: 2, elsewhere: 3, none: 4 };
+
+function rankOfSpelling(entry: Entry<unknown>, { word, start }: Spelling): number {
+  if (entry.nameWords.includes(start)) return RANK.wordOfName;
+  if (entry.name.includes(word)) return RANK.partOfName;
+  return entry.everything.includes(start) ? RANK.elsewhere : RANK.none;
 }
 
 function withNeighboursSwapped(word: string): string[] {
@@ -72,13 +77,16 @@ function withNeighboursSwapped(word: string): string[] {
   );
 }
 
-/** Lower is better: the whole name, then the name's words, then parts of them, then the rest. */
+/** The rank of the query's worst word, each in its best spelling. Runs for every item at each key. */
 function rankOf(entry: Entry<unknown>, terms: Spelling[][], unspaced: string): number {
-  const eachTerm = (isIn: (spelling: Spelling) => boolean): boolean =>
-    terms.every((spellings) => spellings.some(isIn));
-  if (entry.unspaced === unspaced) return 0;
-  if (eachTerm(({ start }) => entry.nameWords.includes(start))) return 1;
-  return eachTerm(({ word }) => entry.name.includes(word)) ? 2 : 3;
+  let worst = RANK.wordOfName;
+  for (const spellings of terms) {
+    let best = RANK.none;
+    for (const spelling of spellings) best = Math.min(best, rankOfSpelling(entry, spelling));
+    if (best === RANK.none) return best;
+    worst = Math.max(worst, best);
+  }
+  return entry.unspaced === unspaced ? RANK.wholeName : worst;
 }
 
 export function leadingWith<Item>(
@@ -86,7 +94,9 @@ export function leadingWith<Item>(
   comesFirst: ((item: Item) => boolean) | undefined,
 ): readonly Item[] {
   if (!comesFirst) return items;
-  return [...items.filter(comesFirst), ...items.filter((item) => !comesFirst(item))];
+  const [leading, others]: [Item[], Item[]] = [[], []];
+  for (const item of items) (comesFirst(item) ? leading : others).push(item);
+  return leading.concat(others);
 }
 
 const vocabularyOf = shared((entries: readonly Entry<unknown>[]) => {
@@ -108,7 +118,7 @@ export function buildSearch<Item>(
 
   function spellingsOf(word: string): string[] {
     const isFound = (spelling: string): boolean =>
-      entries.some((entry) => holds(entry, spellingOf(spelling)));
+      entries.some((entry) => rankOfSpelling(entry, spellingOf(spelling)) < RANK.none);
     if (word.length < SHORTEST_CORRECTED_WORD) return [word];
     const spellings = [word, word.replace(/s$/, '')].filter(isFound);
     if (spellings.length > 0) return spellings;
@@ -128,9 +138,8 @@ export function buildSearch<Item>(
     const unspaced = terms.map(([first]) => first?.word).join('');
     const byRank: Item[][] = [[], [], [], []];
     for (const entry of entries) {
-      if (terms.every((spellings) => spellings.some((spelling) => holds(entry, spelling)))) {
-        byRank[rankOf(entry, terms, unspaced)]?.push(entry.item);
-      }
+      const rank = rankOf(entry, terms, unspaced);
+      if (rank < RANK.none) byRank[rank]?.push(entry.item);
     }
     return byRank.flatMap((matches) => leadingWith(matches, comesFirst));
   };
