@@ -44,9 +44,19 @@ function estimateFrom({ weightKg, reps }: LogEntry): number {
   return reps > 0 ? estimatedMaxKg(weightKg ?? 0, reps) : 0;
 }
 
+// Years of sets use the same few weights, and rounding in decimal is slow.
+const roundedWeights = new Map<number, number>();
+
+/** So that 44.09 lb doesn't beat 20 kg. */
+function roundedWeightOf({ weightKg }: LogEntry): number {
+  const weight = weightKg ?? 0;
+  const rounded = roundedWeights.get(weight) ?? roundTo(weight, 1);
+  roundedWeights.set(weight, rounded);
+  return rounded;
+}
+
 const MEASURES: Record<BestMeasure, (set: LogEntry) => number> = {
-  // Rounded so that 44.09 lb doesn't beat 20 kg.
-  weight: (set) => roundTo(set.weightKg ?? 0, 1),
+  weight: roundedWeightOf,
   reps: (set) => set.reps,
   time: (set) => set.workSec ?? 0,
 };
@@ -54,8 +64,11 @@ const MEASURES_IN_ORDER = ['weight', 'reps', 'time'] as const;
 
 /** The measure by which `set` beats `other`, or null if it doesn't. */
 function winningMeasure(set: LogEntry, other: LogEntry): BestMeasure | null {
-  const differing = MEASURES_IN_ORDER.find((name) => MEASURES[name](set) !== MEASURES[name](other));
-  return differing && MEASURES[differing](set) > MEASURES[differing](other) ? differing : null;
+  for (const name of MEASURES_IN_ORDER) {
+    const lead = MEASURES[name](set) - MEASURES[name](other);
+    if (lead !== 0) return lead > 0 ? name : null;
+  }
+  return null;
 }
 
 /** The heaviest set, then the one with most reps, then the longest. The earliest wins a tie. */
