@@ -26,31 +26,43 @@ const TABS = [
 
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
-function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
+type TabProps = (typeof TABS)[number] &
+  Pick<TabBarProps, 'navigation'> & { selected: boolean; hasUnread: boolean };
+
+/** A component of its own, so that a switch draws only the two tabs that change. */
+function Tab({ route, name, glyph, selected, hasUnread, navigation }: TabProps): ReactElement {
   const { t } = useTranslation();
+  const tone = selected ? 'action' : 'faint';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigation.navigate(route)}
+      style={styles.tab}
+    >
+      <Icon glyph={glyph} tone={tone} size={22} />
+      {hasUnread && <UnreadDot style={styles.dot} />}
+      <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.05}>
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
   const unread = useSupportUnread();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, name, glyph }) => {
-          const selected = state.routes[state.index]?.name === route;
-          const tone = selected ? 'action' : 'faint';
-          return (
-            <Touchable
-              key={route}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => navigation.navigate(route)}
-              style={styles.tab}
-            >
-              <Icon glyph={glyph} tone={tone} size={22} />
-              {name === 'community' && unread > 0 && <UnreadDot style={styles.dot} />}
-              <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.05}>
-                {t(`tabs.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.route}
+            {...tab}
+            selected={state.routes[state.index]?.name === tab.route}
+            hasUnread={tab.name === 'community' && unread > 0}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
