@@ -40,11 +40,16 @@ export function ScreenFocus({ screen }: ScreenFocusProps): null {
     namePageAfter(element);
     changes.observe(element, { subtree: true, childList: true, characterData: true });
     document.addEventListener('focusin', remember);
-    const frame = requestAnimationFrame(() => enter(element, leftFrom.current));
+    // Moving the focus forces a layout, so it waits until the screen has been painted.
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => enter(element, leftFrom.current));
+    });
     return () => {
       changes.disconnect();
       document.removeEventListener('focusin', remember);
       cancelAnimationFrame(frame);
+      clearTimeout(timer);
     };
   }, [isInFront, screen]);
   return null;
