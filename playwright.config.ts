@@ -13,6 +13,6 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     timezoneId: 'UTC',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findBrowser() },
+    launchOptions: { executablePath: findBrowser({ preferShell: true }) },
   },
 });
