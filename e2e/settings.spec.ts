@@ -1,4 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { strFromU8, unzipSync } from 'fflate';
+import { createClient } from '../backend/src/testing/client';
+import { upload } from '../backend/src/testing/samples';
 import { button, expect, test } from './testing/fixtures';
 
 test('changes in Settings reach the server', async ({ page, join }) => {
@@ -53,13 +56,17 @@ test('changes in Settings reach the server', async ({ page, join }) => {
   await expect(page.getByText('6 kg to your target of 74 kg')).toBeVisible();
 });
 
-test('a lapsed member exports their data', async ({ page, join }) => {
+test('a lapsed member exports their data and photos', async ({ page, join }) => {
   const member = await join({ path: '/settings', access: 'expired' });
+  const client = createClient(() => new URL(page.url()).origin, member.signIn.token);
+  const photoKey = await upload(client, 'progress');
   const download = page.waitForEvent('download');
   await button(page, /^Export my data/).click();
   const file = await download;
-  expect(file.suggestedFilename()).toMatch(/\.json$/);
-  expect(JSON.parse(await readFile(await file.path(), 'utf8'))).toMatchObject({
+  expect(file.suggestedFilename()).toMatch(/\.zip$/);
+  const { 'data.json': json, ...photos } = unzipSync(await readFile(await file.path()));
+  expect(Object.keys(photos)).toEqual([photoKey]);
+  expect(JSON.parse(strFromU8(json ?? new Uint8Array()))).toMatchObject({
     user: { email: member.signIn.user.email },
     records: { profile: [{ goal: 'strength' }] },
   });

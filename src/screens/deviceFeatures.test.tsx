@@ -5,6 +5,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
+import { strFromU8, unzipSync } from 'fflate';
 import { Modal, Platform } from 'react-native';
 import { showToast } from '@/components/toast';
 import { askAppleForIdentity, offersAppleSignIn } from '@/services/appleIdentity';
@@ -55,12 +56,15 @@ test('a toast and a question both show over an open sheet', async () => {
   expect(await answer).toBe(true);
 });
 
-test('the data export reaches the share sheet as a file', async () => {
+test('the data export reaches the share sheet as a zip, which signing out removes', async () => {
   const member = await openAsMember('/settings');
   await tap(/^Export my data/);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [[uri]] = jest.mocked(shareAsync).mock.calls;
-  expect(await new File(uri).text()).toContain(member.signIn.user.email);
+  const files = unzipSync(await new File(uri).bytes());
+  expect(strFromU8(files['data.json'], true)).toContain(member.signIn.user.email);
+  await tap(/^Sign out/);
+  await waitFor(() => expect(new File(uri).exists).toBe(false));
 });
 
 test('a large photo is shrunk and uploaded; on iOS, denied access is explained', async () => {

@@ -5,6 +5,7 @@ import { RATE_LIMITS } from '../http/rateLimits';
 import { deleteMember, renameMember } from '../services/account';
 import type { Context } from '../services/context';
 import { exportMember } from '../services/dataExport';
+import { exportArchive } from '../services/exportArchive';
 
 export function accountRouter(api: Api, context: Context): void {
   const config = { access: 'member' } as const;
@@ -35,6 +36,17 @@ export function accountRouter(api: Api, context: Context): void {
       schema: { summary: 'Everything held about the member, as JSON' },
     },
     async (request, reply) => sendJson(reply, await exportMember(context, callerOf(request))),
+  );
+
+  api.get(
+    '/me/export.zip',
+    {
+      config: { ...config, rateLimit: RATE_LIMITS.exporting },
+      compress: false,
+      schema: { summary: "A zip of the JSON export and the member's photos" },
+    },
+    async (request, reply) =>
+      reply.type('application/zip').send(await exportArchive(context, callerOf(request))),
   );
 
   api.delete(

@@ -44,20 +44,21 @@ async function* recordsJson(
       .sort((first, second) => first.sequence - second.sequence)
       .flatMap(({ id, data }) => (data ? `{"id":${JSON.stringify(id)},${data.slice(1)}` : []));
     if (records.length === 0) continue;
-    yield separator + records.join();
-    separator = ',';
+    yield separator + records.join(',\n');
+    separator = ',\n';
   }
 }
 
+/** Laid out to be read: the account is indented, and each record has a line. */
 async function* withRecords(db: Queries, userId: string, account: object): AsyncGenerator<string> {
   const types = Object.entries(await idsByType(db, userId));
-  yield `${JSON.stringify(account).slice(0, -1)},"records":{`;
+  yield `${JSON.stringify(account, null, 2).slice(0, -2)},\n  "records": {`;
   for (const [index, [type, ids]] of types.entries()) {
-    yield `${index > 0 ? ',' : ''}"${type}":[`;
+    yield `${index > 0 ? ',' : ''}\n    "${type}": [\n`;
     yield* recordsJson(db, { userId, type, ids });
-    yield ']';
+    yield '\n    ]';
   }
-  yield '}}';
+  yield '\n  }\n}\n';
 }
 
 /**

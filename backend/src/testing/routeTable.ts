@@ -80,6 +80,7 @@ async function memberRows(owner: TestMember): Promise<Row[]> {
     ['member', 'GET /me'],
     ['member', 'PATCH /me', { displayName: 'New name' }],
     ['member', 'GET /me/export'],
+    ['member', 'GET /me/export.zip'],
     ['member', 'POST /sync/push', { changes: [weighIn()] }],
     ['member', 'GET /sync/pull'],
     ['member', 'POST /media', request],

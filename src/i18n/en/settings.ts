@@ -31,8 +31,9 @@ export const settings = {
   },
   export: {
     title: 'Export my data',
-    detail: 'A JSON file of everything but your photos',
+    detail: 'A zip file of your records and photos',
     busy: 'Preparing your file…',
+    tooOften: 'You have exported many times. Try again in an hour.',
   },
   signOut: {
     title: 'Sign out',

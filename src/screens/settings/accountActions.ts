@@ -1,18 +1,30 @@
 import type { CalendarDate } from '#domain';
 import { showToast } from '@/components/toast';
 import { t } from '@/i18n';
-import { eraseAccount, fetchDataExport } from '@/services/api/account';
-import { saveJsonFile } from '@/services/saveJsonFile';
+import { eraseAccount } from '@/services/api/account';
+import { ApiError } from '@/services/api/apiError';
+import { forgetSavedDownloads, saveZipDownload } from '@/services/saveDownload';
 import { leaveAccount } from '@/stores/accountLifecycle';
 import { useActiveWorkoutStore } from '@/stores/activeWorkout';
 import { askToConfirm } from '@/stores/confirmation';
-import { catchUpPhotos, usePhotoQueueStore } from '@/stores/photoQueue';
+import { catchUpPhotos, sendWaitingPhotos, usePhotoQueueStore } from '@/stores/photoQueue';
 import { syncRecords, useRecordsStore } from '@/stores/records';
 
 export async function exportMyData(today: CalendarDate): Promise<void> {
+  await sendWaitingPhotos();
   await syncRecords();
-  const json = JSON.stringify(await fetchDataExport(), null, 2);
-  await saveJsonFile(`home-workout-meal-plan-${today}.json`, json);
+  try {
+    await saveZipDownload('/me/export.zip', `home-workout-meal-plan-${today}.zip`);
+  } catch (failure) {
+    // A refused download brings its status, but not the server's words.
+    if (!(failure instanceof ApiError) || failure.status !== 429) throw failure;
+    throw new ApiError('rateLimited', t('settings.export.tooOften'), failure.status);
+  }
+}
+
+async function leaveNothingBehind(): Promise<void> {
+  await leaveAccount();
+  forgetSavedDownloads();
 }
 
 /** What signing out would lose, in words; empty if nothing. */
@@ -36,7 +48,7 @@ export async function signOutWithCare(): Promise<void> {
     confirmLabel: t('settings.signOut.confirm'),
     destructive: true,
   };
-  if (!message || (await askToConfirm(question))) await leaveAccount();
+  if (!message || (await askToConfirm(question))) await leaveNothingBehind();
 }
 
 export async function deleteMyAccount(): Promise<void> {
@@ -48,6 +60,6 @@ export async function deleteMyAccount(): Promise<void> {
   });
   if (!isSure) return;
   await eraseAccount();
-  await leaveAccount();
+  await leaveNothingBehind();
   showToast(t('settings.delete.done'));
 }

@@ -34,10 +34,6 @@ export async function renameAccount(displayName: string): Promise<Account> {
   return (await http.patch<Account>('/me', { displayName })).data;
 }
 
-export async function fetchDataExport(): Promise<object> {
-  return (await http.get<object>('/me/export')).data;
-}
-
 export async function eraseAccount(): Promise<void> {
   await http.delete('/me');
 }
