@@ -2,14 +2,17 @@ import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import type { SignInReply, UploadTicket } from '#domain';
-import { createClient } from './testing/client';
-import { startRelay } from './testing/relay';
+import { openDatabase } from './db/database';
+import { createClient, type TestClient } from './testing/client';
+import { newFolder, operate } from './testing/commands';
+import { startRelay, type Relay } from './testing/relay';
 import { itemsAt, mustExist, plainPicture, upload, weighIn } from './testing/samples';
 import { spawnServer } from './testing/serverProcess';
-import { createFolderStorage, IS_HOSTED, ON_POSTGRES } from './testing/storage';
+import { createFolderStorage, createTestStorage, IS_HOSTED, ON_POSTGRES } from './testing/storage';
 import { newEmail, NO_CONTENT, serverForTest, type TestServer } from './testing/testServer';
 import { storedIds, Writers } from './testing/writers';
 
@@ -129,23 +132,64 @@ it('stores a write once when its reply is lost and it is sent again', async () =
   expect(await itemsAt(member, '/posts')).toMatchObject([{ likeCount: 1, commentCount: 1 }]);
 });
 
-it.runIf(ON_POSTGRES)('answers 503 while PostgreSQL is away, and then recovers', async () => {
+async function memberThroughRelay(): Promise<{ member: TestClient; relay: Relay }> {
   const server = await emptyServer();
   const relay = await startRelay(mustExist(server.context.config.databaseUrl));
   await server.start({ starter: NO_CONTENT, settings: { DATABASE_URL: relay.url } });
-  const member = await server.signIn();
+  return { member: await server.signIn(), relay };
+}
+
+it.runIf(ON_POSTGRES)('answers 503 while PostgreSQL is away, and then recovers', async () => {
+  const { member, relay } = await memberThroughRelay();
   const writers = new Writers();
   expect(new Set(await writers.writeUntil(member, 30, relay.cut))).toEqual(new Set([503]));
   expect((await member.get('/health')).status).toBe(503);
   relay.mend();
   await writers.expectEachStoredOnce(member);
-
-  relay.fallSilent();
-  expect((await member.get('/health')).status).toBe(503);
-  relay.cut();
-  relay.mend();
-  await expect.poll(async () => (await member.get('/health')).status).toBe(200);
 });
+
+it.runIf(ON_POSTGRES)('answers 503 in time while PostgreSQL is silent, and recovers', async () => {
+  const { member, relay } = await memberThroughRelay();
+  const writers = new Writers();
+  let silentSince = 0;
+  let reads: Promise<{ status: number }>[] = [];
+  const statuses = await writers.writeUntil(member, 30, () => {
+    relay.fallSilent();
+    silentSince = performance.now();
+    // More than there are connections, so that some wait for one.
+    reads = ['/health', ...Array<string>(20).fill('/me')].map((route) => member.get(route));
+  });
+  statuses.push(...(await Promise.all(reads)).map(({ status }) => status));
+  expect(new Set(statuses)).toEqual(new Set([503]));
+  expect(performance.now() - silentSince).toBeLessThan(12_000);
+
+  // PostgreSQL has not been told that the writers went, one of them with the member's row locked.
+  relay.mend();
+  const health = async (): Promise<number> => (await member.get('/health')).status;
+  await expect.poll(health, { timeout: 15_000 }).toBe(200);
+  await writers.expectEachStoredOnce(member);
+});
+
+it.runIf(ON_POSTGRES)(
+  'cuts off a request that waits for a lock, but no command or start',
+  async () => {
+    const storage = await createTestStorage();
+    const server = await serverForTest(storage).start({ starter: NO_CONTENT });
+    const member = await server.signIn();
+    const { db } = openDatabase(server.context.config);
+    onTestFinished(() => db.destroy());
+    const locking = await db.startTransaction().execute();
+    await sql`lock table installation`.execute(locking);
+
+    const backup = operate(storage, 'backup', await newFolder());
+    const starting = server.startAnother({ starter: NO_CONTENT });
+    const [{ status }] = await Promise.all([member.get('/me'), pause(7000)]);
+    await locking.commit().execute();
+    await (await starting).close();
+    expect(status).toBe(503);
+    expect(await backup).toContain('Backed up 1 account');
+  },
+);
 
 it.runIf(IS_HOSTED)(
   'starts and syncs while the media store is away, and then recovers',

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { addRoutes, createApp } from './app';
 import { reasonOf, SetupError, type Config } from './config';
-import type { Database } from './db/database';
+import { forRequests, type Database } from './db/database';
 import { createCodeSender } from './mail/codeSender';
 import { createAppleClient } from './services/appleClient';
 import { createCatalogueCache } from './services/catalogue';
@@ -86,21 +86,24 @@ function urlOf(host: string, port: number): string {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { config } = options;
   const database = await prepareDatabase(config);
+  const timeLimited = forRequests(database, config);
+  const disconnect = (): Promise<unknown> =>
+    Promise.all([database.db.destroy(), timeLimited.db.destroy()]);
   try {
     await seedContent(database.db, options.starter, options.now());
     const app = createApp(config, options.print);
-    const context = createContext(options, database, app);
+    const context = createContext(options, timeLimited, app);
     await checkServices(context);
     await addRoutes(app, context);
     const port = await listen(app, config);
-    const stopCleanUp = scheduleCleanUp(context);
+    const stopCleanUp = scheduleCleanUp({ ...context, ...database });
     const close = async (): Promise<void> => {
       await Promise.all([drain(app), stopCleanUp()]);
-      await database.db.destroy();
+      await disconnect();
     };
     return { url: urlOf(config.host, port), port, context, close };
   } catch (error) {
-    await database.db.destroy();
+    await disconnect();
     throw error;
   }
 }

@@ -2,9 +2,9 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
-import type { Pool } from 'pg';
 import type { Config } from '../config';
 import { groupCommits, type Commit } from './groupCommit';
+import { createPool } from './postgresPool';
 import type { Queries, Tables } from './schema';
 
 export const SQLITE_FILE = 'app.sqlite';
@@ -12,9 +12,6 @@ export const SQLITE_FILE = 'app.sqlite';
 const STATEMENTS_KEPT = 500;
 /** The system caches the file as well, so more would only hold the same pages twice. */
 const PAGE_CACHE_KIB = 4096;
-const CONNECT_TIMEOUT_MS = 5000;
-/** The system's default is two hours, for which a query on a lost link would wait. */
-const PROBE_SILENCE_AFTER_MS = 10_000;
 
 export interface Database {
   engine: 'sqlite' | 'postgres';
@@ -58,23 +55,9 @@ function openSqlite(dataDir: string): Database {
   return { engine: 'sqlite', db, commit: groupCommits(db), scrub };
 }
 
-async function createPool(connectionString: string): Promise<Pool> {
-  // Loaded here, so that a server on SQLite doesn't hold it in memory.
-  const { default: pg } = await import('pg');
-  const pool = new pg.Pool({
-    connectionString,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: PROBE_SILENCE_AFTER_MS,
-  });
-  // A dropped connection fails its query and is replaced. Unheard, the event would end the process.
-  const ignore = (): void => undefined;
-  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-}
-
-function openPostgres(connectionString: string): Database {
-  const pool = (): Promise<Pool> => createPool(connectionString);
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+function openPostgres(connectionString: string, { timeLimits = false } = {}): Database {
+  const dialect = new PostgresDialect({ pool: () => createPool(connectionString, timeLimits) });
+  const db = new Kysely<Tables>({ dialect });
   return {
     engine: 'postgres',
     db,
@@ -86,4 +69,12 @@ function openPostgres(connectionString: string): Database {
 
 export function openDatabase(config: Pick<Config, 'databaseUrl' | 'dataDir'>): Database {
   return config.databaseUrl ? openPostgres(config.databaseUrl) : openSqlite(config.dataDir);
+}
+
+/**
+ * The same database, with time limits on PostgreSQL's answers. Migrations, the clean-up and the
+ * commands may rightly take long, so they go without.
+ */
+export function forRequests(database: Database, { databaseUrl }: Config): Database {
+  return databaseUrl ? openPostgres(databaseUrl, { timeLimits: true }) : database;
 }

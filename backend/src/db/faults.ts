@@ -6,7 +6,7 @@ const CODES: [StorageFault, RegExp][] = [
   ['conflict', /^(SQLITE_CONSTRAINT_(FOREIGNKEY|UNIQUE|PRIMARYKEY)|2350[35])$/],
   ['unreachable', /^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/],
   ['unreachable', /^SQLITE_(BUSY|LOCKED|IOERR|CANTOPEN|READONLY)/],
-  ['unreachable', /^((08|40|53|57|58)...|25006)$/],
+  ['unreachable', /^((08|40|53|57|58)...|25006|25P03)$/],
 ];
 
 // pg gives these no code.

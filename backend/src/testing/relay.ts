@@ -9,7 +9,7 @@ export interface Relay {
   cut(): void;
   /** Passes requests on, and drops each connection as its reply begins, until `mend`. */
   loseReplies(): void;
-  /** Keeps connections open and passes nothing on, until `cut`. */
+  /** Accepts connections and passes nothing on, not even their end, until `mend`. */
   fallSilent(): void;
   mend(): void;
 }
@@ -25,9 +25,12 @@ export async function startRelay(serverUrl: string): Promise<Relay> {
     const far = connect(target);
     for (const socket of [near, far]) sockets.add(socket.on('error', () => socket.destroy()));
     near.on('data', (chunk) => state === 'silent' || far.write(chunk));
-    far.on('data', (chunk) => (state === 'losingReplies' ? near.destroy() : near.write(chunk)));
-    near.on('close', () => far.end());
-    far.on('close', () => near.end());
+    far.on('data', (chunk) => {
+      if (state === 'losingReplies') near.destroy();
+      else if (state !== 'silent') near.write(chunk);
+    });
+    near.on('close', () => state === 'silent' || far.end());
+    far.on('close', () => state === 'silent' || near.end());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
