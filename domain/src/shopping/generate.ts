@@ -3,9 +3,10 @@ import { isSafeRecipe } from '../meals/eater';
 import type { FittedWeek } from '../meals/records';
 import { resolveWeek, type MealState, type ResolvedWeek } from '../meals/resolveWeek';
 import type { WithId } from '../sync/records';
-import { cookingsInRange, listLines } from './lines';
+import { cookingsForList } from './daysOver';
+import { listLines } from './lines';
 import { lineKey } from './merge';
-import type { LineUse, ListLine, ListRange, ShoppingList } from './records';
+import type { Cooking, LineUse, ListLine, ListRange, ShoppingList } from './records';
 
 type Lists = readonly WithId<ShoppingList>[];
 
@@ -37,8 +38,7 @@ export function isSameShop(first: ListRange, second: ListRange): boolean {
  * Ticks hang on a list's id. So the same shop keeps its id, next week's starts unticked, and two
  * devices that make the same list offline agree on one.
  */
-function listIdFor(range: ListRange, lists: Lists): string {
-  const sameShop = newestFirst(lists).find((list) => isSameShop(list, range));
+function listIdFor(range: ListRange, sameShop: WithId<ShoppingList> | undefined): string {
   return sameShop?.id ?? `${range.from}_${range.to}`;
 }
 
@@ -50,13 +50,15 @@ export interface ListRefusal {
 
 function linesFor(
   range: ListRange,
+  earlier: ShoppingList | undefined,
   state: MealState,
-): ListRefusal | { status: 'ready'; weeks: ResolvedWeek[]; items: ListLine[] } {
+):
+  ListRefusal | { status: 'ready'; weeks: ResolvedWeek[]; cookings: Cooking[]; items: ListLine[] } {
   const { recipes } = state.library;
   const weekStarts = new Set(datesInRange(range.from, range.to).map(weekStartOf));
   const weeks = [...weekStarts].map((weekStart) => resolveWeek(weekStart, state));
-  const cookings = cookingsInRange(weeks, range);
-  const recipeIds = [...new Set(cookings.map(({ use }) => use.recipeId))];
+  const cookings = cookingsForList(weeks, range, earlier, state);
+  const recipeIds = [...new Set(cookings.wanted.map(({ use }) => use.recipeId))];
 
   const missing = recipeIds.filter((id) => !recipes.has(id));
   if (missing.length > 0 || recipes.size === 0) return { status: 'missing', recipeIds: missing };
@@ -64,7 +66,8 @@ function linesFor(
   if (locked.length > 0) return { status: 'locked', recipeIds: locked };
   // A list for next week may well be shopped today.
   const shoppingDay = state.today && state.today < range.from ? state.today : range.from;
-  return { status: 'ready', weeks, items: listLines(cookings, shoppingDay, state.library) };
+  const items = listLines(cookings, shoppingDay, state.library);
+  return { status: 'ready', weeks, cookings: [...cookings.wanted, ...cookings.spent], items };
 }
 
 export interface GeneratedList {
@@ -84,18 +87,21 @@ export function generateShoppingList(
   state: MealState,
   { lists, now }: { lists: Lists; now: Date | number | string },
 ): GeneratedList | ListRefusal {
-  const result = linesFor({ from, to }, state);
+  const earlier = newestFirst(lists).find((list) => isSameShop(list, { from, to }));
+  const result = linesFor({ from, to }, earlier, state);
   if (result.status !== 'ready') return result;
 
   // Later than every earlier list even on a phone whose clock is behind, so that this one shows.
   const latest = Date.parse(currentList(lists)?.generatedAt ?? '') || 0;
   const generatedAt = new Date(Math.max(new Date(now).getTime(), latest + 1)).toISOString();
   const mealPlanId = result.weeks[0]?.mealPlanId ?? null;
+  const firstMadeOn = earlier?.basis?.firstMadeOn ?? state.today;
+  const basis = firstMadeOn ? { basis: { firstMadeOn, cookings: result.cookings } } : {};
   return {
     status: 'ready',
     list: {
-      id: listIdFor({ from, to }, lists),
-      data: { mealPlanId, from, to, generatedAt, items: result.items },
+      id: listIdFor({ from, to }, earlier),
+      data: { mealPlanId, from, to, generatedAt, items: result.items, ...basis },
     },
     fittedWeeks: result.weeks.flatMap(({ weekStart, fitted }) =>
       fitted ? [{ id: weekStart, data: fitted }] : [],
@@ -112,9 +118,10 @@ function summaryOf(items: readonly ListLine[]): string {
     .join('\n');
 }
 
-/** Whether regenerating would give other lines. False while it couldn't be regenerated. */
+/** Whether regenerating would give other lines. False once it has run out, or if it can't be remade. */
 export function hasPlanChanged(list: ShoppingList, state: MealState): boolean {
-  const result = linesFor(list, state);
+  if (state.today && list.to < state.today) return false;
+  const result = linesFor(list, list, state);
   return result.status === 'ready' && summaryOf(result.items) !== summaryOf(list.items);
 }
 

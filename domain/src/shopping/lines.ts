@@ -7,7 +7,7 @@ import { COUNTED_UNITS, type FoodUnit } from '../meals/vocabulary';
 import { sumOf, withoutFloatNoise } from '../numbers';
 import type { CalendarDate } from '../primitives';
 import { lineKey, mergeIngredients } from './merge';
-import type { LineUse, ListLine, ListRange } from './records';
+import type { Cooking, LineUse, ListLine, ListRange } from './records';
 
 const RAW_FOOD_KEEPS_DAYS = 2;
 
@@ -16,10 +16,13 @@ export interface PlannedWeek {
   slots: readonly MealSlot[];
 }
 
-/** One batch: a meal with its leftovers. It is scaled whole, as its recipe shows it. */
-export interface Cooking {
-  servings: number;
-  use: LineUse;
+export interface ListCookings {
+  wanted: Cooking[];
+  /**
+   * Dishes of days that are over, since replaced or ruled out. They have used up their share of
+   * a line that other meals need, but no line is listed for them alone.
+   */
+  spent: Cooking[];
 }
 
 export function cookingsInRange(weeks: readonly PlannedWeek[], range: ListRange): Cooking[] {
@@ -76,13 +79,19 @@ function distinctUses(needs: readonly Need[]): LineUse[] {
   return [...new Map(needs.map(({ use }) => [`${use.date} ${use.meal}`, use])).values()];
 }
 
-/** The merged lines that `cookings` need, in name order, for a shop on `shoppingDay`. */
+/** The merged lines that the cookings need, in name order, for a shop on `shoppingDay`. */
 export function listLines(
-  cookings: readonly Cooking[],
+  { wanted, spent }: ListCookings,
   shoppingDay: CalendarDate,
   library: MealLibrary,
 ): ListLine[] {
-  const needs = cookings.flatMap((cooking) => needsOf(cooking, library));
+  const wantedNeeds = wanted.flatMap((cooking) => needsOf(cooking, library));
+  const wantedKeys = new Set(wantedNeeds.map(lineKey));
+  const needs = spent
+    .flatMap((cooking) => needsOf(cooking, library))
+    .filter((need) => wantedKeys.has(lineKey(need)))
+    .concat(wantedNeeds)
+    .sort((first, second) => daysBetween(second.use.date, first.use.date));
   const needsByLine = new Map<string, Need[]>();
   for (const need of needs) {
     const key = lineKey(need);

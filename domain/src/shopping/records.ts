@@ -28,6 +28,10 @@ export type ListRange = z.infer<typeof listRangeSchema>;
 const lineUseSchema = z.object({ date: dateSchema, meal: z.enum(MEALS), recipeId: idSchema });
 export type LineUse = z.infer<typeof lineUseSchema>;
 
+/** One batch: a meal with its leftovers. It is scaled whole, as its recipe shows it. */
+const cookingSchema = z.object({ servings: amountSchema, use: lineUseSchema });
+export type Cooking = z.infer<typeof cookingSchema>;
+
 const listLineSchema = z.object({
   name: requiredText(60),
   /** The sum of the scaled quantities. */
@@ -50,6 +54,10 @@ export const shoppingListSchema = listRangeSchema.safeExtend({
   mealPlanId: idSchema.nullable(),
   generatedAt: instantSchema,
   items: boundedList(listLineSchema, MAX_LIST_LINES),
+  /** What the lines add up, so that an update can leave the days that have ended as they were. */
+  basis: z
+    .object({ firstMadeOn: dateSchema, cookings: boundedList(cookingSchema, MAX_LIST_LINES) })
+    .optional(),
 });
 export type ShoppingList = z.infer<typeof shoppingListSchema>;
 

@@ -236,7 +236,12 @@ describe('shelfMeasure', () => {
     [14, 'tsp', 2, null],
     [900, 'g', 1, null],
   ] as const)('puts %d %s as a shop sells it', (qty, unit, gramsPerUnit, measure) => {
-    expect(shelfMeasure(qty, { unit, gramsPerUnit })).toEqual(measure);
+    expect(shelfMeasure(qty, { name: 'food', unit, gramsPerUnit })).toEqual(measure);
+  });
+
+  it('measures oil as its bottle does', () => {
+    const oil = { name: 'olive oil', unit: 'tbsp', gramsPerUnit: 13.5 } as const;
+    expect(shelfMeasure(20, oil)).toEqual({ qty: 300, unit: 'ml' });
   });
 });
 

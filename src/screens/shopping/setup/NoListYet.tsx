@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type CalendarDate, weekStartOf } from '#domain';
+import { type CalendarDate, cookingsInRange, weekStartOf } from '#domain';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
@@ -34,7 +34,8 @@ export function NoListYet({ week, onSetUp }: Props): ReactElement {
   const { title, slots } = planned;
   const range = firstRangeOf(planned, today);
   const isLocked = !useFullAccess() && slots.some(({ recipeId }) => recipes.get(recipeId)?.locked);
-  const dinnersFirst = [...slots.filter(({ meal }) => meal === 'dinner'), ...slots];
+  const meals = cookingsInRange([planned], range).map(({ use }) => use);
+  const dinnersFirst = [...meals.filter(({ meal }) => meal === 'dinner'), ...meals];
   const dishIds = [...new Set(dinnersFirst.map(({ recipeId }) => recipeId))].slice(0, DISHES_SHOWN);
   return (
     <>
