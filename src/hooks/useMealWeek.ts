@@ -75,7 +75,11 @@ export function useEater(): Eater {
   const { householdSize } = useProfile();
   const { dislikedFoodIds, fitToGoal } = useNutritionSettings();
   const daily = useNutritionTargets();
-  const targets = daily && { kcal: daily.kcal, proteinG: daily.proteinG };
+  const targets = daily && {
+    kcal: daily.kcal,
+    proteinG: daily.proteinG,
+    proteinCeilingG: daily.proteinCeilingG,
+  };
   const eater: Eater = { dietPref, allergens, dislikedFoodIds, householdSize, fitToGoal, targets };
   return eaterOf(JSON.stringify(eater));
 }

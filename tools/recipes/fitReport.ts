@@ -23,6 +23,7 @@ function rowOf(weeks: readonly SurveyedWeek[]): Record<string, number> {
     unsafe: sumOf(weeks, ({ unsafeSlots }) => unsafeSlots),
     ...Object.fromEntries(percentages),
     peakProtein: roundTo(Math.max(...weeks.map((week) => week.proteinReached)) * 100, 0),
+    peakOfCeiling: roundTo(Math.max(...weeks.map((week) => week.ceilingReached)) * 100, 0),
     safetySwaps: roundTo(forSafety.length / weeks.length, 1),
     otherSwaps: roundTo((changes.length - forSafety.length) / weeks.length, 1),
   };

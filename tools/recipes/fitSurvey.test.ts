@@ -1,8 +1,10 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
   buildMealLibrary,
+  dayTotals,
   DIET_CLASSES,
   DIET_PREFS,
+  type Eater,
   fittedWeekSchema,
   fitWeek,
   isMadeAhead,
@@ -83,13 +85,29 @@ describe('fitting over 1,072 profiles', () => {
     expect(weeksMet.length / weeks.length).toBeGreaterThanOrEqual(0.95);
   });
 
-  it.each(DIET_PREFS)('meets every standard 95%% of the time for the diet "%s"', (diet) => {
+  it.each(DIET_PREFS)('meets every standard 19 times in 20 for the diet "%s"', (diet) => {
     const ofDiet = weeks.filter(({ eater }) => eater.dietPref === diet);
     expect(ratesBelow(0.95, ofDiet)).toEqual([]);
   });
 
   it('gives no week a quarter more protein than its target', () => {
     expect(Math.max(...weeks.map(({ proteinReached }) => proteinReached))).toBeLessThan(1.25);
+  });
+
+  it('keeps every week within 2% of the top of the protein range', () => {
+    const peak = Math.max(...weeks.map(({ ceilingReached }) => ceilingReached));
+    expect(peak).toBeGreaterThan(0.9);
+    expect(peak).toBeLessThan(1.02);
+  });
+
+  it('keeps 96% of days within 70–140% of the protein target', () => {
+    const shares = weeks.flatMap(({ eater, fitted }) =>
+      WEEK_DAYS.map(
+        (day) => dayTotals(fitted.slots, day, library).proteinG / (eater.targets?.proteinG ?? 0),
+      ),
+    );
+    const even = shares.filter((share) => share >= 0.7 && share <= 1.4);
+    expect(even.length / shares.length).toBeGreaterThanOrEqual(0.96);
   });
 
   it('hides no diet and allergen pair behind the average', () => {
@@ -111,6 +129,19 @@ describe('fitting over 1,072 profiles', () => {
     const hardest = surveyFits([{ dietPref: 'vegan', allergens: ['soy', 'gluten'] }], 120, library);
     expect(ratesBelow(0.95, hardest)).toEqual([]);
   });
+});
+
+it("repeats under a fifth of a vegan's dishes from one week to the next", () => {
+  const targets = { kcal: 2300, proteinG: 120, proteinCeilingG: 128 };
+  const tastes = { dislikedFoodIds: [], householdSize: 5, fitToGoal: true };
+  const eater: Eater = { dietPref: 'vegan', allergens: ['treeNut'], targets, ...tastes };
+  const menus = library.coachWeeks.map((week) => [
+    ...new Set(fitWeek(week, eater, library).slots.map(({ recipeId }) => recipeId)),
+  ]);
+  const repeats = menus.flatMap((menu, index) =>
+    menu.filter((id) => menus.at(index - 1)?.includes(id)),
+  );
+  expect(repeats.length / menus.flat().length).toBeLessThan(0.2);
 });
 
 it.each([2, 3, 4, 5])(

@@ -74,6 +74,8 @@ export interface SurveyedWeek {
   unsafeSlots: number;
   /** The week's protein over its target. */
   proteinReached: number;
+  /** The week's protein over the top of the advised range. */
+  ceilingReached: number;
   milliseconds: number;
 }
 
@@ -102,8 +104,12 @@ export function surveyFits(
       return !recipe || !isSafeRecipe(recipe, eater);
     }).length;
     const shortfalls = weekShortfalls(fitted.slots, targets, library);
-    const proteinReached = dailyAverage(fitted.slots, library).proteinG / targets.proteinG;
-    return [{ eater, fitted, shortfalls, unsafeSlots, proteinReached, milliseconds }];
+    const { proteinG } = dailyAverage(fitted.slots, library);
+    const proteinReached = proteinG / targets.proteinG;
+    const ceilingReached = proteinG / (targets.proteinCeilingG ?? Infinity);
+    return [
+      { eater, fitted, shortfalls, unsafeSlots, proteinReached, ceilingReached, milliseconds },
+    ];
   });
 }
 

@@ -5,6 +5,8 @@ import type { Allergen } from './vocabulary';
 export interface DailyTargets {
   kcal: number;
   proteinG: number;
+  /** The top of the advised range, which fitting keeps a week's average under where it can. */
+  proteinCeilingG?: number;
 }
 
 /** Whom a week is for: their food restrictions, profile and nutrition settings together. */

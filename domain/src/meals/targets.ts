@@ -68,6 +68,8 @@ export type KcalReason =
 export interface GoalTargets {
   kcal: number;
   proteinG: number;
+  /** The top of the range for the member's weight. */
+  proteinCeilingG: number;
   carbsG: number;
   fatG: number;
   maintenanceKcal: number;
@@ -125,12 +127,16 @@ function changeForGoal(
   return [-Math.min(DEFICIT.maxKcal, deficit), 'deficit'];
 }
 
+function proteinWeightKg({ weightKg, heightCm }: Body): number {
+  return Math.min(weightKg, weightAtBmi(REFERENCE_BMI, heightCm));
+}
+
 function proteinFor(
   goal: TrainingGoal,
   body: Body,
   kcal: number,
 ): { grams: number; reason: GoalTargets['proteinReason']; min: number; max: number } {
-  const weightKg = Math.min(body.weightKg, weightAtBmi(REFERENCE_BMI, body.heightCm));
+  const weightKg = proteinWeightKg(body);
   const capG = (kcal * STANDARDS.maxProteinShare) / KCAL_PER_GRAM.protein;
   const cap = stepDown(capG, TARGET_STEP.proteinG);
   const wanted = stepUp(weightKg * PROTEIN_PER_KG[goal], TARGET_STEP.proteinG);
@@ -171,6 +177,7 @@ export function nutritionTargets(input: {
   return {
     kcal,
     proteinG,
+    proteinCeilingG: Math.floor(proteinWeightKg(body) * PROTEIN_PER_KG_RANGE.max),
     fatG: Math.round(fatKcal / KCAL_PER_GRAM.fat),
     carbsG: Math.round((kcal - fatKcal - proteinG * KCAL_PER_GRAM.protein) / KCAL_PER_GRAM.carbs),
     maintenanceKcal,

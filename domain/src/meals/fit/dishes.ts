@@ -41,7 +41,7 @@ export interface Dish {
 
 interface Offer {
   candidate: Candidate;
-  /** Tips close calls, so that each week leans to other recipes. */
+  /** Makes each week lean to other recipes, or the same few would win them all. */
   luckCost: number;
 }
 
@@ -68,8 +68,8 @@ const COST = {
   lessProtein: 6,
   mainCookedAgain: 8,
   minuteCooking: 0.03,
-  locked: 4,
-  luck: 1.5,
+  locked: 7,
+  luck: 5,
 } as const;
 
 /** The recipes that each meal takes, with the cost of borrowing from another meal. */

@@ -13,6 +13,12 @@ export function dayKcalCost(kcal: number, targets: DailyTargets): number {
   return 300 * excess(miss, STANDARDS.kcalTolerance - 0.015);
 }
 
+/** The standard is the week's, but a day at half or double the target reads as a mistake. */
+export function dayProteinCost(proteinG: number, targets: DailyTargets): number {
+  const reached = proteinG / targets.proteinG;
+  return 12 * (excess(0.8, reached) + excess(reached, 1.3));
+}
+
 export function proteinCost(average: Nutrients, targets: DailyTargets): number {
   const reached = average.proteinG / targets.proteinG;
   return (
@@ -22,10 +28,15 @@ export function proteinCost(average: Nutrients, targets: DailyTargets): number {
   );
 }
 
+/** Leaves the fit some room where the target is itself the top of the range. */
+const LEAST_PROTEIN_HEADROOM = 1.03;
+
 /** More than enough does no harm at first, but far more is hard to eat and to digest. */
 function surfeitCost(average: Nutrients, targets: DailyTargets): number {
   const protein = average.proteinG / targets.proteinG;
+  const ceiling = (targets.proteinCeilingG ?? Infinity) / targets.proteinG;
   return (
+    150 * excess(protein, Math.max(LEAST_PROTEIN_HEADROOM, ceiling)) +
     120 * excess(protein, 1.2) +
     70 * excess(protein, 1.5) +
     0.3 * excess(average.fibreG, 50) +

@@ -4,7 +4,7 @@ import { PORTION, WEEK_DAYS } from '../mealPlan';
 import type { Nutrients } from '../recipe';
 import { addNutrients, noNutrients } from '../totals';
 import type { Dish, DishOption } from './dishes';
-import { balanceCost, dayKcalCost, excess, proteinCost } from './nutritionCost';
+import { balanceCost, dayKcalCost, dayProteinCost, excess, proteinCost } from './nutritionCost';
 
 export interface Choice {
   dish: Dish;
@@ -38,13 +38,20 @@ interface RestOfDay {
   spareMinutes: number;
 }
 
+/** What some days come to: their part of the week's average, and their own costs. */
+interface DaysSum {
+  average: Nutrients;
+  calorieCost: number;
+  unevenCost: number;
+}
+
 /** The week without one dish, worked out once so that trying each option for it is cheap. */
 export interface RestOfWeek {
   brief: Brief;
   /** The days that have the dish. */
   openDays: RestOfDay[];
   /** What the other days come to. */
-  settled: { average: Nutrients; calorieCost: number; timeCost: number };
+  settled: DaysSum & { timeCost: number };
   foodIds: Set<string>;
   recipeIds: Set<string>;
   mainFoodCounts: Map<string | null, number>;
@@ -70,8 +77,9 @@ function overLimitCost(amountOver: number, costEach: number): number {
   return amountOver > 0 ? COST.overLimit + amountOver * costEach : 0;
 }
 
-/** Adds a day, its plates scaled alike to the target, to `average`. Returns its calorie cost. */
-function addDay(average: Nutrients, day: RestOfDay, recipe: Nutrients, brief: Brief): number {
+/** Adds a day, its plates scaled alike to the target, to `sum`. */
+function addDay(sum: DaysSum, day: RestOfDay, recipe: Nutrients, brief: Brief): void {
+  const { average } = sum;
   const { targets, plannedDays } = brief;
   const { pinned, flexible, plates } = day;
   const flexibleKcal = flexible.kcal + recipe.kcal * plates;
@@ -82,7 +90,10 @@ function addDay(average: Nutrients, day: RestOfDay, recipe: Nutrients, brief: Br
   if (pinned.kcal > 0) addNutrients(average, pinned, 1 / plannedDays);
   addNutrients(average, flexible, scale / plannedDays);
   addNutrients(average, recipe, (scale * plates) / plannedDays);
-  return isScaled ? dayKcalCost(pinned.kcal + flexibleKcal * scale, targets) : 0;
+  if (!isScaled) return;
+  const proteinG = pinned.proteinG + (flexible.proteinG + recipe.proteinG * plates) * scale;
+  sum.calorieCost += dayKcalCost(pinned.kcal + flexibleKcal * scale, targets);
+  sum.unevenCost += dayProteinCost(proteinG, targets);
 }
 
 function restOfDay(
@@ -106,9 +117,9 @@ function restOfDay(
 export function restOfWeek(missing: Dish, choices: readonly Choice[], brief: Brief): RestOfWeek {
   const others = choices.filter(({ dish }) => dish !== missing);
   const days = WEEK_DAYS.map((_, index) => restOfDay(index, missing, others, brief));
-  const settled = { average: noNutrients(), calorieCost: 0, timeCost: 0 };
+  const settled = { average: noNutrients(), calorieCost: 0, unevenCost: 0, timeCost: 0 };
   for (const day of days.filter(({ plates }) => plates === 0)) {
-    settled.calorieCost += addDay(settled.average, day, noNutrients(), brief);
+    addDay(settled, day, noNutrients(), brief);
     settled.timeCost += overLimitCost(-day.spareMinutes, COST.minuteOver);
   }
 
@@ -127,7 +138,7 @@ export function restOfWeek(missing: Dish, choices: readonly Choice[], brief: Bri
 
 /** No option for the missing dish can bring the week's cost below this. */
 export function leastWeekCost({ foodIds, settled }: RestOfWeek): number {
-  return COST.line * foodIds.size + settled.calorieCost + settled.timeCost;
+  return COST.line * foodIds.size + settled.calorieCost + settled.unevenCost + settled.timeCost;
 }
 
 function practicalCost(rest: RestOfWeek, option: DishOption): number {
@@ -148,12 +159,12 @@ function practicalCost(rest: RestOfWeek, option: DishOption): number {
 export function weekCostWith(rest: RestOfWeek, option: DishOption): WeekCost {
   const { brief, settled } = rest;
   const average = { ...settled.average };
-  let calories = settled.calorieCost;
-  for (const day of rest.openDays) calories += addDay(average, day, option.recipe, brief);
+  const sum = { average, calorieCost: settled.calorieCost, unevenCost: settled.unevenCost };
+  for (const day of rest.openDays) addDay(sum, day, option.recipe, brief);
   return {
-    calories,
+    calories: sum.calorieCost,
     protein: brief.targets ? proteinCost(average, brief.targets) : 0,
-    balance: balanceCost(average, brief.targets),
+    balance: sum.unevenCost + balanceCost(average, brief.targets),
     practical: practicalCost(rest, option),
   };
 }
