@@ -4,6 +4,7 @@ export { fitWeek, replaceUnsafe } from './fit/fitWeek';
 export { sizePortions } from './fit/portions';
 export * from './food';
 export { foodNameKey, suggestFoods } from './foodNames';
+export { kitchenAmount } from './kitchenAmount';
 export { cookedFrom, isSamePlace, leftoversOf, relinkLeftovers, slotAt } from './leftovers';
 export * from './library';
 export * from './makeAhead';

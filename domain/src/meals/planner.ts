@@ -3,6 +3,8 @@ import { weekStartOf } from '../dates';
 import { clamp } from '../numbers';
 import type { CalendarDate } from '../primitives';
 import {
+  cookedFrom,
+  inWeekOrder,
   isSamePlace,
   keepsUntil,
   leftoversOf,
@@ -61,12 +63,16 @@ export function removeSlot(slots: Slots, place: SlotPlace, library: MealLibrary)
   return relinkLeftovers(without(slots, place), library);
 }
 
-/** Moves a meal. One that is already at `to` takes its place, so nothing is lost. */
+/**
+ * Moves a meal. One that is already at `to` takes its place, so nothing is lost. If that place is
+ * before `today`, a day of this week, it was never cooked there, so its leftovers cook it instead.
+ */
 export function moveSlot(
   slots: Slots,
   from: SlotPlace,
   to: SlotPlace,
   library: MealLibrary,
+  today = 1,
 ): MealSlot[] {
   const destinationOf = (place: SlotPlace): SlotPlace => {
     if (isSamePlace(place, from)) return placeOf(to);
@@ -77,7 +83,12 @@ export function moveSlot(
     ...destinationOf(slot),
     leftoverOf: slot.leftoverOf && destinationOf(slot.leftoverOf),
   }));
-  return relinkLeftovers(moved, library);
+  const linked = relinkLeftovers(moved, library);
+  const displaced = slotAt(slots, to);
+  if (!displaced || displaced.leftoverOf || from.day >= today || to.day < today) return linked;
+  const orphans = leftoversOf(linked, from);
+  const others = linked.filter((slot) => !orphans.includes(slot));
+  return inWeekOrder([...others, ...cookedFrom(today, orphans, library)]);
 }
 
 /** Held to 1–16. A new number of servings puts the portion back to 1; the same one changes nothing. */

@@ -16,7 +16,7 @@ export interface RankedRecipe {
   /** How the day's totals would move, at the slot's portion. */
   kcalChange: number;
   proteinChangeG: number;
-  /** The foods that it would add to the week's list, besides staples. */
+  /** Its foods that no other meal still to be cooked needs, besides staples. */
   extraLines: number;
 }
 
@@ -56,6 +56,8 @@ export function rankRecipes(
   place: SlotPlace,
   eater: Eater,
   library: MealLibrary,
+  /** The week's first day that is not over. What earlier days needed is used up. */
+  fromDay = 1,
 ): RankedRecipe[] {
   const current = slotAt(slots, place);
   const others = slots.filter((slot) => !isSamePlace(slot, place));
@@ -65,7 +67,10 @@ export function rankRecipes(
     kcal: now.kcal || TYPICAL_KCAL[place.meal],
     proteinG: now.proteinG,
   };
-  const onList = foodsOnList(others, library);
+  const onList = foodsOnList(
+    others.filter(({ day, leftoverOf }) => day >= fromDay && !leftoverOf),
+    library,
+  );
   const plannedIds = new Set(others.map(({ recipeId }) => recipeId));
   const spareMinutes =
     place.day <= STANDARDS.lastWeekday

@@ -3,6 +3,7 @@ import type { CalendarDate } from '../primitives';
 import type { WithId } from '../sync/records';
 import { fittingTargets, recipeConflict, type Eater, type RecipeConflict } from './eater';
 import { fittingDigest, fitWeek, recheckFittedWeek } from './fit/fitWeek';
+import { refitFrom } from './fit/refit';
 import { placeOf, relinkLeftovers } from './leftovers';
 import { coachWeekFor, type MealLibrary } from './library';
 import type { MealSlot, SlotPlace } from './mealPlan';
@@ -47,7 +48,7 @@ export interface ResolvedWeek {
   fitted: FittedWeek | null;
   /** Held as it was when shopped for. */
   isHeld: boolean;
-  /** Held, though targets, tastes or the coach's week have changed. Delete its record to refit. */
+  /** Held, though targets, tastes or the coach's week have changed. See `refittedWeek`. */
   canRefit: boolean;
 }
 
@@ -112,6 +113,15 @@ export function resolveCoachWeek(date: CalendarDate, state: MealState): Resolved
     canRefit: current !== null && fittedTo !== fittingDigest(current, eater),
   };
   return judged(weekStart, facts, state);
+}
+
+/** The `fittedWeek` record that fits a held week again. Null, to delete it, while no day is over. */
+export function refittedWeek(weekStart: CalendarDate, state: MealState): FittedWeek | null {
+  const fromDay = dayWithin(weekStart, state.today);
+  if (fromDay === 1) return null;
+  const held = resolveCoachWeek(weekStart, state).fitted;
+  const fresh = resolveCoachWeek(weekStart, { ...state, fittedWeeks: [] }).fitted;
+  return held && fresh && refitFrom(fromDay, { held, fresh }, state.eater, state.library);
 }
 
 /** The plan that the member follows in the week that holds `date`: their chosen one, or the coach's. */

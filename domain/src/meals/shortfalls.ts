@@ -77,3 +77,16 @@ export function weekShortfalls(
   }
   return shortfalls;
 }
+
+/** Without the days before `fromDay`, about which nothing can be done any more. */
+export function shortfallsFrom(fromDay: number, shortfalls: readonly Shortfall[]): Shortfall[] {
+  return shortfalls.flatMap((shortfall): Shortfall[] => {
+    if ('places' in shortfall) {
+      const places = shortfall.places.filter(({ day }) => day >= fromDay);
+      return places.length > 0 ? [{ ...shortfall, places }] : [];
+    }
+    if (!('days' in shortfall)) return [shortfall];
+    const days = shortfall.days.filter((day) => day >= fromDay);
+    return days.length > 0 ? [{ ...shortfall, days }] : [];
+  });
+}

@@ -45,6 +45,7 @@ export const recipes = {
     cup: '{{value}} cup',
     tbsp: '{{value}} tbsp',
     tsp: '{{value}} tsp',
+    about: 'about {{amount}}',
     pinch: 'a pinch',
     piece: '{{value}}',
     clove_one: '{{value}} clove',

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { dailyAverage, type MealState, type ResolvedWeek } from '#domain';
+import { dailyAverage, type MealState, type ResolvedWeek, type Shortfall } from '#domain';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -18,10 +18,11 @@ import { showShortfall, showWeekdays } from './wording';
 interface Props {
   week: ResolvedWeek;
   state: MealState;
+  shortfalls: readonly Shortfall[];
   onClose: () => void;
 }
 
-export function FitSheet({ week, state, onClose }: Props): ReactElement {
+export function FitSheet({ week, state, shortfalls, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const targets = useNutritionTargets();
   const { library, eater } = state;
@@ -42,9 +43,9 @@ export function FitSheet({ week, state, onClose }: Props): ReactElement {
         <Text tone="soft">{t(eater.fitToGoal ? 'eat.fit.portions' : 'eat.fit.fittingOff')}</Text>
       )}
       <Button kind="secondary" compact label={t('eat.nutrition.title')} onPress={openSettings} />
-      {week.shortfalls.length > 0 && (
+      {shortfalls.length > 0 && (
         <Section title={t('eat.fit.shortfallsTitle')}>
-          {week.shortfalls.map((shortfall) => (
+          {shortfalls.map((shortfall) => (
             <Banner key={shortfall.code} message={showShortfall(shortfall, week.weekStart)} />
           ))}
         </Section>

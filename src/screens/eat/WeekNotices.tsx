@@ -3,7 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayWithin, type MealState, replaceUnsafe, type ResolvedWeek, weekStartOf } from '#domain';
+import {
+  dayWithin,
+  type MealState,
+  refittedWeek,
+  replaceUnsafe,
+  type ResolvedWeek,
+  weekStartOf,
+} from '#domain';
 import { Banner } from '@/components/Banner';
 import { saveWeekSlots, saveWithUndo } from '@/hooks/useMealWeekEdits';
 import { useToday } from '@/hooks/useProfile';
@@ -28,7 +35,8 @@ export function WeekNotices({ week, state }: Props): ReactElement {
   const locked = slots.filter(({ recipeId }) => state.library.recipes.get(recipeId)?.locked);
 
   function refit(): void {
-    void saveWithUndo([{ type: 'fittedWeek', id: weekStart, data: null }], t('eat.week.refitted'));
+    const data = refittedWeek(weekStart, state);
+    void saveWithUndo([{ type: 'fittedWeek', id: weekStart, data }], t('eat.week.refitted'));
   }
 
   function replaceAll(): void {

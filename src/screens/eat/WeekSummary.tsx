@@ -4,7 +4,13 @@ import Target from 'lucide-react-native/icons/target';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { dailyAverage, type MealState, type ResolvedWeek } from '#domain';
+import {
+  dailyAverage,
+  dayWithin,
+  type MealState,
+  type ResolvedWeek,
+  shortfallsFrom,
+} from '#domain';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
@@ -47,7 +53,7 @@ function fitDetailOf(week: ResolvedWeek, { eater, library }: MealState): string 
 export function WeekSummary({ week, state, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const [isExplaining, setExplaining] = useState(false);
-  const { shortfalls } = week;
+  const shortfalls = shortfallsFrom(dayWithin(week.weekStart, state.today), week.shortfalls);
   const hasNothingToExplain = !state.eater.targets && shortfalls.length + week.changes.length === 0;
   const isCramped = useIsCramped();
   return (
@@ -90,7 +96,9 @@ export function WeekSummary({ week, state, onEdit }: Props): ReactElement {
           </Text>
         )}
       </ListRow>
-      {isExplaining && <FitSheet week={week} state={state} onClose={() => setExplaining(false)} />}
+      {isExplaining && (
+        <FitSheet {...{ week, state, shortfalls }} onClose={() => setExplaining(false)} />
+      )}
     </Card>
   );
 }

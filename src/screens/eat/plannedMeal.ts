@@ -17,7 +17,7 @@ import {
 } from '#domain';
 import type { Tone } from '@/constants/theme';
 import { t } from '@/i18n';
-import { dateOfDay, showConflict, showWeekday, showWeekdays } from './wording';
+import { dateOfDay, showConflict, showList, showWeekday, showWeekdays } from './wording';
 
 export interface Warning {
   label: string;
@@ -50,13 +50,20 @@ export function warningOf(
 }
 
 function batchNoteOf(slot: MealSlot, { slots, weekStart }: ResolvedWeek): string | null {
-  if (slot.leftoverOf) {
-    return t('eat.meal.leftoversFrom', { day: showWeekday(weekStart, slot.leftoverOf.day) });
+  // Within one day, it is the meal that tells the two apart.
+  const mealOf = ({ meal }: SlotPlace): string => t(`eat.mealInSentence.${meal}`);
+  const source = slot.leftoverOf;
+  if (source) {
+    const day = source.day === slot.day ? mealOf(source) : showWeekday(weekStart, source.day);
+    return t('eat.meal.leftoversFrom', { day });
   }
-  const days = [...new Set(leftoversOf(slots, slot).map(({ day }) => day))];
-  if (days.length === 0) return null;
+  const leftovers = leftoversOf(slots, slot);
+  if (leftovers.length === 0) return null;
+  const days = leftovers.every(({ day }) => day === slot.day)
+    ? showList(leftovers.map(mealOf))
+    : showWeekdays(weekStart, [...new Set(leftovers.map(({ day }) => day))]);
   const servings = withFraction(servingsToCook(slot, slots));
-  return t('eat.meal.cookExtraFor', { days: showWeekdays(weekStart, days), servings });
+  return t('eat.meal.cookExtraFor', { days, servings });
 }
 
 export function plannedMealAt(

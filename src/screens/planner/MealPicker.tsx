@@ -1,7 +1,14 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { isSamePlace, leftoverSources, type MealSlot, slotAt, type SlotPlace } from '#domain';
+import {
+  dayWithin,
+  isSamePlace,
+  leftoverSources,
+  type MealSlot,
+  slotAt,
+  type SlotPlace,
+} from '#domain';
 import { Column } from '@/components/Layout';
 import { Segments } from '@/components/Segments';
 import { Sheet } from '@/components/Sheet';
@@ -17,7 +24,9 @@ const SHELVES = ['recipes', 'leftovers'] as const;
 function leftoversOnOffer(place: SlotPlace, { week, state }: Planner): MealSlot[] {
   const eatenFrom = slotAt(week.slots, place)?.leftoverOf;
   const excluded = [...week.conflicts, ...(eatenFrom ? [eatenFrom] : [])];
+  const firstDay = Math.min(place.day, dayWithin(week.weekStart, state.joinedOn));
   return leftoverSources(week.slots, place, state.library)
+    .filter(({ day }) => day >= firstDay)
     .filter((source) => !excluded.some((other) => isSamePlace(other, source)))
     .reverse();
 }
@@ -44,6 +53,7 @@ export function MealPicker({ place, planner, onClose }: SlotSheetProps): ReactEl
         overline={cookedAt}
         title={recipe?.title ?? t('eat.meal.unknown')}
         portion={current?.portion}
+        tags={[source.day < dayWithin(weekStart, planner.state.today) && t('eat.picker.ifLeft')]}
         onPress={() => {
           onClose();
           planner.eatLeftovers(place, source);

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  dayWithin,
   leftoversOf,
   type Listed,
   rankRecipes,
@@ -38,7 +39,7 @@ export function RecipeChoices({ place, planner, onClose }: SlotSheetProps): Reac
 
   const current = slotAt(slots, place);
   const [follower] = leftoversOf(slots, place);
-  const ranked = rankRecipes(slots, place, eater, library);
+  const ranked = rankRecipes(slots, place, eater, library, dayWithin(weekStart, state.today));
   const fits = new Map(ranked.map((fit) => [fit.recipe.id, fit]));
   // What suits this meal, then other meals, then what the household can't eat.
   const unsuitedness = (recipe: Recipe): number =>

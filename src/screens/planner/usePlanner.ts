@@ -3,6 +3,7 @@ import {
   type CalendarDate,
   cookFresh,
   type DailyTargets,
+  dayWithin,
   fillGaps,
   leftoversOf,
   type MealSlot,
@@ -96,7 +97,7 @@ export function usePlanner(date: CalendarDate): Planner {
     cookAfresh: (place) => save(cookFresh(slots, place)),
     move: (from, to) =>
       save(
-        moveSlot(slots, from, to, library),
+        moveSlot(slots, from, to, library, dayWithin(weekStart, state.today)),
         t('eat.planner.moved', { place: showPlace(weekStart, to) }),
       ),
     setServings: (place, servings) => save(setSlotServings(slots, place, servings)),

@@ -5,7 +5,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { palette, space } from '@/constants/theme';
 import { useProfile } from '@/hooks/useProfile';
-import { showFoodAmount } from './amounts';
+import { showFoodAmount, showKitchenAmount } from './amounts';
 
 interface Props {
   /** Already scaled. */
@@ -14,12 +14,28 @@ interface Props {
   large?: boolean;
 }
 
-export function IngredientList({ ingredients, large }: Props): ReactElement {
+function Amount({ ingredient, large }: { ingredient: Ingredient; large?: boolean }): ReactElement {
   const { units } = useProfile();
+  const hint = showKitchenAmount(ingredient, units);
+  return (
+    <View style={styles.amounts}>
+      <Text variant="row" tone="action" style={[styles.amount, large && styles.large]}>
+        {showFoodAmount(ingredient.qty, ingredient.unit, units)}
+      </Text>
+      {!!hint && (
+        <Text variant={large ? 'row' : 'small'} tone="soft">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function IngredientList({ ingredients, large }: Props): ReactElement {
   const size = large && styles.large;
   return (
     <View role="list">
-      {ingredients.map(({ name, qty, unit, note }, index) => (
+      {ingredients.map((ingredient, index) => (
         <Row
           key={index}
           role="listitem"
@@ -27,16 +43,14 @@ export function IngredientList({ ingredients, large }: Props): ReactElement {
           style={[styles.row, index > 0 && styles.ruled]}
         >
           <Text style={[styles.name, size]}>
-            {name}
-            {!!note && (
+            {ingredient.name}
+            {!!ingredient.note && (
               <Text tone="soft" style={size}>
-                , {note}
+                , {ingredient.note}
               </Text>
             )}
           </Text>
-          <Text variant="row" tone="action" style={[styles.amount, size]}>
-            {showFoodAmount(qty, unit, units)}
-          </Text>
+          <Amount ingredient={ingredient} large={large} />
         </Row>
       ))}
     </View>
@@ -47,6 +61,7 @@ const styles = StyleSheet.create({
   row: { alignItems: 'baseline', paddingVertical: 10 },
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },
   name: { flex: 1 },
+  amounts: { alignItems: 'flex-end' },
   amount: { fontVariant: ['tabular-nums'] },
   large: { fontSize: 20, lineHeight: 28 },
 });

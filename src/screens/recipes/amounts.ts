@@ -1,10 +1,21 @@
-import { displayAmount, type FoodUnit, type UnitSystem, withFraction } from '#domain';
+import {
+  displayAmount,
+  type FoodUnit,
+  type Ingredient,
+  kitchenAmount,
+  type UnitSystem,
+  withFraction,
+} from '#domain';
 import { t } from '@/i18n';
 
 type ShownUnit = FoodUnit | 'bulb' | 'kg' | 'l' | 'oz' | 'lb' | 'flOz';
 
 /** No measuring spoon is smaller than an eighth. */
 const PINCH_BELOW_TSP = 0.1;
+
+function isPinch(qty: number, unit: string): boolean {
+  return unit === 'tsp' && qty < PINCH_BELOW_TSP;
+}
 
 /** English says "½ can" as it says "1 can". */
 function pluralCount(qty: number): number {
@@ -13,10 +24,20 @@ function pluralCount(qty: number): number {
 
 /** Such as "500 g", "2 cup" or "3 cloves", in the member's units. */
 export function showFoodAmount(qty: number, unit: string, units: UnitSystem): string {
-  if (unit === 'tsp' && qty < PINCH_BELOW_TSP) return t('recipes.amount.pinch');
+  if (isPinch(qty, unit)) return t('recipes.amount.pinch');
   const amount = displayAmount(qty, unit, units);
   const count = pluralCount(amount.qty);
   return t(`recipes.amount.${amount.unit as ShownUnit}`, { value: amount.text, count });
+}
+
+/** Such as "about 1¼" beside 1.3 lemons. Undefined where the amount itself can be measured. */
+export function showKitchenAmount(
+  ingredient: Pick<Ingredient, 'qty' | 'unit' | 'aisle'>,
+  units: UnitSystem,
+): string | undefined {
+  const near = kitchenAmount(ingredient);
+  if (near === null || isPinch(ingredient.qty, ingredient.unit)) return undefined;
+  return t('recipes.amount.about', { amount: showFoodAmount(near, ingredient.unit, units) });
 }
 
 export function showServings(servings: number): string {
