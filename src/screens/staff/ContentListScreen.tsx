@@ -21,6 +21,7 @@ import { SyncNotice } from '../shell/SyncNotice';
 import { type Desk, useDesk } from './editor/desk';
 import { DeskPending } from './editor/DeskPending';
 import { nameOf } from './editor/forms';
+import { openEditor } from './editor/links';
 import {
   type EntryState,
   entryState,
@@ -31,7 +32,6 @@ import {
   type Summary,
 } from './editor/summaries';
 import { SummaryRow } from './editor/SummaryRow';
-import { openEditor } from './editor/useEditor';
 
 interface ListedEntry extends Summary {
   state: EntryState;

@@ -13,7 +13,8 @@ import { type FormProps, FormStatusContext } from './fields';
 import { type FormByKind, nameOf } from './forms';
 import { RivalSheet } from './RivalSheet';
 import { entryState, isOffered } from './summaries';
-import { type Editor, type OpenItem, useEditor } from './useEditor';
+import type { OpenItem } from './useDraft';
+import { type Editor, useEditor } from './useEditor';
 
 type Progress = Pick<Editor<unknown>, 'status' | 'uploading' | 'problems' | 'showSheet'>;
 

@@ -1,15 +1,17 @@
 import type { ZodSafeParseResult } from 'zod';
 import type { CalendarDate, ContentByKind, ContentKind, ExerciseLibrary } from '#domain';
 import * as meals from '../meals/mealForms';
-import * as training from '../training/trainingForms';
+import * as exercises from '../training/exerciseForm';
+import * as plans from '../training/planForm';
+import * as workouts from '../training/workoutForm';
 
 export interface FormByKind {
   recipes: meals.RecipeForm;
   foods: meals.FoodForm;
   'meal-plans': meals.WeekForm;
-  exercises: training.ExerciseForm;
-  workouts: training.WorkoutForm;
-  plans: training.PlanForm;
+  exercises: exercises.ExerciseForm;
+  workouts: workouts.WorkoutForm;
+  plans: plans.PlanForm;
 }
 
 interface FormRules<Item, Form> {
@@ -38,17 +40,17 @@ export const FORM_RULES: {
     notCopied: { schedule: 'dated', rotation: '' },
   },
   exercises: {
-    blank: training.blankExercise,
-    asForm: training.exerciseAsForm,
-    read: training.readExercise,
-    notCopied: training.NO_MEDIA,
+    blank: exercises.blankExercise,
+    asForm: exercises.exerciseAsForm,
+    read: exercises.readExercise,
+    notCopied: exercises.NO_MEDIA,
   },
   workouts: {
-    blank: training.blankWorkout,
-    asForm: training.workoutAsForm,
-    read: training.readWorkout,
+    blank: workouts.blankWorkout,
+    asForm: workouts.workoutAsForm,
+    read: workouts.readWorkout,
   },
-  plans: { blank: training.blankPlan, asForm: training.planAsForm, read: training.readPlan },
+  plans: { blank: plans.blankPlan, asForm: plans.planAsForm, read: plans.readPlan },
 };
 
 export function nameOf(item: { name: string } | { title: string }): string {

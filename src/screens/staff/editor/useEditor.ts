@@ -5,54 +5,29 @@ import { goBack } from '@/components/Screen';
 import { showToast } from '@/components/toast';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useExerciseLibrary } from '@/hooks/useTraining';
 import { t } from '@/i18n';
-import { fieldErrors } from '@/i18n/validation';
 import { ApiError } from '@/services/api/apiError';
-import {
-  type EntryOf,
-  publishEntry,
-  putDraft,
-  removeDraft,
-  withdrawEntry,
-} from '@/services/api/staff';
+import { type EntryOf, publishEntry, removeDraft, withdrawEntry } from '@/services/api/staff';
 import { newId } from '@/services/ids';
 import { refreshCatalogue } from '@/stores/catalogue';
-import { dropUnsaved, keepOrigin, keepUnsaved, readDesk, recordEntry, refreshDesk } from './desk';
-import type { ChangeForm, FormStatus } from './fields';
-import { copyOfForm, FORM_RULES, type FormByKind, nameOf } from './forms';
+import { dropUnsaved, keepUnsaved, readDesk, recordEntry, refreshDesk } from './desk';
+import { copyOfForm, type FormByKind, nameOf } from './forms';
+import { editorPath } from './links';
 import {
   confirmDiscarding,
   confirmPublishing,
   confirmWithdrawing,
   useSituation,
 } from './questions';
-import { compareEdits, type RivalEdit } from './rivalEdit';
 import { isOffered } from './summaries';
-
-export interface OpenItem<Kind extends ContentKind> {
-  kind: Kind;
-  /** Undefined until the first save. */
-  entry: EntryOf<Kind> | undefined;
-  /** The form as the server has it, or a blank one. */
-  stored: FormByKind[Kind];
-  unsaved: FormByKind[Kind] | undefined;
-  /** What `stored` was when the unsaved changes began. */
-  origin: FormByKind[Kind];
-}
+import { type Draft, type OpenItem, useDraft } from './useDraft';
 
 export type EditorSheet = 'actions' | 'problems' | 'replacement' | 'rival';
 
-export interface Editor<Form> {
-  form: Form;
-  change: ChangeForm<Form>;
-  status: FormStatus;
+export interface Editor<Form> extends Draft<Form> {
   /** Why the server last refused to publish, in its own sentences. */
   problems: string[];
-  rivalEdit: RivalEdit<Form>;
-  combine: (winner: 'mine' | 'theirs') => void;
   busy: boolean;
-  uploading: boolean;
   sheet: EditorSheet | null;
   showSheet: (sheet: EditorSheet | null) => void;
   save: () => void;
@@ -60,14 +35,6 @@ export interface Editor<Form> {
   duplicate: () => void;
   discard: () => void;
   withdraw: () => void;
-}
-
-function editorPath(kind: ContentKind, id: string, isNew: boolean): string {
-  return `/staff/${kind}/${id}${isNew ? '?new=1' : ''}`;
-}
-
-export function openEditor(kind: ContentKind, id: string, isNew = false): void {
-  router.push(editorPath(kind, id, isNew));
 }
 
 /** Resolves to the problems that kept it from being published; none if it was. */
@@ -87,44 +54,24 @@ async function publishOrExplain<Kind extends ContentKind>(
   return [];
 }
 
-export function useEditor<Kind extends ContentKind>({
-  kind,
-  entry,
-  stored,
-  unsaved,
-  origin,
-}: OpenItem<Kind>): Editor<FormByKind[Kind]> {
-  const { id } = stored;
-  const form = unsaved ?? stored;
+/** What a coach can do with an open item: save, publish, duplicate, discard or withdraw it. */
+export function useEditor<Kind extends ContentKind>(
+  item: OpenItem<Kind>,
+): Editor<FormByKind[Kind]> {
+  const { kind, entry, unsaved } = item;
+  const { send, ...draft } = useDraft(item);
+  const { form } = draft;
+  const { id } = form;
   const navigation = useNavigation();
-  const library = useExerciseLibrary();
   const situation = useSituation();
-  const rivalEdit = compareEdits(origin, form, stored);
   const { busy, run } = useAction();
-  const [refusal, setRefusal] = useState<FormStatus['refusal']>(null);
   const [problems, setProblems] = useState<string[]>([]);
-  const [uploads, setUploads] = useState(0);
   const [sheet, showSheet] = useState<EditorSheet | null>(null);
   const release = useLeaveGuard(unsaved !== undefined, () => dropUnsaved(kind, id));
-  const errors = refusal ? fieldErrors(FORM_RULES[kind].read(form, library).error) : {};
-  // Once all is put right, the next empty field isn't marked before the coach has reached it.
-  if (refusal && Object.keys(errors).length === 0) setRefusal(null);
-
-  const change: ChangeForm<FormByKind[Kind]> = (changed) => {
-    const desk = readDesk(kind);
-    const latest = desk.unsaved[id] ?? stored;
-    if (!desk.origins[id]) keepOrigin(kind, stored);
-    keepUnsaved(kind, {
-      ...latest,
-      ...(typeof changed === 'function' ? changed(latest) : changed),
-    });
-  };
 
   function combine(winner: 'mine' | 'theirs'): void {
     showSheet(null);
-    if (!unsaved) return;
-    keepUnsaved(kind, rivalEdit.combine(winner));
-    keepOrigin(kind, stored);
+    draft.combine(winner);
   }
 
   /** Runs an action, and shows the other coach's edit if the server refuses it for that. */
@@ -139,11 +86,6 @@ export function useEditor<Kind extends ContentKind>({
     );
   }
 
-  function duringUpload(upload: Promise<unknown>): void {
-    setUploads((count) => count + 1);
-    void upload.then(() => setUploads((count) => count - 1));
-  }
-
   function leave(): void {
     // The coach may have gone elsewhere while the request was on its way.
     if (!navigation.isFocused()) return;
@@ -154,19 +96,9 @@ export function useEditor<Kind extends ContentKind>({
   /** Resolves to the entry once the server has the form, or to null if it can't be sent yet. */
   async function storeDraft(): Promise<EntryOf<Kind> | null> {
     if (entry && !unsaved) return entry;
-    if (rivalEdit.changed.length > 0) {
-      showSheet('rival');
-      return null;
-    }
-    const { data, error } = FORM_RULES[kind].read(form, library);
-    setRefusal(error ? { path: error.issues[0]?.path.join('.') ?? '' } : null);
-    if (!data) return null;
-    const saved = await putDraft(kind, data, entry?.updatedAt);
-    recordEntry(kind, id, saved);
-    // Whatever was typed while the save was on its way is still unsaved.
-    if (readDesk(kind).unsaved[id] === unsaved) dropUnsaved(kind, id);
-    else if (saved.draft) keepOrigin(kind, FORM_RULES[kind].asForm(saved.draft, situation.today));
-    return saved;
+    if (draft.rivalEdit.changed.length === 0) return send();
+    showSheet('rival');
+    return null;
   }
 
   async function save(): Promise<void> {
@@ -220,9 +152,8 @@ export function useEditor<Kind extends ContentKind>({
   }
 
   return {
-    ...{ form, change, problems, busy, sheet, showSheet, duplicate, rivalEdit, combine },
-    status: { errors, refusal, duringUpload },
-    uploading: uploads > 0,
+    ...draft,
+    ...{ problems, busy, sheet, showSheet, duplicate, combine },
     save: () => perform(save),
     publish: (replacedPlanId) => perform(() => publish(replacedPlanId)),
     discard: () => perform(discard),

@@ -14,10 +14,10 @@ import { useContent } from '@/hooks/useContent';
 import { newId } from '@/services/ids';
 import { keepUnsaved } from '../editor/desk';
 import { FieldRow, type FormProps, FormText, ListError } from '../editor/fields';
+import { openEditor } from '../editor/links';
 import { type ListEdits, listEdits } from '../editor/listEdits';
 import { Picker } from '../editor/Picker';
 import { RowTools } from '../editor/RowTools';
-import { openEditor } from '../editor/useEditor';
 import { blankFood, type IngredientForm, type RecipeForm } from './mealForms';
 
 interface RowProps {

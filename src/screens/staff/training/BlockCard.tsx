@@ -15,7 +15,7 @@ import { listEdits } from '../editor/listEdits';
 import { PickedField } from '../editor/PickedField';
 import { Picker } from '../editor/Picker';
 import { RowTools } from '../editor/RowTools';
-import type { BlockForm } from './trainingForms';
+import type { BlockForm } from './workoutForm';
 
 const MEASURES = ['reps', 'time'] as const;
 

@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { FormLines, type FormProps, FormText, useFieldError } from '../editor/fields';
 import { PickedField } from '../editor/PickedField';
 import { DemoFields } from './DemoFields';
-import type { ExerciseForm } from './trainingForms';
+import type { ExerciseForm } from './exerciseForm';
 
 const RESISTANCES = ['load', 'bodyweight', 'assisted'] as const;
 

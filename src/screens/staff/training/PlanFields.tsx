@@ -15,7 +15,7 @@ import { listEdits } from '../editor/listEdits';
 import { RowTools } from '../editor/RowTools';
 import { TitleFields } from '../editor/TitleFields';
 import { PlanWeekCard } from './PlanWeekCard';
-import type { PlanForm } from './trainingForms';
+import type { PlanForm } from './planForm';
 
 function Weeks({ form: { weeks }, change }: FormProps<PlanForm>): ReactElement {
   const { t } = useTranslation();

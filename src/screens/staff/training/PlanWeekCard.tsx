@@ -9,7 +9,7 @@ import { FormNumber, FormText } from '../editor/fields';
 import { FoldingCard } from '../editor/FoldingCard';
 import { listEdits } from '../editor/listEdits';
 import { PickedField } from '../editor/PickedField';
-import type { PlanWeekForm } from './trainingForms';
+import type { PlanWeekForm } from './planForm';
 
 interface Props {
   week: PlanWeekForm;

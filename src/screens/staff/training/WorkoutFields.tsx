@@ -23,7 +23,7 @@ import { Picker } from '../editor/Picker';
 import { RowTools } from '../editor/RowTools';
 import { TitleFields } from '../editor/TitleFields';
 import { BlockCard } from './BlockCard';
-import { circuitNumbers, newBlock, workoutFigures, type WorkoutForm } from './trainingForms';
+import { circuitNumbers, newBlock, workoutFigures, type WorkoutForm } from './workoutForm';
 
 const USUAL_PATTERN = { warmup: 'mobility', main: null, cooldown: 'stretch' } as const;
 
