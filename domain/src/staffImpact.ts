@@ -76,6 +76,14 @@ export function changesShopping(before: Recipe, after: Recipe): boolean {
   return amountsOf(before) !== amountsOf(after);
 }
 
+/** About twice the largest starter recipe. */
+const MOST_LIKELY_KCAL = 1400;
+
+/** The mark of a slip such as 300 typed for a food that is counted, not weighed. */
+export function isUnlikelyServing({ kcal }: Recipe): boolean {
+  return kcal > MOST_LIKELY_KCAL;
+}
+
 /** A follower's place and streak are replayed against the plan's rest days and its length. */
 export function changesSchedule(before: Plan, after: Plan): boolean {
   const restsOf = (plan: Plan): string =>

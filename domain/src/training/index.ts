@@ -1,6 +1,7 @@
 export * from './exercise';
 export * from './fit/fittedWorkout';
 export * from './fit/fitWorkout';
+export { type Dose, doseForLevel, writtenDose } from './fit/prescribe';
 export { swapCandidates } from './fit/standIns';
 export { hasOutgrownSwap, ladderNeighbours, variationOf } from './fit/variations';
 export * from './library';

@@ -38,6 +38,7 @@ export const staff = {
     emptyMessage: 'When a member writes to the coach team, their thread appears here.',
     member: 'Member',
     photo: 'Photo',
+    noReply: 'No reply',
     answered: 'Coach team: {{text}}',
   },
 
@@ -130,6 +131,8 @@ export const staff = {
     lostDiets:
       'It is no longer {{names}}. Members who eat that way get another dish, even if they have shopped.',
     gainedDiets: 'It is now {{names}}, so members who eat that way can be given it.',
+    unlikely:
+      'One serving comes to {{kcal}}. Check the servings, and each amount against its unit.',
     shopping: 'Members who have shopped for it are asked to update their list. Their ticks stay.',
     thisWeek:
       'This changes this week’s meals. Members who have made their list keep what they had.',
@@ -286,6 +289,8 @@ export const staff = {
     inRotation: 'Rotation week {{place}}',
     filled: '{{count}} of {{total}} meals',
     taken: '“{{title}}” is already published for this week. Edit that one, or choose another week.',
+    beforeShopping:
+      'Publish before members shop. Those who have made their list for that week keep what they had.',
     startFrom: 'Start from “{{title}}”',
     startFromDetail: 'Members would otherwise get that week. Or fill the meals below from blank.',
     fitting: 'Totals are for one person. Each member’s week is fitted to their diet and goal.',
@@ -325,6 +330,8 @@ export const staff = {
   },
 
   workout: {
+    liveHint:
+      'Members who follow {{plans}} get your changes when you publish, in every week that has this workout.',
     type: 'Type',
     location: 'Place',
     planOnly: 'Only for plans',
@@ -349,17 +356,22 @@ export const staff = {
       reps: '{{sets}} × {{reps}} · rest {{restSec}} s',
       time: '{{sets}} × {{workSec}} s · rest {{restSec}} s',
     },
+    forBeginners: 'Beginners do {{dose}}.',
     joins: 'Circuit with the block above',
     joinsDetail: 'They take turns, one set each',
     minLevel: 'Done from',
     standIns: 'Stand-ins',
-    standInsHint: 'Best first, for members whose level or equipment rules the exercise out.',
+    standInsHint:
+      'Best first, for members whose level or equipment rules the exercise out. If none suits them, they get the closest of the same movement.',
+    standInsDropped_one: 'Removed 1 stand-in for the old movement.',
+    standInsDropped_other: 'Removed {{count}} stand-ins for the old movement.',
     addStandIn: 'Add a stand-in',
   },
 
   plan: {
     goal: 'Goal',
-    liveHint: 'Members who follow this plan get your changes when you publish.',
+    liveHint:
+      'Members who follow this plan get your changes when you publish. Its rest days and length are fixed: to change those, duplicate it.',
     length_one: '1 week',
     length_other: '{{count}} weeks',
     weeks: 'Weeks',

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildMealLibrary, coachWeekFor, deriveRecipe } from '#domain';
+import { buildMealLibrary, coachWeekFor, deriveRecipe, type Recipe } from '#domain';
 import '@/i18n/staffStrings';
 import { loadStarterContent } from '../../../../backend/src/starterContent';
 import { effectsOfPublishing, effectsOfWithdrawing } from './consequences';
@@ -23,6 +23,16 @@ describe('what the coach is told beforehand', () => {
     );
     const renamed = { ...published, title: 'Korma' };
     expect(effectsOfPublishing('recipes', { published, draft: renamed }, situation)).toEqual([]);
+  });
+
+  it('doubts a new recipe with 300 tomatoes, and no starter recipe', () => {
+    const effectsOf = (draft: Recipe): string[] =>
+      effectsOfPublishing('recipes', { published: null, draft }, situation);
+    const korma = find(offered.recipes, 'quick-lentil-and-spinach-korma');
+    const ingredients = [{ foodId: 'tomato', qty: 300 }];
+    const slip = deriveRecipe({ ...korma, baseServings: 2, ingredients }, offered.foods);
+    expect(effectsOf(slip).join()).toMatch(/^One serving comes to \d,\d{3}/);
+    expect(offered.recipes.flatMap(effectsOf)).toEqual([]);
   });
 
   it('warns when a food loses an allergen or gains a diet, and names its recipes', () => {

@@ -6,12 +6,14 @@ import {
   type ContentKind,
   contentUsing,
   type Food,
+  isUnlikelyServing,
   type OfferedContent,
   type Recipe,
   suitabilityChange,
   weekPutInPlace,
 } from '#domain';
 import { t } from '@/i18n';
+import { showKcal } from '../../eat/wording';
 import { nameOf } from './forms';
 
 const USERS_NAMED = 2;
@@ -62,10 +64,15 @@ const ON_PUBLISHING: {
     const effects = before ? whoMayEat(before, after) : [];
     return effects.length > 0 ? [...effects, ...usedIn('foods', after.id, situation)] : [];
   },
-  recipes: (before, after) =>
-    before && changesShopping(before, after)
-      ? [...whoMayEat(before, after), t('staff.effects.shopping')]
-      : [],
+  recipes(before, after) {
+    if (before && !changesShopping(before, after)) return [];
+    return [
+      ...(isUnlikelyServing(after)
+        ? [t('staff.effects.unlikely', { kcal: showKcal(after.kcal) })]
+        : []),
+      ...(before ? [...whoMayEat(before, after), t('staff.effects.shopping')] : []),
+    ];
+  },
   'meal-plans': (_before, after, situation) => thisWeek(after.id, after, situation),
 };
 

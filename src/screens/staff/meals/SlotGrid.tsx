@@ -15,12 +15,11 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
-import { Picture } from '@/components/Picture';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { palette, radii, space } from '@/constants/theme';
 import { useMealLibrary } from '@/hooks/useMealWeek';
-import { pictureUrl } from '@/services/api/mediaUrl';
+import { DishPicture } from '../../eat/DishPicture';
 import { showKcal, showPlace, showProtein, showWeekday } from '../../eat/wording';
 import type { FormProps } from '../editor/fields';
 import type { WeekForm } from './mealForms';
@@ -54,9 +53,9 @@ function SlotCell({ form, place, inColumns, onPress }: CellProps): ReactElement 
       tone={recipe ? 'text' : 'action'}
       leading={
         recipe ? (
-          <Picture size={PICTURE_SIZE} source={pictureUrl(recipe.imageKey, 'small')} />
+          <DishPicture recipe={recipe} style={styles.picture} />
         ) : (
-          <View style={styles.blank}>
+          <View style={[styles.picture, styles.blank]}>
             <Icon glyph={Plus} tone="action" />
           </View>
         )
@@ -84,7 +83,7 @@ export function SlotGrid({ form, change }: FormProps<WeekForm>): ReactElement {
         const isFull = MEALS.every((meal) => slotAt(slots, { day, meal }));
         return (
           <Card key={day} edge={isFull ? 'done' : 'edge'}>
-            <Row wrap spread gap={2}>
+            <Row wrap spread gap={2} style={styles.day}>
               <Text variant="row">{showWeekday(weekStart, day)}</Text>
               <Text variant="small" tone="soft">
                 {t('staff.week.totals', {
@@ -119,10 +118,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   cell: { padding: space.small, borderRadius: radii.control, backgroundColor: palette.inset },
   column: { flex: 1 },
-  blank: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  day: { columnGap: space.gap },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+  blank: { alignItems: 'center', justifyContent: 'center' },
 });

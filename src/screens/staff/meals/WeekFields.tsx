@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Segments } from '@/components/Segments';
+import { Text } from '@/components/Text';
 import { useMealLibrary } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
 import { WeekPager } from '../../eat/WeekPager';
@@ -27,6 +28,9 @@ function WeekChoice({ form, change }: FormProps<WeekForm>): ReactElement {
         weekStart={weekStart}
         onTurn={(week = weekStartOf(today)) => change({ weekStart: week })}
       />
+      <Text variant="small" tone="faint">
+        {t('staff.week.beforeShopping')}
+      </Text>
       {other?.weekStart === weekStart && (
         <Banner message={t('staff.week.taken', { title: other.title })} />
       )}

@@ -8,14 +8,17 @@ import { Field } from '@/components/Field';
 import { ListRow } from '@/components/ListRow';
 import { Segments } from '@/components/Segments';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/toast';
 import { useContent } from '@/hooks/useContent';
+import { useExerciseLibrary } from '@/hooks/useTraining';
 import { FieldRow, FormNumber, useFieldError } from '../editor/fields';
 import { FoldingCard } from '../editor/FoldingCard';
 import { listEdits } from '../editor/listEdits';
 import { PickedField } from '../editor/PickedField';
 import { Picker } from '../editor/Picker';
 import { RowTools } from '../editor/RowTools';
-import type { BlockForm } from './workoutForm';
+import { beginnerDose, type BlockForm, standInsAfterChange } from './workoutForm';
 
 const MEASURES = ['reps', 'time'] as const;
 
@@ -27,6 +30,7 @@ interface BlockProps {
 
 function DoseFields({ block, index, onChange }: BlockProps): ReactElement {
   const { t } = useTranslation();
+  const beginner = beginnerDose(block);
   const number = (field: 'sets' | 'reps' | 'repsMax' | 'workSec' | 'restSec'): ReactElement => (
     <FormNumber
       key={field}
@@ -50,7 +54,44 @@ function DoseFields({ block, index, onChange }: BlockProps): ReactElement {
         {block.measure === 'reps' ? [number('reps'), number('repsMax')] : number('workSec')}
       </FieldRow>
       <FieldRow>{[number('sets'), number('restSec')]}</FieldRow>
+      {beginner && (
+        <Text variant="small" tone="faint">
+          {t('staff.workout.forBeginners', {
+            dose: t(`staff.workout.doseBy.${block.measure}`, {
+              ...beginner,
+              reps: `${beginner.reps}–${beginner.repsMax}`,
+            }),
+          })}
+        </Text>
+      )}
     </>
+  );
+}
+
+function ExerciseChoice({ block, onChange }: BlockProps): ReactElement {
+  const { t } = useTranslation();
+  const library = useExerciseLibrary();
+  const { exerciseId, alternativeIds } = block;
+
+  function pick(id: string): void {
+    const next = library.byId.get(id);
+    const kept = next ? standInsAfterChange(block, next, library) : alternativeIds;
+    onChange({ exerciseId: id, alternativeIds: kept });
+    const count = alternativeIds.filter((other) => other !== id).length - kept.length;
+    if (count === 0) return;
+    showToast(t('staff.workout.standInsDropped', { count }), {
+      tone: 'soft',
+      onUndo: () => onChange({ exerciseId, alternativeIds }),
+    });
+  }
+
+  return (
+    <PickedField
+      kind="exercises"
+      label={t('staff.workout.exercise')}
+      id={exerciseId}
+      onPick={pick}
+    />
   );
 }
 
@@ -160,12 +201,7 @@ export function BlockCard({
         value={block.minLevel}
         onChange={(minLevel) => onChange({ minLevel })}
       />
-      <PickedField
-        kind="exercises"
-        label={t('staff.workout.exercise')}
-        id={block.exerciseId}
-        onPick={(exerciseId) => onChange({ exerciseId })}
-      />
+      <ExerciseChoice {...props} />
       <StandIns {...props} />
       {tools(name)}
     </FoldingCard>

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import {
   BLOCK_KINDS,
   type BlockKind,
+  contentUsing,
   type Exercise,
   WORKOUT_LOCATIONS,
   WORKOUT_TYPES,
 } from '#domain';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ChooseOne } from '@/components/Choose';
@@ -17,9 +19,11 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { showLengthAndKit } from '../../train/wording';
 import { type FormProps, ListError } from '../editor/fields';
+import { nameOf } from '../editor/forms';
 import { listEdits } from '../editor/listEdits';
 import { PickedField } from '../editor/PickedField';
 import { Picker } from '../editor/Picker';
+import { useSituation } from '../editor/questions';
 import { RowTools } from '../editor/RowTools';
 import { TitleFields } from '../editor/TitleFields';
 import { BlockCard } from './BlockCard';
@@ -108,8 +112,12 @@ function BlockSections({ form: { blocks }, change }: FormProps<WorkoutForm>): Re
 export function WorkoutFields({ form, change }: FormProps<WorkoutForm>): ReactElement {
   const { t } = useTranslation();
   const figures = workoutFigures(form, useExerciseLibrary());
+  const plans = contentUsing('workouts', form.id, useSituation().offered)
+    .map((plan) => `“${nameOf(plan)}”`)
+    .join(', ');
   return (
     <>
+      {plans !== '' && <Banner tone="soft" message={t('staff.workout.liveHint', { plans })} />}
       <TitleFields form={form} change={change} />
       <ChooseOne
         label={t('staff.workout.type')}

@@ -1,6 +1,8 @@
 import type { ZodSafeParseResult } from 'zod';
 import {
   type BlockKind,
+  type Dose,
+  doseForLevel,
   equipmentUsed,
   type Exercise,
   type ExerciseLibrary,
@@ -9,6 +11,7 @@ import {
   type WorkoutBlock,
   workoutBlockSchema,
   workoutSchema,
+  writtenDose,
   writtenMinutes,
 } from '#domain';
 import { readNumber } from '@/i18n/validation';
@@ -37,6 +40,18 @@ export function newBlock(kind: BlockKind, exercise: Exercise): BlockForm {
     ...{ reps: '10', repsMax: '', workSec: '30', joinsPrevious: false },
     measure: exercise.timed ? 'time' : 'reps',
   };
+}
+
+/** Most members do a stand-in, so those of another movement would hide the change from them. */
+export function standInsAfterChange(
+  { exerciseId, alternativeIds }: BlockForm,
+  next: Exercise,
+  library: ExerciseLibrary,
+): string[] {
+  const isSameMovement = library.byId.get(exerciseId)?.pattern === next.pattern;
+  return alternativeIds.filter(
+    (id) => id !== next.id && (isSameMovement || library.byId.get(id)?.pattern === next.pattern),
+  );
 }
 
 export function workoutAsForm(workout: Workout): WorkoutForm {
@@ -83,6 +98,15 @@ function typedBlocks(blocks: readonly BlockForm[]): WorkoutBlock[] {
       ? { reps: requiredNumber(block.reps), repsMax: readNumber(block.repsMax), workSec: null }
       : { reps: null, repsMax: null, workSec: requiredNumber(block.workSec) }),
   }));
+}
+
+/** What a beginner does instead. Null if that is as written, or the block is half typed. */
+export function beginnerDose(form: BlockForm): Dose | null {
+  const { data: block } = workoutBlockSchema.safeParse(typedBlocks([form])[0]);
+  if (block?.kind !== 'main' || block.minLevel !== 'beginner') return null;
+  const written = writtenDose(block);
+  const fitted = doseForLevel(written, 'beginner');
+  return JSON.stringify(fitted) === JSON.stringify(written) ? null : fitted;
 }
 
 /** What the blocks add up to, leaving out any that is still half typed. */
