@@ -53,10 +53,17 @@ test('staff answer a support message, which the member reads', async ({
 }) => {
   const member = await createMember(server);
   await member.call('POST', '/support/messages', { body: 'Lunges hurt my knee.' });
-  await joinAsCoach('/staff');
+  await joinAsCoach('/community');
+  await button(page, /1 waiting in the staff console/).click();
   await button(page, /1 unread thread/).click();
   await expect(screenOf(page).getByRole('img', { name: 'Unread' })).toBeVisible();
   await button(page, /Lunges hurt my knee/).click();
+  await button(page, 'Give access').click();
+  await expect(field(page, 'Member’s email')).toHaveValue(member.signIn.user.email ?? '');
+  await button(page, 'Back').click();
+  await field(page, 'Message').waitFor();
+  await button(page, 'Back').click();
+  await button(page, /Lunges hurt my knee. No reply/).click();
   await field(page, 'Message').fill('Swap them for glute bridges.');
   await button(page, 'Send').click();
   await expect(field(page, 'Message')).toHaveValue('');

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { useFullAccess } from '@/hooks/useAccount';
+import { useIsCramped } from '@/components/useIsCramped';
+import { useAccount, useFullAccess } from '@/hooks/useAccount';
 import { useOnline } from '@/hooks/useOnline';
 import { usePagedList } from '@/hooks/usePagedList';
 import { FEED } from '@/services/api/community';
@@ -15,27 +17,33 @@ import { ServerList } from '../shell/ServerList';
 import { SupportRow } from '../support/SupportRow';
 import { OfflineNotice, ReadOnlyNotice } from './notices';
 import { PostCard } from './PostCard';
+import { StaffRow } from './StaffRow';
 
 export function CommunityScreen(): ReactElement {
   const { t } = useTranslation();
   const feed = usePagedList(FEED);
   const fullAccess = useFullAccess();
+  const isStaff = useAccount().user.role === 'staff';
   const online = useOnline();
   const write = (): void => openUnlessLocked('/posts/new', !fullAccess);
+  const isCramped = useIsCramped();
+  const newPost = {
+    glyph: SquarePen,
+    label: t('community.write'),
+    disabled: !online,
+    onPress: write,
+  };
   return (
     <Screen
       tab
       scroll={false}
       title={t('tabs.community')}
       actions={
-        <Button
-          kind="quiet"
-          compact
-          glyph={SquarePen}
-          label={t('community.write')}
-          disabled={!online}
-          onPress={write}
-        />
+        isCramped ? (
+          <IconButton tone="action" {...newPost} />
+        ) : (
+          <Button kind="quiet" compact {...newPost} />
+        )
       }
     >
       <ServerList
@@ -45,9 +53,7 @@ export function CommunityScreen(): ReactElement {
           <>
             {!online && <OfflineNotice />}
             {!fullAccess && <ReadOnlyNotice />}
-            <Card>
-              <SupportRow />
-            </Card>
+            <Card>{isStaff ? <StaffRow /> : <SupportRow />}</Card>
           </>
         }
         empty={

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,8 @@ export function GrantScreen(): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useProfile();
   const { busy, run } = useAction();
-  const [email, setEmail] = useState('');
+  const params = useLocalSearchParams<{ email?: string }>();
+  const [email, setEmail] = useState(params.email ?? '');
   const [days, setDays] = useState('30');
   const [errors, setErrors] = useState<FieldErrors>({});
   const [granted, setGranted] = useState<GrantReply | null>(null);

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Carrot from 'lucide-react-native/icons/carrot';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -8,9 +8,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import Inbox from 'lucide-react-native/icons/inbox';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, coachWeekFor, type ContentKind, DAYS_PER_WEEK, type StaffSummary } from '#domain';
+import { addDays, coachWeekFor, type ContentKind, DAYS_PER_WEEK } from '#domain';
 import { Card } from '@/components/Card';
 import type { Glyph } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
@@ -19,27 +19,9 @@ import { Section } from '@/components/Section';
 import { UnreadDot } from '@/components/UnreadDot';
 import { useContent } from '@/hooks/useContent';
 import { useMealLibrary } from '@/hooks/useMealWeek';
-import { useOnline } from '@/hooks/useOnline';
 import { useToday } from '@/hooks/useProfile';
-import { fetchStaffSummary } from '@/services/api/staff';
 import { SyncNotice } from '../shell/SyncNotice';
-
-const POLL_MS = 30_000;
-
-/** Null while the server hasn't answered, so that no stale count is shown as current. */
-function useStaffSummary(): StaffSummary | null {
-  const [summary, setSummary] = useState<StaffSummary | null>(null);
-  const focused = useIsFocused();
-  const online = useOnline();
-  useEffect(() => {
-    if (!focused) return undefined;
-    const refresh = (): void => void fetchStaffSummary().then(setSummary, () => setSummary(null));
-    refresh();
-    const timer = setInterval(refresh, POLL_MS);
-    return () => clearInterval(timer);
-  }, [focused, online]);
-  return summary;
-}
+import { useStaffSummary } from './useStaffSummary';
 
 interface ContentRowProps {
   kind: ContentKind;

@@ -1,12 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InboxThread } from '#domain';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { UnreadDot } from '@/components/UnreadDot';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -24,6 +27,9 @@ function ThreadCard({ thread }: { thread: InboxThread }): ReactElement {
   const { member, lastMessage, unread } = thread;
   const when = showMoment(lastMessage.createdAt, useToday(), useProfile().timeZone);
   const text = lastMessage.body || t('staff.inbox.photo');
+  const noReply = !lastMessage.fromStaff && (
+    <Tag status tone="soft" label={t('staff.inbox.noReply')} />
+  );
   return (
     <Card
       edge={unread > 0 ? 'warning' : undefined}
@@ -32,7 +38,7 @@ function ThreadCard({ thread }: { thread: InboxThread }): ReactElement {
       <ListRow
         title={member.displayName}
         detail={[when, member.email].filter(Boolean).join(' · ')}
-        trailing={unread > 0 && <UnreadDot />}
+        trailing={unread > 0 ? <UnreadDot /> : noReply}
       >
         <Text tone={unread > 0 ? 'text' : 'soft'} numberOfLines={2}>
           {lastMessage.fromStaff ? t('staff.inbox.answered', { text }) : text}
@@ -68,5 +74,21 @@ export function MemberThreadScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const thread = usePagedList(SUPPORT_INBOX).items?.find(({ member }) => member.id === id);
   const title = thread?.member.displayName ?? t('staff.inbox.member');
-  return <SupportThread memberId={id} title={title} backTo="/staff/support" />;
+  const email = thread?.member.email;
+  return (
+    <SupportThread
+      memberId={id}
+      title={title}
+      backTo="/staff/support"
+      actions={
+        !!email && (
+          <IconButton
+            glyph={Gift}
+            label={t('staff.grant.title')}
+            onPress={() => router.push({ pathname: '/staff/access', params: { email } })}
+          />
+        )
+      }
+    />
+  );
 }

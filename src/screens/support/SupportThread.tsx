@@ -1,5 +1,5 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newSupportMessageSchema } from '#domain';
 import { EmptyState } from '@/components/EmptyState';
@@ -18,11 +18,12 @@ const POLL_MS = 10_000;
 interface Props {
   title: string;
   backTo: string;
+  actions?: ReactNode;
   /** Set when staff read a member's thread. */
   memberId?: string;
 }
 
-export function SupportThread({ title, backTo, memberId }: Props): ReactElement {
+export function SupportThread({ memberId, ...header }: Props): ReactElement {
   const { t } = useTranslation();
   const thread = usePagedList(messagesOf(memberId), POLL_MS);
   const asStaff = memberId !== undefined;
@@ -47,8 +48,7 @@ export function SupportThread({ title, backTo, memberId }: Props): ReactElement 
   return (
     <Screen
       scroll={false}
-      title={title}
-      backTo={backTo}
+      {...header}
       footer={<Composer withPhoto label={t('support.messageLabel')} draft={draft} />}
     >
       <ServerList
