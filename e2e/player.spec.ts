@@ -253,7 +253,11 @@ test('a saved log can be corrected, deleted and brought back', async ({ page, jo
   const corrected = [{ entries: [{ weightKg: 20 }, { weightKg: 18 }] }];
   await expect.poll(() => member.records('sessionLog')).toMatchObject(corrected);
 
+  // A phone's browser at 200% zoom.
+  await page.setViewportSize({ width: 195, height: 422 });
   await page.goto('/logs/earlier');
+  const weight = await page.getByLabel(`${SQUAT}, set 2: weight`).boundingBox();
+  expect(weight?.width).toBeGreaterThan(60);
   await button(page, 'Delete log').click();
   await expect.poll(() => member.records('sessionLog')).toEqual([]);
   await button(page, 'Undo').click();

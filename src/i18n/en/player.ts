@@ -94,6 +94,7 @@ export const player = {
     perSide: 'Reps for each side',
     timePerSide: 'Time for each side',
     field: '{{name}}, set {{set}}: {{what}}',
+    set: 'Set {{set}}',
     noSets: 'Not done',
     addSet: 'Add set',
     addSetTo: 'Add set to {{name}}',

@@ -15,6 +15,7 @@ import { ListRow } from '@/components/ListRow';
 import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
+import { useIsCramped } from '@/components/useIsCramped';
 import { space } from '@/constants/theme';
 import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { t } from '@/i18n';
@@ -50,6 +51,7 @@ export function ExerciseSets(props: Props): ReactElement {
   const library = useExerciseLibrary();
   const history = useTrainingHistory();
   const exercise = library.byId.get(template.exerciseId);
+  const isCramped = useIsCramped();
   const [wasRefused, setWasRefused] = useState(false);
   const name = exercise?.name ?? t('player.log.unknownExercise');
   const own = sets.filter(({ entry }) => entry.exerciseId === template.exerciseId);
@@ -71,29 +73,35 @@ export function ExerciseSets(props: Props): ReactElement {
     });
   }
 
+  const refusal = wasRefused && isFull && (
+    <Text role="alert" variant="small" tone="danger">
+      {t('player.log.tooManySets', { most: MAX_SETS_PER_EXERCISE })}
+    </Text>
+  );
+  const addButton = (
+    <Button
+      kind="quiet"
+      compact
+      glyph={Plus}
+      label={t('player.log.addSet')}
+      aria-label={t('player.log.addSetTo', { name })}
+      onPress={add}
+      style={styles.add}
+    />
+  );
   return (
     <Card style={styles.card}>
       <ListRow
         title={name}
         detail={own.length === 0 ? t('player.log.noSets') : showCounting(exercise, template)}
-        leading={<Picture source={pictureUrl(exercise?.posterKey ?? null, 'small')} size={44} />}
-        trailing={
-          <Button
-            kind="quiet"
-            compact
-            glyph={Plus}
-            label={t('player.log.addSet')}
-            aria-label={t('player.log.addSetTo', { name })}
-            onPress={add}
-            style={styles.add}
-          />
+        leading={
+          !isCramped && (
+            <Picture source={pictureUrl(exercise?.posterKey ?? null, 'small')} size={44} />
+          )
         }
+        trailing={!isCramped && addButton}
       />
-      {wasRefused && isFull && (
-        <Text role="alert" variant="small" tone="danger">
-          {t('player.log.tooManySets', { most: MAX_SETS_PER_EXERCISE })}
-        </Text>
-      )}
+      {!isCramped && refusal}
       {own.map((set, index) => (
         <SetRow
           key={index}
@@ -113,6 +121,8 @@ export function ExerciseSets(props: Props): ReactElement {
           {t('player.unlikelyWeight', { weight: showWeight(doubtedKg, units) })}
         </Text>
       )}
+      {isCramped && addButton}
+      {isCramped && refusal}
     </Card>
   );
 }

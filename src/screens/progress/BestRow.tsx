@@ -4,6 +4,7 @@ import { standingBest } from '#domain';
 import { ListRow } from '@/components/ListRow';
 import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
+import { useIsCramped } from '@/components/useIsCramped';
 import { useProfile } from '@/hooks/useProfile';
 import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { showDate } from '@/i18n/format';
@@ -15,6 +16,7 @@ export function BestRow({ exerciseId }: { exerciseId: string }): ReactElement | 
   const { t } = useTranslation();
   const { units } = useProfile();
   const exercise = useExerciseLibrary().byId.get(exerciseId);
+  const isCramped = useIsCramped();
   const standing = standingBest(useTrainingHistory(), exerciseId);
   if (!standing) return null;
   const { best, first } = standing;
@@ -22,7 +24,11 @@ export function BestRow({ exerciseId }: { exerciseId: string }): ReactElement | 
   return (
     <ListRow
       title={exercise?.name ?? t('player.log.unknownExercise')}
-      leading={<Picture size={56} source={pictureUrl(exercise?.posterKey ?? null, 'small')} />}
+      leading={
+        !isCramped && (
+          <Picture size={56} source={pictureUrl(exercise?.posterKey ?? null, 'small')} />
+        )
+      }
       onPress={exercise && (() => openExercise(exercise))}
     >
       <Text variant="section" tone="action">

@@ -7,8 +7,10 @@ import { exercisesByUse } from '#domain';
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useIsCramped } from '@/components/useIsCramped';
 import { space } from '@/constants/theme';
 import { useProfile } from '@/hooks/useProfile';
 import { useStreak, useTrainingHistory } from '@/hooks/useTraining';
@@ -63,18 +65,18 @@ export function ProgressTab(): ReactElement {
   const logs = useNewestLogs();
   const streak = useStreak();
   const liftsLead = useProfile().goal === 'strength';
+  const isCramped = useIsCramped();
+  const add = { glyph: Plus, label: t('progress.add'), onPress: () => router.push('/entries/new') };
   return (
     <Screen
       tab
       title={t('tabs.progress')}
       actions={
-        <Button
-          compact
-          glyph={Plus}
-          style={styles.add}
-          label={t('progress.add')}
-          onPress={() => router.push('/entries/new')}
-        />
+        isCramped ? (
+          <IconButton raised tone="action" {...add} />
+        ) : (
+          <Button compact style={styles.add} {...add} />
+        )
       }
     >
       <SyncNotice />
