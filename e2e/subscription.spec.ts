@@ -1,4 +1,5 @@
-import { type Account, DAY_MS } from '#domain';
+import { randomUUID } from 'node:crypto';
+import { type Account, DAY_MS, localDate } from '#domain';
 import { button, expect, screenOf, test } from './testing/fixtures';
 
 test('Acceptance check 8: Purchase', async ({ page, join }) => {
@@ -15,6 +16,9 @@ test('Acceptance check 8: Purchase', async ({ page, join }) => {
   const daysAhead = (Date.parse(entitlement.expiresAt ?? '') - Date.now()) / DAY_MS;
   expect(daysAhead).toBeGreaterThan(364);
   expect(daysAhead).toBeLessThan(367);
+
+  await button(page, 'See the options').click();
+  await expect(page.getByRole('radio', { name: 'Annual' })).toContainText('Current');
 });
 
 test('buying goes on to what was tapped, or linked to', async ({ page, join }) => {
@@ -66,4 +70,34 @@ test('with the store unreachable, access lasts 72 hours past its end', async ({ 
   await expect(screenOf(page)).toContainText('Grace period');
   await page.clock.setFixedTime(end + 3.1 * DAY_MS);
   await expect(screenOf(page)).toContainText('Expired');
+});
+
+test('Today gives notice of a lapse, then keeps the place and week 1', async ({ page, join }) => {
+  const member = await join();
+  const [enrollmentId, at, date] = [
+    randomUUID(),
+    new Date().toISOString(),
+    localDate(Date.now(), 'UTC'),
+  ];
+  await member.save('enrollment', enrollmentId, {
+    planId: 'strength',
+    startedAt: date,
+    createdAt: at,
+  });
+  await member.save('planEvent', randomUUID(), {
+    enrollmentId,
+    kind: 'dayDone',
+    planDay: 'w1d7',
+    date,
+    at,
+  });
+  await member.call('POST', '/billing/local/cancel');
+  await page.clock.setFixedTime(Date.now() + 6 * DAY_MS);
+  await page.reload();
+  await expect(screenOf(page).getByRole('status')).toContainText('Your access ends on');
+
+  await page.clock.setFixedTime(Date.now() + 8 * DAY_MS);
+  await expect(button(page, /^Week 2 · Day 1/)).toContainText('Your access has ended');
+  await button(page, 'Repeat a week 1 workout').click();
+  await expect(page.getByRole('heading', { name: 'Week 1 · Foundation' })).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
   GRACE_MS,
   grantEntitlement,
   hasFullAccess,
+  isNearItsEnd,
   lastKnownEntitlement,
   NO_ENTITLEMENT,
   purchaseEntitlement,
@@ -114,5 +115,23 @@ describe('lastKnownEntitlement', () => {
     const lapsed = expireEntitlement(annual, NOW);
     expect(lastKnownEntitlement(lapsed, NOW + 1)).toEqual(lapsed);
     expect(lastKnownEntitlement(NO_ENTITLEMENT, NOW)).toEqual(NO_ENTITLEMENT);
+  });
+});
+
+describe('notice of an ending', () => {
+  const isGivenOn = (held: Entitlement, day: number): boolean =>
+    isNearItsEnd(entitlementAt(held, after(day)), after(day));
+
+  it.each([
+    ['a trial that will be charged', trial],
+    ['a cancelled trial', cancelEntitlement(trial, NOW)],
+    ['access given by staff', grantEntitlement(NO_ENTITLEMENT, 7, NOW)],
+  ])('covers the last two days of %s', (_, held) => {
+    expect([4.9, 5, 6.9, 7].map((day) => isGivenOn(held, day))).toEqual([false, true, true, false]);
+  });
+
+  it('is not given before a renewal, or in preview', () => {
+    expect(isGivenOn(annual, 364)).toBe(false);
+    expect(isGivenOn(NO_ENTITLEMENT, 0)).toBe(false);
   });
 });

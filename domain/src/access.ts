@@ -4,6 +4,7 @@ import { PRODUCTS, type Account, type Entitlement, type Product } from './member
 
 export const TRIAL_DAYS = 7;
 export const GRACE_MS = 3 * DAY_MS;
+const NOTICE_MS = 2 * DAY_MS;
 
 export const purchaseRequestSchema = z.object({ product: z.enum(PRODUCTS) });
 
@@ -76,6 +77,13 @@ export function lastKnownEntitlement(entitlement: Entitlement, now: number): Ent
   if (!canEnterGrace || now < end) return entitlementAt(entitlement, now);
   const expiresAt = toInstant(end + GRACE_MS);
   return entitlementAt({ ...entitlement, status: 'grace', expiresAt }, now);
+}
+
+/** In the last two days of a trial, or of access that won't renew. */
+export function isNearItsEnd(entitlement: Entitlement, now: number): boolean {
+  const { status, renews, trialEndsAt, expiresAt } = entitlement;
+  if (!opensContent(entitlement) || (status === 'active' && renews)) return false;
+  return toTime(status === 'trial' ? trialEndsAt : expiresAt) - now <= NOTICE_MS;
 }
 
 export function canStartTrial({ status, trialEndsAt }: Entitlement): boolean {

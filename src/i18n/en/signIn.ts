@@ -1,7 +1,7 @@
 export const signIn = {
   headline: 'Train today.\nCook this week.',
   pitch: {
-    train: 'A 12-week plan, fitted to your level and kit',
+    train: 'A plan fitted to your level and kit',
     eat: 'A week of meals, sized to your goal',
     shop: 'A shopping list that writes itself',
   },

@@ -26,7 +26,9 @@ export const today = {
   paused: 'Plan paused',
   pausedHint: '{{title}} waits here. Any workout from Train still adds to your streak.',
   resumePlan: 'Resume plan',
-  lockedHint: 'Week 1 is free. Subscribe to carry on from where you are.',
+  lockedHint: 'Week 1 is free. Carry on from here with a {{days}}-day free trial.',
+  lapsedHint: 'Your access has ended. Your place and your logs are kept.',
+  repeatFree: 'Repeat a week 1 workout',
   unlock: 'Unlock week {{week}}',
 
   noPlans: 'The coach team has no plan running just now. Pick a single workout instead.',

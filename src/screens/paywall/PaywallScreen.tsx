@@ -27,7 +27,8 @@ import { usePurchase } from './usePurchase';
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const { billing } = useAccount();
-  const withTrial = canStartTrial(useEntitlement());
+  const entitlement = useEntitlement();
+  const withTrial = canStartTrial(entitlement);
   const fullAccess = useFullAccess();
   const { offers, error, reload } = useOffers();
   const { busy, buy, restore } = usePurchase();
@@ -60,6 +61,7 @@ export function PaywallScreen(): ReactElement {
               key={offer.product}
               offer={offer}
               withTrial={withTrial}
+              held={entitlement.renews && entitlement.product === offer.product}
               chosen={offer.product === product}
               onChoose={() => setProduct(offer.product)}
             />

@@ -5,6 +5,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { useActiveWorkout } from '@/hooks/useActiveWorkout';
 import { useContent } from '@/hooks/useContent';
 import { usePlanProgress } from '@/hooks/useTraining';
+import { EndingNotice } from '../paywall/EndingNotice';
 import { useIsWeekLocked } from '../train/plan/usePlanActions';
 import { DoneToday } from './training/DoneToday';
 import { FirstSteps } from './training/FirstSteps';
@@ -22,7 +23,9 @@ function CurrentDay({ progress }: { progress: PlanProgress }): ReactElement {
   if (!day) return <AfterAPlan progress={progress} />;
   if (progress.status === 'paused') return <PausedPlan progress={progress} day={day} />;
   if (isWeekLocked(day.week) || workout?.locked) {
-    return <LockedDay day={day} title={workout?.title ?? t('train.restDay')} />;
+    return (
+      <LockedDay plan={progress.plan} day={day} title={workout?.title ?? t('train.restDay')} />
+    );
   }
   if (day.isRest) return <RestDay progress={progress} day={day} />;
   // A changed plan can arrive a moment before its new workout does.
@@ -41,6 +44,7 @@ export function TrainingToday(): ReactElement {
         {active ? <InProgress workout={active} /> : planned}
         {progress?.current && <WeekAtAGlance progress={progress} />}
       </MainCard>
+      <EndingNotice />
       <FirstSteps />
     </>
   );

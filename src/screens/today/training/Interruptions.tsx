@@ -5,9 +5,10 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PlanDay, PlanProgress } from '#domain';
+import { type Plan, type PlanDay, type PlanProgress, TRIAL_DAYS } from '#domain';
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useEntitlement } from '@/hooks/useAccount';
 import type { WorkoutInProgress } from '@/hooks/useActiveWorkout';
 import { openPaywall, openPlan } from '../../train/links';
 import { usePlanActions } from '../../train/plan/usePlanActions';
@@ -61,18 +62,26 @@ export function PausedPlan({
   );
 }
 
-export function LockedDay({ day, title }: { day: PlanDay; title: string }): ReactElement {
+interface LockedProps {
+  plan: Plan;
+  day: PlanDay;
+  title: string;
+}
+
+export function LockedDay({ plan, day, title }: LockedProps): ReactElement {
   const { t } = useTranslation();
+  const hasLapsed = useEntitlement().status === 'expired';
   return (
     <>
       <Headline
         glyph={Lock}
         overline={showPlanDay(day)}
         title={title}
-        detail={t('today.lockedHint')}
+        detail={hasLapsed ? t('today.lapsedHint') : t('today.lockedHint', { days: TRIAL_DAYS })}
         onPress={openPaywall}
       />
       <Button label={t('today.unlock', { week: day.week })} onPress={openPaywall} />
+      <Button kind="quiet" compact label={t('today.repeatFree')} onPress={() => openPlan(plan)} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { type Glyph, Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsCramped } from '@/components/useIsCramped';
 import { GLOW, palette, radii, space, type Tone } from '@/constants/theme';
 
 export function MainCard({ children }: { children: ReactNode }): ReactElement {
@@ -37,10 +38,11 @@ export function Headline({
   onPress,
   children,
 }: HeadlineProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Touchable onPress={onPress} style={styles.headline}>
       <Row gap={space.gap}>
-        {glyph && (
+        {glyph && !isCramped && (
           <Column style={styles.disc}>
             <Icon glyph={glyph} tone={tone} size={26} />
           </Column>

@@ -62,7 +62,8 @@ export function TrainingDay({
         onPress={() => openPlanWorkout(plan, day)}
       >
         <PosterStrip blocks={fitted.blocks} count={4} />
-        {!due && <CoachNote note={`${isBack ? t('today.welcomeBack') : ''} ${day.note}`.trim()} />}
+        {/* The day's own note may ask for more than last time. */}
+        {!due && <CoachNote note={isBack ? t('today.welcomeBack') : day.note} />}
       </Headline>
       <Button
         glyph={Play}
