@@ -89,7 +89,7 @@ it("neither shows nor changes a member's data for another who has their ids", as
   const ownersData = async (): Promise<string> => {
     const { bytes } = await owner.get('/me/export');
     // A report may change a post's status.
-    return bytes.toString().replace(/"exportedAt":"[^"]+"|"status":"(visible|reported)"/g, '');
+    return bytes.toString().replace(/"exportedAt": "[^"]+"|"status": "(visible|reported)"/g, '');
   };
   const before = await ownersData();
   let other = await server.subscriber();
