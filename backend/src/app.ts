@@ -1,13 +1,14 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from './config';
 import { notFound } from './errors';
 import type { Api, Router } from './http/api';
 import { replyWithError } from './http/errorReplies';
 import { guardRoutes } from './http/guard';
 import { JSON_BODY_LIMIT, parseJsonBodies } from './http/jsonBodies';
+import { serializeReplies } from './http/jsonReplies';
 import { loggerOptions, logRequests } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import { limitRates } from './http/rateLimits';
@@ -60,7 +61,7 @@ export function createApp(config: Config, print: (line: string) => void): Fastif
 
 async function serveApi(api: Api, context: Context): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(serializeReplies);
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
