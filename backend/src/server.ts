@@ -5,7 +5,7 @@ import { reasonOf, SetupError, type Config } from './config';
 import { forRequests, type Database } from './db/database';
 import { createCodeSender } from './mail/codeSender';
 import { createAppleClient } from './services/appleClient';
-import { createCatalogueCache } from './services/catalogue';
+import { createCatalogue } from './services/catalogue';
 import { scheduleCleanUp } from './services/cleanUp';
 import type { ContentLists } from './services/contentRows';
 import type { Context } from './services/context';
@@ -39,7 +39,7 @@ function createContext(options: ServerOptions, database: Database, app: FastifyI
     now,
     codeSender: createCodeSender(config.mail, print),
     mediaStore: createMediaStore(config),
-    catalogueAt: createCatalogueCache(database.db),
+    catalogue: createCatalogue(database.db),
     apple: config.apple && createAppleClient(config.apple, now),
     warn: (error, message) => app.log.warn({ err: error }, message),
   };

@@ -12,6 +12,7 @@ import {
   type Workout,
 } from '#domain';
 import { readInstallation } from '../db/installation';
+import type { ServedLists } from '../services/catalogue';
 import type { TestClient, TestReply } from '../testing/client';
 import { itemsAt, MP4_BYTES, mustExist, upload } from '../testing/samples';
 import { realContent, serverForFile } from '../testing/testServer';
@@ -164,6 +165,48 @@ describe('staff content', () => {
     await publish('foods', { ...food, allergens: [...food.allergens, 'sesame'] });
     const served = await findItem<Recipe>(await server.signIn(), 'recipes', recipe.id);
     expect(served?.allergens).toContain('sesame');
+    const coach = await server.coach();
+    const entry = await findItem<StaffEntry<Recipe>>(coach, 'staff/content/recipes', recipe.id);
+    expect(entry?.published?.allergens).toContain('sesame');
+  });
+
+  it('rebuilds only the lists that a publish changes', async () => {
+    const { db, catalogue } = server.context;
+    const held = async (): Promise<ServedLists[]> => {
+      const { contentVersion } = await readInstallation(db);
+      return Promise.all(CONTENT_KINDS.map((kind) => catalogue.lists(kind, contentVersion)));
+    };
+    const rebuiltBy = async (kind: ContentKind): Promise<ContentKind[]> => {
+      const before = await held();
+      expect((await publish(kind, mustExist<{ id: string }>(starter[kind][2]))).status).toBe(200);
+      const after = await held();
+      return CONTENT_KINDS.filter((_kind, place) => after[place] !== before[place]).sort();
+    };
+    expect(await rebuiltBy('recipes')).toEqual(['recipes']);
+    expect(await rebuiltBy('foods')).toEqual(['foods', 'recipes']);
+    expect(await rebuiltBy('meal-plans')).toEqual(['meal-plans']);
+    expect(await rebuiltBy('workouts')).toEqual(['exercises', 'plans', 'workouts']);
+  });
+
+  it('lists entries in order, and answers 304 until a draft or a food changes', async () => {
+    const coach = await server.coach();
+    const route = '/staff/content/recipes';
+    const [recipe, food] = [mustExist(starter.recipes[3]), mustExist(starter.foods[3])];
+    const statusAfter = async (change: () => Promise<unknown>): Promise<number> => {
+      const etag = (await coach.get(route)).headers.get('etag') ?? '';
+      await change();
+      return (await coach.get(route, { 'if-none-match': etag })).status;
+    };
+    expect(await itemsAt(coach, route)).toMatchObject(starter.recipes.map(({ id }) => ({ id })));
+    expect(await statusAfter(() => publish('workouts', mustExist(starter.workouts[2])))).toBe(304);
+    expect(await statusAfter(() => coach.put(`${route}/${recipe.id}`, recipe))).toBe(200);
+    expect(await statusAfter(() => coach.delete(`${route}/${recipe.id}/draft`))).toBe(200);
+    expect(await statusAfter(() => publish('foods', food))).toBe(200);
+  });
+
+  it.each(['exercises', 'foods'] as const)('refuses a twin among the %s', async (kind) => {
+    const twin = { ...mustExist<{ id: string }>(starter[kind][0]), id: 'twin' };
+    expect((await publish(kind, twin)).error?.message).toContain('already');
   });
 
   it('publishes a dated meal week', async () => {

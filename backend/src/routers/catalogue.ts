@@ -7,6 +7,7 @@ import {
   type ContentKind,
 } from '#domain';
 import { sendJson, type Api } from '../http/api';
+import { NOT_CHANGED, offerEtag } from '../http/etags';
 import { callerOf } from '../http/guard';
 import type { Encoding } from '../services/catalogue';
 import type { Context } from '../services/context';
@@ -34,18 +35,14 @@ export function catalogueRouter(api: Api, context: Context): void {
         compress: false,
         schema: {
           summary: `All published ${kind}, with an ETag; locked ones come as teasers`,
-          response: { 200: listSchema(kind), 304: z.undefined().describe('Not changed') },
+          response: { 200: listSchema(kind), ...NOT_CHANGED },
         },
       },
       async (request, reply) => {
         const caller = callerOf(request);
-        const { lists } = await context.catalogueAt(caller.contentVersion);
-        const list = lists[kind][hasFullAccess(caller, context.now()) ? 'full' : 'preview'];
-        reply
-          .header('etag', list.etag)
-          .header('cache-control', 'private, no-cache')
-          .header('vary', 'accept-encoding');
-        if (request.headers['if-none-match']?.includes(list.etag)) return reply.code(304).send();
+        const lists = await context.catalogue.lists(kind, caller.contentVersion);
+        const list = lists[hasFullAccess(caller, context.now()) ? 'full' : 'preview'];
+        if (offerEtag(request, reply, list.tag)) return reply.code(304).send();
         const encoding = chooseEncoding(request.headers['accept-encoding']);
         if (encoding !== 'identity') reply.header('content-encoding', encoding);
         return sendJson(reply, await list.bytes(encoding));

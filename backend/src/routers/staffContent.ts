@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import * as z from 'zod';
 import {
   CONTENT_KINDS,
@@ -13,15 +12,16 @@ import {
 } from '#domain';
 import { refusedField } from '../errors';
 import { NO_CONTENT, sendJson, sendNoContent, type Api } from '../http/api';
+import { NOT_CHANGED, offerEtag } from '../http/etags';
 import type { Context } from '../services/context';
 import {
   completeRecipe,
   discardDraft,
-  readEntries,
+  listEntries,
   saveDraft,
+  tagOfEntries,
   type ContentItem,
 } from '../services/drafts';
-import { itemsJson } from '../services/itemsJson';
 import { publishItem, withdrawItem } from '../services/publishing';
 
 const config = { access: 'staff' } as const;
@@ -40,12 +40,15 @@ function routesFor(kind: ContentKind, api: Api, context: Context): void {
     {
       config,
       schema: {
-        summary: `All ${kind}, with their drafts`,
-        response: { 200: z.object({ items: z.array(entry) }) },
+        summary: `All ${kind}, with their drafts and an ETag`,
+        response: { 200: z.object({ items: z.array(entry) }), ...NOT_CHANGED },
       },
     },
-    async (_request, reply) =>
-      sendJson(reply, Readable.from(itemsJson(await readEntries(context.db, kind)))),
+    async (request, reply) => {
+      const tag = await tagOfEntries(context.db, kind);
+      if (offerEtag(request, reply, tag)) return reply.code(304).send(undefined);
+      return sendJson(reply, await listEntries(context.db, kind));
+    },
   );
 
   api.put(

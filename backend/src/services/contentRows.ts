@@ -1,5 +1,5 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
-  CONTENT_KINDS,
   deriveRecipe,
   indexById,
   type ContentByKind,
@@ -11,6 +11,7 @@ import {
 import { rowLimit } from '../db/paging';
 import { prepared } from '../db/prepared';
 import type { Queries } from '../db/schema';
+import { sha256 } from './hash';
 
 export type ContentLists = { [Kind in ContentKind]: Listed<ContentByKind[Kind]>[] };
 
@@ -34,7 +35,7 @@ export function withCurrentFoods(recipe: Recipe, foods: ReadonlyMap<string, Food
   return used.length < recipe.ingredients.length ? recipe : deriveRecipe(recipe, used);
 }
 
-/** A page at a time, so that the stored text of a large catalogue is never all in memory. */
+/** A page at a time, so that a large catalogue neither fills memory nor holds up other requests. */
 async function readKind<Kind extends ContentKind>(
   db: Queries,
   kind: Kind,
@@ -48,28 +49,38 @@ async function readKind<Kind extends ContentKind>(
       placed.push({ position, item: withdrawn ? { ...item, withdrawn: true } : item });
     }
     after = rows[ROWS_PER_READ - 1]?.id;
+    await letOthersRun();
   }
   return placed.sort((first, second) => first.position - second.position).map(({ item }) => item);
 }
 
-/** Everything that has been published, withdrawn items included. */
-export async function readPublished(db: Queries): Promise<ContentLists> {
-  const foods = await readKind(db, 'foods');
-  const foodsById = indexById(foods);
-  return {
-    plans: await readKind(db, 'plans'),
-    workouts: await readKind(db, 'workouts'),
-    exercises: await readKind(db, 'exercises'),
-    'meal-plans': await readKind(db, 'meal-plans'),
-    recipes: await readKind(db, 'recipes', (recipe) => withCurrentFoods(recipe, foodsById)),
-    foods,
-  };
+export async function readFoodTable(db: Queries): Promise<Map<string, Food>> {
+  return indexById(await readKind(db, 'foods'));
 }
 
-export function withoutWithdrawn(lists: ContentLists): ContentLists {
-  const offered = CONTENT_KINDS.map((kind) => [
-    kind,
-    lists[kind].filter((item) => !item.withdrawn),
-  ]);
-  return Object.fromEntries(offered) as ContentLists;
+/** Everything of one kind that has been published, withdrawn items included. */
+export async function readPublished<Kind extends ContentKind>(
+  db: Queries,
+  kind: Kind,
+): Promise<Listed<ContentByKind[Kind]>[]> {
+  if (kind !== 'recipes') return readKind(db, kind);
+  const foods = await readFoodTable(db);
+  return readKind(db, kind, (item) => withCurrentFoods(item as Recipe, foods) as typeof item);
+}
+
+/** The kinds whose rows go into a kind's items. */
+export function sourcesOf(kind: ContentKind): ContentKind[] {
+  return kind === 'recipes' ? ['recipes', 'foods'] : [kind];
+}
+
+/** Every change to a row moves its `updatedAt`, whichever server or command made it. */
+export async function fingerprintOf(db: Queries, kinds: readonly ContentKind[]): Promise<string> {
+  const rows = await db
+    .selectFrom('content')
+    .select(['id', 'updatedAt'])
+    .where('kind', 'in', kinds)
+    .orderBy('kind')
+    .orderBy('id')
+    .execute();
+  return sha256(JSON.stringify(rows));
 }

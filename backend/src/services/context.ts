@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import type { CodeSender } from '../mail/codeSender';
 import type { MediaStore } from '../media/store';
 import type { AppleClient } from './appleClient';
-import type { CatalogueCache } from './catalogue';
+import type { Catalogue } from './catalogue';
 
 /** What the services work with. */
 export interface Context extends Database {
@@ -11,7 +11,7 @@ export interface Context extends Database {
   now(): number;
   codeSender: CodeSender;
   mediaStore: MediaStore;
-  catalogueAt: CatalogueCache;
+  catalogue: Catalogue;
   /** Null when Apple sign-in isn't set up. */
   apple: AppleClient | null;
   /** For a failure that doesn't fail the request. */

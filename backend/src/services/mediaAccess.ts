@@ -33,7 +33,7 @@ export async function assertMayRead(context: Context, caller: Caller, key: strin
   if (!kind) throw notFound('file');
   if (!MEMBER_MEDIA_KINDS.includes(kind)) {
     if (hasFullAccess(caller, context.now())) return;
-    const { openMediaKeys } = await context.catalogueAt(caller.contentVersion);
+    const openMediaKeys = await context.catalogue.openMediaKeys(caller.contentVersion);
     if (!openMediaKeys.has(key)) throw subscriptionRequired();
     return;
   }

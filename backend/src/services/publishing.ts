@@ -15,7 +15,7 @@ import { bumpContentVersion } from '../db/installation';
 import type { ContentRow, Queries } from '../db/schema';
 import { ApiError, editedElsewhere, refusedField } from '../errors';
 import { STARTER_MEDIA_DIR } from '../starterContent';
-import { readPublished, withoutWithdrawn, type ContentLists } from './contentRows';
+import { readPublished, type ContentLists } from './contentRows';
 import type { Context } from './context';
 import { readEntry, timeOfChange, withStatus, type ContentItem } from './drafts';
 import { isStoredUpload, UPLOAD_KEY } from './uploads';
@@ -31,12 +31,28 @@ const CHECKS: {
   'meal-plans': (item, live) => mealPublishProblems('meal-plans', item, live),
 };
 
-function contentProblems<Kind extends ContentKind>(
+/** The kinds that each check looks at. It is given no others, as reading them all takes long. */
+const CHECKED_AGAINST: Record<ContentKind, ContentKind[]> = {
+  exercises: ['exercises'],
+  workouts: ['exercises'],
+  plans: ['plans', 'workouts'],
+  foods: ['foods'],
+  recipes: ['foods'],
+  'meal-plans': ['meal-plans', 'recipes'],
+};
+
+async function readOffered(db: Queries, kind: ContentKind): Promise<ContentItem[]> {
+  return (await readPublished(db, kind)).filter((item) => !item.withdrawn);
+}
+
+async function contentProblems<Kind extends ContentKind>(
+  db: Queries,
   kind: Kind,
   item: ContentByKind[Kind],
-  live: ContentLists,
-): string[] {
-  return CHECKS[kind](item, live);
+): Promise<string[]> {
+  const live: Partial<Record<ContentKind, ContentItem[]>> = {};
+  for (const other of CHECKED_AGAINST[kind]) live[other] = await readOffered(db, other);
+  return CHECKS[kind](item, live as ContentLists);
 }
 
 /** A replaced plan is held to this too, since members may still be following it. */
@@ -90,7 +106,7 @@ async function retirePlan(
   successorId: string,
   now: number,
 ): Promise<void> {
-  const { plans } = withoutWithdrawn(await readPublished(db));
+  const plans = await readOffered(db, 'plans');
   const isLive = (planId: string): boolean => plans.some((plan) => plan.id === planId);
   // A plan that is already offered only updates itself, which also makes a retry harmless.
   if (isLive(successorId)) return;
@@ -118,7 +134,7 @@ export function publishItem(
     if (kind === 'plans' && replaces) await retirePlan(transaction, replaces, id, updatedAt);
 
     const problems = [
-      ...contentProblems(kind, item, withoutWithdrawn(await readPublished(transaction))),
+      ...(await contentProblems(transaction, kind, item)),
       ...scheduleProblems(item, entry.published),
       ...(await mediaProblems(transaction, item, entry.published)),
     ];
