@@ -102,6 +102,29 @@ describe('a restore', () => {
     expect(await storedIds(member)).toHaveLength(1);
   });
 
+  it('keeps an account deleted, however often, and brings back one that was only lost', async () => {
+    const { storage, server } = await newInstallation();
+    const [empty, backup] = [await newFolder(), await newFolder()];
+    await operate(storage, 'backup', empty);
+    const [leaving, lost] = [await server.signIn(), await server.signIn()];
+    const photoKey = await upload(leaving, 'progress');
+    await push(leaving, weighIn({ photoKey }));
+    await operate(storage, 'backup', backup);
+    await leaving.delete('/me');
+
+    for (let round = 0; round < 2; round += 1) {
+      await operate(storage, 'restore', empty, '--replace');
+      expect((await lost.get('/me')).status).toBe(401);
+      expect(await operate(storage, 'restore', backup)).toContain('Left out 1 account deleted');
+      expect((await leaving.get('/me')).status).toBe(401);
+      expect((await lost.get('/me')).status).toBe(200);
+    }
+    await cleanUp(server.context);
+    const stored = await everythingStored(server.context);
+    const traces = [leaving.email, leaving.user.id, photoKey.slice(-41, -5)];
+    expect(traces.filter((trace) => stored.includes(trace))).toEqual([]);
+  });
+
   it('sends devices back to the start every time, and keeps the photos of later entries', async () => {
     const { storage, server } = await newInstallation();
     const [member, backup] = [await server.signIn(), await newFolder()];

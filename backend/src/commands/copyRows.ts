@@ -9,6 +9,7 @@ const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = 
   signInCodes: ['email'],
   appleNonces: ['nonceHash'],
   appleRevocations: ['refreshToken'],
+  deletedAccounts: ['idHash'],
   records: ['userId', 'id', 'type'],
   content: ['kind', 'id'],
   uploads: ['key'],

@@ -14,6 +14,7 @@ import {
 import { copyFiles } from './copyFiles';
 import { copyRows } from './copyRows';
 import { takeSnapshot, withDatabase } from './databases';
+import { keepDeletions, readDeletions } from './keepDeletions';
 import {
   countAccounts,
   describeAccounts,
@@ -65,17 +66,22 @@ async function keepNewerUploads(db: Queries, uploads: readonly UploadRow[]): Pro
   }
 }
 
-/** One transaction, so a restore that fails leaves the database as it was. */
-function replaceRows(snapshot: Queries, db: Queries): Promise<void> {
+/**
+ * One transaction, so a restore that fails leaves the database as it was. Returns how many of the
+ * backup's accounts stay deleted.
+ */
+function replaceRows(snapshot: Queries, db: Queries): Promise<number> {
   return db.transaction().execute(async (transaction) => {
     const uploads = await transaction.selectFrom('uploads').selectAll().execute();
     const versions = [await readInstallation(transaction), await readInstallation(snapshot)];
+    const deletions = await readDeletions(transaction);
     await copyRows(snapshot, transaction);
     await keepNewerUploads(transaction, uploads);
     // A server that was left running must not take its cached catalogue for the restored one.
     const contentVersion = Math.max(...versions.map((row) => row.contentVersion)) + 1;
     await transaction.updateTable('installation').set({ contentVersion }).execute();
     await startNewSyncEpoch(transaction);
+    return keepDeletions(transaction, deletions);
   });
 }
 
@@ -110,9 +116,10 @@ export async function restore(
       if (!replace) await assertUnused(db, target);
       // Files first, so that no row ever names a file that has yet to arrive.
       if (movesFiles) await restoreFiles(snapshot, folder, target, print);
-      await replaceRows(snapshot, db);
+      const deleted = await replaceRows(snapshot, db);
       const accounts = describeAccounts(await countAccounts(db));
       print(`Copied ${accounts} to the database ${databasePlace(target)}.`);
+      if (deleted > 0) print(`Left out ${describeAccounts(deleted)} deleted since the backup.`);
     });
   });
 }

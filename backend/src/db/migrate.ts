@@ -3,10 +3,12 @@ import { SetupError } from '../config';
 import type { Database } from './database';
 import * as initial from './migrations/001-initial';
 import * as staffListIndexes from './migrations/002-staff-list-indexes';
+import * as deletedAccounts from './migrations/003-deleted-accounts';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-initial': initial,
   '002-staff-list-indexes': staffListIndexes,
+  '003-deleted-accounts': deletedAccounts,
 };
 
 // Left to itself, Kysely takes a migration table in any schema for its own.

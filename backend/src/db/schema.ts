@@ -125,6 +125,8 @@ export interface Tables {
   appleNonces: { nonceHash: string; expiresAt: number };
   /** Tokens of deleted accounts that Apple has not yet been told to revoke. */
   appleRevocations: { refreshToken: string; createdAt: number };
+  /** The SHA-256 of each deleted account's id, so that a restore doesn't bring it back. */
+  deletedAccounts: { idHash: string };
   records: RecordRow;
   content: ContentRow;
   uploads: UploadRow;
