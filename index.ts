@@ -9,3 +9,7 @@ import './app/(member)/_layout';
 import './app/(member)/(tabs)/_layout';
 import './app/(member)/(tabs)/index';
 import './app/(member)/staff/_layout';
+import { resumeSignIn } from './src/stores/accountLifecycle';
+
+// The device is read while the router starts.
+void resumeSignIn();

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { deferSharedCode } from './deferSharedCode';
+import { detachStart } from './detachStart';
 import { runExpo } from './expo';
 import { filesAt } from './files';
 import { stampServiceWorker } from './stampServiceWorker';
@@ -38,6 +39,7 @@ if (!existsSync(STAMP_FILE) || readFileSync(STAMP_FILE, 'utf8') !== stamp) {
   console.log('Building the web app…');
   runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]);
   deferSharedCode(OUTPUT);
+  detachStart(OUTPUT);
   stampServiceWorker(OUTPUT, stamp);
   precompress();
   writeFileSync(STAMP_FILE, stamp);

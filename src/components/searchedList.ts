@@ -8,7 +8,7 @@ export const SEARCHED_LIST = {
   // A browser takes any scroll for a drag, and would leave the field as a key resets the list.
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
   // The web's default of 500 has each key draw twice the rows that show.
-  drawDistance: 200,
+  drawDistance: 120,
   maintainVisibleContentPosition: { disabled: true },
 } satisfies Partial<FlashListProps<unknown>>;
 

@@ -14,6 +14,7 @@ import { setActiveWorkout, useActiveWorkoutStore } from '@/stores/activeWorkout'
 import { askToConfirm } from '@/stores/confirmation';
 import { useProfile, useToday } from './useProfile';
 import { useExerciseLibrary, useTrainingHistory } from './useTraining';
+import { useWhenInFront } from './useWhenInFront';
 
 export interface WorkoutInProgress {
   workoutId: string;
@@ -29,7 +30,8 @@ export interface WorkoutInProgress {
 }
 
 export function useActiveWorkout(): WorkoutInProgress | null {
-  return useActiveWorkoutStore(
+  return useWhenInFront(
+    useActiveWorkoutStore,
     useShallow(({ active }): WorkoutInProgress | null => {
       const view = active && playerView(active.player, active.player.changedAt);
       if (!view) return null;

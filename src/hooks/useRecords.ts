@@ -1,15 +1,16 @@
 import type { RecordData, RecordType, WithId } from '#domain';
 import { useRecordsStore } from '@/stores/records';
 import type { RecordTable } from '@/stores/recordTable';
+import { useWhenInFront } from './useWhenInFront';
 
 /** Every record of the type, oldest edit first. The array changes only when one of them does. */
 export function useRecords<Type extends RecordType>(type: Type): WithId<RecordData<Type>>[] {
-  return useRecordsStore((state) => state.tables[type].all());
+  return useWhenInFront(useRecordsStore, (state) => state.tables[type].all());
 }
 
 /** For looking a few records up among thousands, which lists none of the others. */
 export function useRecordTable<Type extends RecordType>(type: Type): RecordTable<RecordData<Type>> {
-  return useRecordsStore((state) => state.tables[type]);
+  return useWhenInFront(useRecordsStore, (state) => state.tables[type]);
 }
 
 /** Renders again only when this one record changes. */
@@ -17,5 +18,5 @@ export function useRecord<Type extends RecordType>(
   type: Type,
   id: string | null | undefined,
 ): WithId<RecordData<Type>> | undefined {
-  return useRecordsStore((state) => (id ? state.tables[type].get(id) : undefined));
+  return useWhenInFront(useRecordsStore, (state) => (id ? state.tables[type].get(id) : undefined));
 }

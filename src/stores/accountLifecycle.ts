@@ -18,6 +18,7 @@ import { openVoiceSettings } from './voiceSettings';
 
 let stopSyncLoop: (() => void) | null = null;
 let stopReminder: (() => void) | null = null;
+let resuming: Promise<void> | null = null;
 
 async function openAccount(token: string, account: Account): Promise<void> {
   const folders = accountFolders(account.user.id);
@@ -49,8 +50,7 @@ async function closeAccount(): Promise<void> {
   await Promise.all([forgetSignIn(), closeActiveWorkout(), closeDownloads()]);
 }
 
-/** Opens the account that was last signed in, from the device alone. */
-export async function resumeSignIn(): Promise<void> {
+async function openSavedAccount(): Promise<void> {
   // The root layout mounts again after a crash, with the account still open.
   if (useSessionStore.getState().status === 'signedIn') return;
   try {
@@ -60,6 +60,12 @@ export async function resumeSignIn(): Promise<void> {
   } catch {
     useSessionStore.setState({ status: 'storageFailed' });
   }
+}
+
+/** Opens the account that was last signed in, from the device alone. Calls that overlap share one. */
+export function resumeSignIn(): Promise<void> {
+  resuming ??= openSavedAccount().finally(() => (resuming = null));
+  return resuming;
 }
 
 export async function completeSignIn({ token, ...account }: SignInReply): Promise<void> {

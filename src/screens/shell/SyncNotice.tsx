@@ -18,9 +18,10 @@ import { discardSyncProblems, retryRefused, useRecordsStore } from '@/stores/rec
 function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
-  const count = useRecordsStore((state) => state.unsent);
-  const isCopyStored = useRecordsStore((state) => state.isCopyStored);
   const isFailing = useConnectionStore((state) => state.syncFailure !== null);
+  // Every save changes the count, so it is followed only while it is shown.
+  const count = useRecordsStore((state) => (!online || isFailing ? state.unsent : 0));
+  const isCopyStored = useRecordsStore((state) => state.isCopyStored);
   if (!online) {
     const message = count > 0 ? t('sync.offlineWaiting', { count }) : t('sync.offline');
     return <Banner tone="soft" glyph={CloudOff} message={message} />;
