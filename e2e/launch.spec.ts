@@ -60,6 +60,15 @@ test.describe('with no service worker', () => {
     await expect(button(page, /^Sign out/)).toBeVisible();
   });
 
+  test('a reload during the first fetch of content still opens Today', async ({ page, join }) => {
+    await page.route('**/api/recipes', (route) => route.abort());
+    await join();
+    await expect(button(page, 'Try again')).toBeVisible();
+    await page.unrouteAll();
+    await page.reload();
+    await expect(button(page, 'Start plan')).toBeVisible();
+  });
+
   test('a screen that failed to arrive says so, and opens on a retry', async ({ page, join }) => {
     await page.route('**/__common-*.js', (route) => route.abort());
     await join({ path: '/settings' });
