@@ -3,6 +3,7 @@ export const train = {
   shelf: { plans: 'Plans', workouts: 'Workouts', exercises: 'Exercises' },
   downloads: 'Downloads',
   searchExercises: 'Search exercises',
+  previewWorkouts: 'Single workouts need a subscription. Week 1 of each plan is free, under Plans.',
   workoutCount_one: '1 workout',
   workoutCount_other: '{{count}} workouts',
   exercisesFound_one: '1 exercise',

@@ -22,7 +22,7 @@ interface Props {
 export function WeekPlan({ weekStart, isWide }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  // The grid stays mounted behind the planner, whose taps should not wait for it.
+  // The grid catches up behind the planner, whose next tap can then interrupt it.
   const state = useDeferredValue(useMealState());
   const week = mealWeekOf(weekStart, state);
   const [invitedWeek, setInvitedWeek] = useState<CalendarDate | null>(null);

@@ -133,7 +133,7 @@ export function SettingsScreen(): ReactElement {
           title={t('subscription.title')}
           detail={user.role === 'staff' ? undefined : t(`subscription.status.${status}`)}
         />
-        <SupportRow />
+        {user.role !== 'staff' && <SupportRow />}
       </Group>
       <Group title={t('settings.sections.account')}>
         <AccountRows />

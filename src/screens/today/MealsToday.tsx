@@ -23,7 +23,7 @@ async function openListToShop(today: CalendarDate): Promise<void> {
 export function MealsToday(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  // Today stays mounted behind the planner, whose taps should not wait for it.
+  // Today catches up behind the planner, whose next tap can then interrupt it.
   const state = useDeferredValue(useMealState());
   const targets = useNutritionTargets();
   const week = mealWeekOf(today, state);

@@ -1,11 +1,13 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type Listed, LOCATIONS, type Workout, WORKOUT_TYPES } from '#domain';
+import { Banner } from '@/components/Banner';
 import { Chip } from '@/components/Chip';
 import { ChipBar } from '@/components/ChipBar';
 import { Column } from '@/components/Layout';
 import { space } from '@/constants/theme';
+import { useFullAccess } from '@/hooks/useAccount';
 import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
 import { useWorkoutFitter } from '@/hooks/useTraining';
@@ -20,8 +22,8 @@ const NO_FILTERS: WorkoutFilters = { type: null, location: null, equipment: null
 export function WorkoutLibrary(): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
-  // The list stays mounted behind the player, and saving a log should not wait for it.
-  const fit = useDeferredValue(useWorkoutFitter());
+  const fullAccess = useFullAccess();
+  const fit = useWorkoutFitter();
   const [filters, setFilters] = useState(NO_FILTERS);
   const change = (changed: Partial<WorkoutFilters>): void => setFilters({ ...filters, ...changed });
   const minutesOf = (workout: Listed<Workout>): number =>
@@ -57,6 +59,7 @@ export function WorkoutLibrary(): ReactElement {
             onChange={(equipment) => change({ equipment })}
           />
         </ChipBar>
+        {!fullAccess && <Banner tone="soft" message={t('train.previewWorkouts')} />}
       </Column>
       <ResultList
         items={found}

@@ -4,6 +4,7 @@ import { type ExerciseGain, type PlanProgress, type PlanSummary, summarisePlan }
 import { ListRow } from '@/components/ListRow';
 import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
+import { useIsCramped } from '@/components/useIsCramped';
 import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
@@ -31,13 +32,14 @@ export function GainRow({
   const { t } = useTranslation();
   const { units } = useProfile();
   const exercise = useExerciseLibrary().byId.get(exerciseId);
+  const isCramped = useIsCramped();
   if (!exercise) return null;
   return (
     <ListRow
       overline={overline}
       title={exercise.name}
       detail={t('train.results.gain', { first: showSet(first, units), best: showSet(best, units) })}
-      leading={<Picture size={48} source={pictureUrl(exercise.posterKey, 'small')} />}
+      leading={!isCramped && <Picture size={48} source={pictureUrl(exercise.posterKey, 'small')} />}
       trailing={<Tag status tone="done" label={t('train.results.percent', { percent })} />}
       onPress={() => openExercise(exercise)}
     />
