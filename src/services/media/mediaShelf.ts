@@ -1,14 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { ApiError } from '../api/apiError';
 import { authHeaders } from '../api/client';
 import { mediaUrl } from '../api/mediaUrl';
-import { newId } from '../ids';
-import { StorageFailed } from '../storage/folder';
+import { downloadToFile } from '../downloadToFile';
 import type { MediaShelf, MediaSource, OpenMedia } from './mediaSource';
 
 export const CAN_DOWNLOAD = true;
-const LOW_SPACE_BYTES = 30 * 1024 * 1024;
 
 function fileName(key: string): string {
   return key.replaceAll('/', '~');
@@ -18,26 +15,8 @@ function opened(source: MediaSource): OpenMedia {
   return { source, release: () => undefined };
 }
 
-/** Android leaves a cut-off download in place, so a file gets its real name only once whole. */
-async function fetchInto(folder: Directory, key: string, signal?: AbortSignal): Promise<File> {
-  folder.create({ intermediates: true, idempotent: true });
-  const target = new File(folder, fileName(key));
-  const partial = new File(Paths.cache, `${newId()}.part`);
-  try {
-    await File.downloadFileAsync(mediaUrl(key), partial, { headers: authHeaders(), signal });
-    await partial.move(target, { overwrite: true });
-    return target;
-  } catch (cause) {
-    if (partial.exists) partial.delete();
-    if (Paths.availableDiskSpace < LOW_SPACE_BYTES) {
-      throw new StorageFailed('The device has no room for a download.', { cause });
-    }
-    // The file system gives a refusal's status only in its message.
-    const status = /status:? (\d{3})/.exec(String(cause))?.[1];
-    throw status
-      ? new ApiError('unavailable', String(cause), Number(status))
-      : new ApiError('offline', String(cause));
-  }
+function fetchInto(folder: Directory, key: string, signal?: AbortSignal): Promise<File> {
+  return downloadToFile(mediaUrl(key), new File(folder, fileName(key)), signal);
 }
 
 export function mediaShelfOf(userId: string): MediaShelf {
