@@ -141,6 +141,7 @@ export function buildSearch<Item>(
       const rank = rankOf(entry, terms, unspaced);
       if (rank < RANK.none) byRank[rank]?.push(entry.item);
     }
-    return byRank.flatMap((matches) => leadingWith(matches, comesFirst));
+    // `flatMap` copies one item at a time, which shows in a list of thousands.
+    return Array<Item>().concat(...byRank.map((matches) => leadingWith(matches, comesFirst)));
   };
 }

@@ -24,7 +24,8 @@ export function useSearch<Item>(
   textsOf: SearchTexts<Item>,
   comesFirst?: (item: Item) => boolean,
 ): readonly Item[] {
-  useEffect(() => whenIdle(() => searchOf(items, textsOf)), [items, textsOf]);
+  // One search ahead of time builds the index, and has the engine optimise the code that reads it.
+  useEffect(() => whenIdle(() => searchOf(items, textsOf)('e')), [items, textsOf]);
   return query.trim() === ''
     ? leadingWith(items, comesFirst)
     : searchOf(items, textsOf)(query, comesFirst);
