@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   CONTENT_KINDS,
   fillTeaser,
@@ -202,6 +202,16 @@ describe('staff content', () => {
     expect(await statusAfter(() => coach.put(`${route}/${recipe.id}`, recipe))).toBe(200);
     expect(await statusAfter(() => coach.delete(`${route}/${recipe.id}/draft`))).toBe(200);
     expect(await statusAfter(() => publish('foods', food))).toBe(200);
+  });
+
+  it('serves each of two edits that a script publishes within a millisecond', async () => {
+    const [recipe, member] = [mustExist(starter.recipes[4]), await server.signIn()];
+    const clock = vi.spyOn(server.context, 'now').mockReturnValue(server.context.now());
+    onTestFinished(() => clock.mockRestore());
+    for (const title of ['First', 'Second']) {
+      await publish('recipes', { ...recipe, title });
+      expect((await findItem<Recipe>(member, 'recipes', recipe.id))?.title).toBe(title);
+    }
   });
 
   it.each(['exercises', 'foods'] as const)('refuses a twin among the %s', async (kind) => {

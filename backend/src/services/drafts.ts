@@ -136,7 +136,8 @@ export async function saveDraft(
   seen?: string,
 ): Promise<StaffEntry<ContentItem>> {
   const draft = JSON.stringify(withStatus(item, 'draft'));
-  const edit = { draft, updatedAt: timeOfChange(context, seen) };
+  const last = seen ?? (await findEntry(context.db, kind, item.id))?.updatedAt;
+  const edit = { draft, updatedAt: timeOfChange(context, last) };
   const unpublished = { published: null, withdrawn: 0, starterHash: null } as const;
   const row: ContentRow = { kind, id: item.id, position: STAFF_POSITION, ...unpublished, ...edit };
   const saved = await context.db

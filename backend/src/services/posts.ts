@@ -43,7 +43,7 @@ const selectPost = prepared((db, { viewerId, id }: { viewerId: string; id: strin
 );
 
 export function toPost(context: Context, row: ShownPostRow): CommunityPost {
-  // A spread with fields after it takes V8's slow path, which was a tenth of a feed request.
+  // A spread with fields after it takes V8's slow path, which costs a tenth of a feed request.
   return Object.assign(toAuthored(context, row), {
     photoKey: row.photoKey,
     status: row.status,
