@@ -47,6 +47,12 @@ describe('nutritionTargets', () => {
     expect(capped).toMatchObject({ kcal: 1200, proteinG: 105, proteinReason: 'energyCap' });
   });
 
+  it('moves the protein ceiling only with the target, and keeps it within 2 g per kg', () => {
+    const weights = [67, 67.5, 68, 68.5, 69];
+    const figures = weights.map((weightKg) => targetsOf({ goal: 'strength' }, weightKg));
+    expect(figures).toMatchObject(weights.map(() => ({ proteinG: 125, proteinCeilingG: 133 })));
+  });
+
   it('follows the weight under an adjustment', () => {
     const adjusted = (weightKg: number) => targetsOf({}, weightKg, { kcalAdjustment: 100 })?.kcal;
     expect([adjusted(70), adjusted(60)]).toEqual([1900, 1750]);

@@ -68,7 +68,7 @@ export type KcalReason =
 export interface GoalTargets {
   kcal: number;
   proteinG: number;
-  /** The top of the range for the member's weight. */
+  /** Just under the top of the range for the member's weight. It moves in step with the target. */
   proteinCeilingG: number;
   carbsG: number;
   fatG: number;
@@ -127,23 +127,23 @@ function changeForGoal(
   return [-Math.min(DEFICIT.maxKcal, deficit), 'deficit'];
 }
 
-function proteinWeightKg({ weightKg, heightCm }: Body): number {
-  return Math.min(weightKg, weightAtBmi(REFERENCE_BMI, heightCm));
+interface ProteinFigures extends Record<'grams' | 'min' | 'max' | 'ceiling', number> {
+  reason: GoalTargets['proteinReason'];
 }
 
-function proteinFor(
-  goal: TrainingGoal,
-  body: Body,
-  kcal: number,
-): { grams: number; reason: GoalTargets['proteinReason']; min: number; max: number } {
-  const weightKg = proteinWeightKg(body);
+function proteinFor(goal: TrainingGoal, body: Body, kcal: number): ProteinFigures {
+  const weightKg = Math.min(body.weightKg, weightAtBmi(REFERENCE_BMI, body.heightCm));
   const capG = (kcal * STANDARDS.maxProteinShare) / KCAL_PER_GRAM.protein;
   const cap = stepDown(capG, TARGET_STEP.proteinG);
   const wanted = stepUp(weightKg * PROTEIN_PER_KG[goal], TARGET_STEP.proteinG);
   const max = Math.min(cap, stepDown(weightKg * PROTEIN_PER_KG_RANGE.max, TARGET_STEP.proteinG));
   const min = Math.min(max, stepUp(weightKg * PROTEIN_PER_KG_RANGE.min, TARGET_STEP.proteinG));
   const basis = weightKg < body.weightKg ? 'referenceWeight' : 'bodyWeight';
-  return { grams: Math.min(wanted, max), reason: wanted > cap ? 'energyCap' : basis, min, max };
+  const reason = wanted > cap ? 'energyCap' : basis;
+  // From the least weight that gives this target, or every half kilo would fit another week.
+  const leastKg = (wanted - TARGET_STEP.proteinG) / PROTEIN_PER_KG[goal];
+  const ceiling = Math.floor(leastKg * PROTEIN_PER_KG_RANGE.max);
+  return { grams: Math.min(wanted, max), reason, min, max, ceiling };
 }
 
 /** Daily targets, or null while `missingBodyFigures` names any. Unknown activity counts as light. */
@@ -177,7 +177,7 @@ export function nutritionTargets(input: {
   return {
     kcal,
     proteinG,
-    proteinCeilingG: Math.floor(proteinWeightKg(body) * PROTEIN_PER_KG_RANGE.max),
+    proteinCeilingG: protein.ceiling,
     fatG: Math.round(fatKcal / KCAL_PER_GRAM.fat),
     carbsG: Math.round((kcal - fatKcal - proteinG * KCAL_PER_GRAM.protein) / KCAL_PER_GRAM.carbs),
     maintenanceKcal,
