@@ -36,6 +36,11 @@ it('leaves no leftovers of a dish that a missed meal pushes onto a day that is o
   expect(sourceOfThursday(3, 2)).toEqual(at(2, 'dinner'));
 });
 
+it('cooks a missed meal where it is moved to, though its leftovers were missed too', () => {
+  const moved = moveSlot(batchOf('dal', [4, 5]), at(3, 'dinner'), at(5, 'lunch'), aLibrary(), 5);
+  expect(moved.map(({ leftoverOf }) => leftoverOf)).toEqual([null, null, at(5, 'lunch')]);
+});
+
 it('warns of no day that is over', () => {
   const protein = { code: 'protein', actual: 80, limit: 120 } as const;
   expect(

@@ -3,7 +3,6 @@ import { weekStartOf } from '../dates';
 import { clamp } from '../numbers';
 import type { CalendarDate } from '../primitives';
 import {
-  cookedFrom,
   inWeekOrder,
   isSamePlace,
   keepsUntil,
@@ -64,8 +63,8 @@ export function removeSlot(slots: Slots, place: SlotPlace, library: MealLibrary)
 }
 
 /**
- * Moves a meal. One that is already at `to` takes its place, so nothing is lost. If that place is
- * before `today`, a day of this week, it was never cooked there, so its leftovers cook it instead.
+ * Moves a meal. One that is already at `to` takes its place, so nothing is lost. A meal moved on from
+ * before `today`, a day of this week, was missed: neither dish has been cooked until today or later.
  */
 export function moveSlot(
   slots: Slots,
@@ -83,12 +82,13 @@ export function moveSlot(
     ...destinationOf(slot),
     leftoverOf: slot.leftoverOf && destinationOf(slot.leftoverOf),
   }));
-  const linked = relinkLeftovers(moved, library);
-  const displaced = slotAt(slots, to);
-  if (!displaced || displaced.leftoverOf || from.day >= today || to.day < today) return linked;
-  const orphans = leftoversOf(linked, from);
-  const others = linked.filter((slot) => !orphans.includes(slot));
-  return inWeekOrder([...others, ...cookedFrom(today, orphans, library)]);
+  if (from.day >= today || to.day < today) return relinkLeftovers(moved, library);
+  const toCook = moved.filter(
+    (slot) =>
+      slot.day >= today && [from, to].some((place) => isSamePlace(slot.leftoverOf ?? slot, place)),
+  );
+  const others = moved.filter((slot) => !toCook.includes(slot));
+  return inWeekOrder([toCook, others].flatMap((part) => relinkLeftovers(part, library)));
 }
 
 /** Held to 1–16. A new number of servings puts the portion back to 1; the same one changes nothing. */
