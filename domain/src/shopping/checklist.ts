@@ -1,5 +1,5 @@
 import { AISLES, type Aisle } from '../meals/vocabulary';
-import { withoutFloatNoise } from '../numbers';
+import { clamp, withoutFloatNoise } from '../numbers';
 import type { WithId } from '../sync/records';
 import { lineKey } from './merge';
 import type { LineUse, ListLine, ManualItem, ShoppingList, ShoppingTick } from './records';
@@ -19,6 +19,8 @@ export interface ChecklistRow {
   manualId: string | null;
   /** How much more is needed than when it was ticked; otherwise 0. */
   extraQty: number;
+  /** What ended days before the list's range took of this line. */
+  usedUpQty: number;
   freezeOrBuyLater: boolean;
   uses: LineUse[];
 }
@@ -36,10 +38,13 @@ export interface Checklist {
 /** Looked up by id, since years of shopping leave thousands. */
 type Ticks = Pick<ReadonlyMap<string, ShoppingTick>, 'get'>;
 
-function lineRow(line: ListLine, listId: string, ticks: Ticks): ChecklistRow {
-  const tickId = `${listId}|${lineKey(line)}`;
+function lineRow(line: ListLine, list: WithId<ShoppingList>, ticks: Ticks): ChecklistRow {
+  const key = lineKey(line);
+  const tickId = `${list.id}|${key}`;
   const tick = ticks.get(tickId);
-  const bought = tick?.checked ? (tick.qty ?? line.buyQty) : line.buyQty;
+  const usedUpQty = list.basis?.usedUp?.find((used) => used.line === key)?.qty ?? 0;
+  const atHand =
+    tick?.checked && tick.qty !== null ? withoutFloatNoise(tick.qty - usedUpQty) : line.buyQty;
   return {
     tickId,
     name: line.name,
@@ -49,7 +54,8 @@ function lineRow(line: ListLine, listId: string, ticks: Ticks): ChecklistRow {
     checked: tick?.checked ?? false,
     manual: false,
     manualId: null,
-    extraQty: Math.max(0, withoutFloatNoise(line.buyQty - bought)),
+    extraQty: clamp(withoutFloatNoise(line.buyQty - atHand), 0, line.buyQty),
+    usedUpQty,
     freezeOrBuyLater: line.freezeOrBuyLater,
     uses: line.uses,
   };
@@ -66,7 +72,7 @@ function manualRows(item: WithId<ManualItem>, listId: string | null, ticks: Tick
   const wasBoughtOnAnotherShop = tick?.checked && tick.listId !== null && tick.listId !== listId;
   if (wasBoughtOnAnotherShop) return [];
   const checked = tick?.checked ?? false;
-  const fromNoPlan = { extraQty: 0, freezeOrBuyLater: false, uses: [] };
+  const fromNoPlan = { extraQty: 0, usedUpQty: 0, freezeOrBuyLater: false, uses: [] };
   return [{ tickId, name, qty, unit, aisle, checked, manual: true, manualId: id, ...fromNoPlan }];
 }
 
@@ -79,7 +85,7 @@ export function buildChecklist(
   const rowsOf = (staple: boolean): ChecklistRow[] =>
     list?.items
       .filter((line) => line.staple === staple)
-      .map((line) => lineRow(line, list.id, ticks)) ?? [];
+      .map((line) => lineRow(line, list, ticks)) ?? [];
   const manual = manualItems.flatMap((item) => manualRows(item, list?.id ?? null, ticks));
   const toBuy = [...rowsOf(false), ...manual].sort((first, second) =>
     first.name.localeCompare(second.name),
@@ -101,5 +107,6 @@ export function tickFor(
   listId: string | null,
   checked: boolean,
 ): { id: string; data: ShoppingTick } {
-  return { id: row.tickId, data: { listId, checked, qty: checked ? row.qty : null } };
+  const qty = checked && row.qty !== null ? withoutFloatNoise(row.qty + row.usedUpQty) : null;
+  return { id: row.tickId, data: { listId, checked, qty } };
 }

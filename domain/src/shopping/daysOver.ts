@@ -1,5 +1,5 @@
 // Updating a list mid-week must not send the member shopping for a day that is over.
-import { addDays } from '../dates';
+import { addDays, weekStartOf } from '../dates';
 import { isSafeRecipe } from '../meals/eater';
 import { leftoversOf } from '../meals/leftovers';
 import type { MealState } from '../meals/resolveWeek';
@@ -13,7 +13,7 @@ function isWithin({ from, to }: ListRange, date: CalendarDate): boolean {
   return date >= from && date <= to;
 }
 
-/** Each planned cooking's entry in `bought`: at its own place, or else where it was moved from. */
+/** Each planned cooking's entry in `bought`: at its own place, or where in its week it moved from. */
 function pairUp(planned: readonly Cooking[], bought: readonly Cooking[]): Map<Cooking, Cooking> {
   const pairs = new Map<Cooking, Cooking>();
   const unpaired = new Set(bought);
@@ -23,7 +23,10 @@ function pairUp(planned: readonly Cooking[], bought: readonly Cooking[]): Map<Co
       const { recipeId, date, meal } = cooking.use;
       const match = [...unpaired].find(
         ({ use }) =>
-          use.recipeId === recipeId && (mayHaveMoved || (use.date === date && use.meal === meal)),
+          use.recipeId === recipeId &&
+          (mayHaveMoved
+            ? weekStartOf(use.date) === weekStartOf(date)
+            : use.date === date && use.meal === meal),
       );
       if (!match) continue;
       pairs.set(cooking, match);

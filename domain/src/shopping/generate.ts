@@ -7,6 +7,7 @@ import { cookingsForList } from './daysOver';
 import { listLines } from './lines';
 import { lineKey } from './merge';
 import type { Cooking, LineUse, ListLine, ListRange, ShoppingList } from './records';
+import { usedUpBefore } from './usedUp';
 
 type Lists = readonly WithId<ShoppingList>[];
 
@@ -96,7 +97,9 @@ export function generateShoppingList(
   const generatedAt = new Date(Math.max(new Date(now).getTime(), latest + 1)).toISOString();
   const mealPlanId = result.weeks[0]?.mealPlanId ?? null;
   const firstMadeOn = earlier?.basis?.firstMadeOn ?? state.today;
-  const basis = firstMadeOn ? { basis: { firstMadeOn, cookings: result.cookings } } : {};
+  const { cookings } = result;
+  const usedUp = usedUpBefore({ from, cookings }, earlier, state);
+  const basis = firstMadeOn ? { basis: { firstMadeOn, cookings, usedUp } } : {};
   return {
     status: 'ready',
     list: {

@@ -32,6 +32,10 @@ export type LineUse = z.infer<typeof lineUseSchema>;
 const cookingSchema = z.object({ servings: amountSchema, use: lineUseSchema });
 export type Cooking = z.infer<typeof cookingSchema>;
 
+/** `line` is a `lineKey`. */
+const usedUpSchema = z.object({ line: requiredText(200), qty: amountSchema });
+export type UsedUp = z.infer<typeof usedUpSchema>;
+
 const listLineSchema = z.object({
   name: requiredText(60),
   /** The sum of the scaled quantities. */
@@ -56,7 +60,12 @@ export const shoppingListSchema = listRangeSchema.safeExtend({
   items: boundedList(listLineSchema, MAX_LIST_LINES),
   /** What the lines add up, so that an update can leave the days that have ended as they were. */
   basis: z
-    .object({ firstMadeOn: dateSchema, cookings: boundedList(cookingSchema, MAX_LIST_LINES) })
+    .object({
+      firstMadeOn: dateSchema,
+      cookings: boundedList(cookingSchema, MAX_LIST_LINES),
+      /** What ended days that the range has left behind took of the amounts that were ticked. */
+      usedUp: boundedList(usedUpSchema, MAX_LIST_LINES).optional(),
+    })
     .optional(),
 });
 export type ShoppingList = z.infer<typeof shoppingListSchema>;
@@ -75,7 +84,7 @@ export type ManualItem = z.infer<typeof manualItemSchema>;
 export const shoppingTickSchema = z.object({
   listId: idSchema.nullable(),
   checked: z.boolean(),
-  /** What the line asked for when it was ticked, which tells how much extra it has gained since. */
+  /** The line's amount when it was ticked, plus its `usedUp`. It tells what extra is needed since. */
   qty: amountSchema.nullable(),
 });
 export type ShoppingTick = z.infer<typeof shoppingTickSchema>;
