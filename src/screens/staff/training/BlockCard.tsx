@@ -18,7 +18,12 @@ import { listEdits } from '../editor/listEdits';
 import { PickedField } from '../editor/PickedField';
 import { Picker } from '../editor/Picker';
 import { RowTools } from '../editor/RowTools';
-import { beginnerDose, type BlockForm, standInsAfterChange } from './workoutForm';
+import {
+  beginnerDose,
+  type BlockForm,
+  type ExerciseChoice,
+  standInsAfterChange,
+} from './workoutForm';
 
 const MEASURES = ['reps', 'time'] as const;
 
@@ -68,7 +73,11 @@ function DoseFields({ block, index, onChange }: BlockProps): ReactElement {
   );
 }
 
-function ExerciseChoice({ block, onChange }: BlockProps): ReactElement {
+interface ExerciseProps extends BlockProps {
+  onUndoChoice: (made: ExerciseChoice, earlier: ExerciseChoice) => void;
+}
+
+function ExerciseField({ block, onChange, onUndoChoice }: ExerciseProps): ReactElement {
   const { t } = useTranslation();
   const library = useExerciseLibrary();
   const { exerciseId, alternativeIds } = block;
@@ -76,12 +85,13 @@ function ExerciseChoice({ block, onChange }: BlockProps): ReactElement {
   function pick(id: string): void {
     const next = library.byId.get(id);
     const kept = next ? standInsAfterChange(block, next, library) : alternativeIds;
-    onChange({ exerciseId: id, alternativeIds: kept });
+    const made = { exerciseId: id, alternativeIds: kept };
+    onChange(made);
     const count = alternativeIds.filter((other) => other !== id).length - kept.length;
     if (count === 0) return;
     showToast(t('staff.workout.standInsDropped', { count }), {
       tone: 'soft',
-      onUndo: () => onChange({ exerciseId, alternativeIds }),
+      onUndo: () => onUndoChoice(made, { exerciseId, alternativeIds }),
     });
   }
 
@@ -148,7 +158,7 @@ function StandIns({ block, index, onChange }: BlockProps): ReactElement {
   );
 }
 
-interface Props extends BlockProps {
+interface Props extends ExerciseProps {
   inCircuit: boolean;
   canJoin: boolean;
   open: boolean;
@@ -201,7 +211,7 @@ export function BlockCard({
         value={block.minLevel}
         onChange={(minLevel) => onChange({ minLevel })}
       />
-      <ExerciseChoice {...props} />
+      <ExerciseField {...props} />
       <StandIns {...props} />
       {tools(name)}
     </FoldingCard>

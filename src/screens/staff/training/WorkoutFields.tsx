@@ -27,7 +27,13 @@ import { useSituation } from '../editor/questions';
 import { RowTools } from '../editor/RowTools';
 import { TitleFields } from '../editor/TitleFields';
 import { BlockCard } from './BlockCard';
-import { circuitNumbers, newBlock, workoutFigures, type WorkoutForm } from './workoutForm';
+import {
+  circuitNumbers,
+  newBlock,
+  withChoiceUndone,
+  workoutFigures,
+  type WorkoutForm,
+} from './workoutForm';
 
 const USUAL_PATTERN = { warmup: 'mobility', main: null, cooldown: 'stretch' } as const;
 
@@ -74,6 +80,9 @@ function BlockSections({ form: { blocks }, change }: FormProps<WorkoutForm>): Re
                   open={index === openIndex}
                   onOpenChange={(open) => setOpenIndex(open ? index : null)}
                   onChange={(changed) => edits.update(index, changed)}
+                  onUndoChoice={(made, earlier) =>
+                    change((form) => ({ blocks: withChoiceUndone(form.blocks, made, earlier) }))
+                  }
                   tools={(name) => (
                     <RowTools
                       name={name}

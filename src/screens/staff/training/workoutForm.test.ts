@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildExerciseLibrary, type Exercise } from '#domain';
 import { loadStarterContent } from '../../../../backend/src/starterContent';
-import { beginnerDose, newBlock, standInsAfterChange } from './workoutForm';
+import { beginnerDose, newBlock, standInsAfterChange, withChoiceUndone } from './workoutForm';
 
 const library = buildExerciseLibrary(loadStarterContent().exercises);
 
@@ -25,6 +25,14 @@ describe('changing a block’s exercise', () => {
   it('keeps the others when the movement is the same', () => {
     const kept = standInsAfterChange(block, exercise('dumbbell-romanian-deadlift'), library);
     expect(kept).toEqual(['glute-bridge', 'wall-hip-hinge']);
+  });
+
+  it('is undone on the same block after it has moved, and on no other', () => {
+    const made = { exerciseId: 'barbell-hip-thrust', alternativeIds: ['glute-bridge'] };
+    const { exerciseId, alternativeIds } = block;
+    const twin = newBlock('main', exercise('barbell-hip-thrust'));
+    const moved = [twin, { ...block, ...made }];
+    expect(withChoiceUndone(moved, made, { exerciseId, alternativeIds })).toEqual([twin, block]);
   });
 });
 

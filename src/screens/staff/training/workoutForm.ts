@@ -54,6 +54,20 @@ export function standInsAfterChange(
   );
 }
 
+export type ExerciseChoice = Pick<BlockForm, 'exerciseId' | 'alternativeIds'>;
+
+/** The block is found by its choice, not its place, since it may have been moved meanwhile. */
+export function withChoiceUndone(
+  blocks: readonly BlockForm[],
+  made: ExerciseChoice,
+  earlier: ExerciseChoice,
+): BlockForm[] {
+  const changed =
+    blocks.find(({ alternativeIds }) => alternativeIds === made.alternativeIds) ??
+    blocks.find(({ exerciseId }) => exerciseId === made.exerciseId);
+  return blocks.map((block) => (block === changed ? { ...block, ...earlier } : block));
+}
+
 export function workoutAsForm(workout: Workout): WorkoutForm {
   const { id, title, summary, type, location, coverExerciseId, planOnly } = workout;
   const blocks = groupIntoCircuits(workout.blocks).flatMap((group) =>
