@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
@@ -67,6 +67,21 @@ test('the data export reaches the share sheet as a zip, which signing out remove
   await waitFor(() => expect(new File(uri).exists).toBe(false));
 });
 
+test('signing out removes what an export that never finished has written', async () => {
+  await openAsMember('/settings');
+  const download = jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce((_url, to) => {
+    (to as File).write('The first photo');
+    return new Promise(() => undefined);
+  });
+  await tap(/^Export my data/);
+  await waitFor(() => expect(download).toHaveBeenCalled());
+  const [[, partial]] = download.mock.calls;
+  download.mockRestore();
+  expect(partial.exists).toBe(true);
+  await tap(/^Sign out/);
+  await waitFor(() => expect(partial.exists).toBe(false));
+});
+
 test('a large photo is shrunk and uploaded; on iOS, denied access is explained', async () => {
   const create = { width: 3000, height: 4000, channels: 3, background: 'teal' } as const;
   photoLibrary.chosen = await sharp({ create }).jpeg().toBuffer();
@@ -102,7 +117,7 @@ test('a download is held whole or not at all, and signing out leaves nothing beh
   expect(await shelf.sizeOf(demo)).toBeNull();
   setAirplaneMode(false);
   expect(await shelf.save(demo, signal)).toBe(readFileSync(`content/media/${demo}`).length);
-  expect(Paths.cache.list().filter(({ name }) => name.endsWith('.part'))).toEqual([]);
+  expect(new Directory(Paths.cache, 'unfinished-downloads').list()).toEqual([]);
 
   const clearPictures = jest.spyOn(Image, 'clearDiskCache');
   expect([...keychain.values()]).toEqual([member.signIn.token]);

@@ -1,10 +1,17 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ApiError } from './api/apiError';
 import { authHeaders } from './api/client';
 import { newId } from './ids';
 import { StorageFailed } from './storage/folder';
 
 const LOW_SPACE_BYTES = 30 * 1024 * 1024;
+const UNFINISHED = 'unfinished-downloads';
+
+/** An app that is closed part-way through an export leaves the member's photos in one. */
+export function forgetUnfinishedDownloads(): void {
+  const folder = new Directory(Paths.cache, UNFINISHED);
+  if (folder.exists) folder.delete();
+}
 
 /**
  * Phones only. The system writes the file, and gives up on a silent line but not on a long one.
@@ -15,8 +22,10 @@ export async function downloadToFile(
   target: File,
   signal?: AbortSignal,
 ): Promise<File> {
-  target.parentDirectory.create({ intermediates: true, idempotent: true });
-  const partial = new File(Paths.cache, `${newId()}.part`);
+  const partial = new File(Paths.cache, UNFINISHED, newId());
+  for (const file of [target, partial]) {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+  }
   try {
     await File.downloadFileAsync(url, partial, { headers: authHeaders(), signal });
     await partial.move(target, { overwrite: true });

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { authHeaders } from '../api/client';
 import { mediaUrl } from '../api/mediaUrl';
-import { downloadToFile } from '../downloadToFile';
+import { downloadToFile, forgetUnfinishedDownloads } from '../downloadToFile';
 import type { MediaShelf, MediaSource, OpenMedia } from './mediaSource';
 
 export const CAN_DOWNLOAD = true;
@@ -46,6 +46,7 @@ export function mediaShelfOf(userId: string): MediaShelf {
     },
     async clear() {
       [downloads, recent].filter(({ exists }) => exists).forEach((folder) => folder.delete());
+      forgetUnfinishedDownloads();
       // The picture cache holds the progress photos that the member has looked at.
       await Image.clearDiskCache();
     },
