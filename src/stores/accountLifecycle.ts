@@ -2,6 +2,7 @@ import type { Account, SignInReply } from '#domain';
 import { revokeToken } from '@/services/api/account';
 import { setCredentials } from '@/services/api/client';
 import { mediaShelfOf } from '@/services/media/mediaShelf';
+import { forgetSavedDownloads } from '@/services/saveDownload';
 import { accountFolders } from '@/services/storage/accountFolders';
 import { forgetSignIn, readSignIn, storeSignIn } from '@/services/storage/savedSignIn';
 import { closeActiveWorkout, openActiveWorkout } from './activeWorkout';
@@ -81,4 +82,5 @@ export async function leaveAccount(): Promise<void> {
   revokeToken().catch(() => undefined);
   await closeAccount();
   await Promise.all([queue.clear(), bulk.clear(), shelf.clear()]);
+  forgetSavedDownloads();
 }

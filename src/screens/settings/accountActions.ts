@@ -3,7 +3,7 @@ import { showToast } from '@/components/toast';
 import { t } from '@/i18n';
 import { eraseAccount } from '@/services/api/account';
 import { ApiError } from '@/services/api/apiError';
-import { forgetSavedDownloads, saveZipDownload } from '@/services/saveDownload';
+import { saveZipDownload } from '@/services/saveDownload';
 import { leaveAccount } from '@/stores/accountLifecycle';
 import { useActiveWorkoutStore } from '@/stores/activeWorkout';
 import { askToConfirm } from '@/stores/confirmation';
@@ -20,11 +20,6 @@ export async function exportMyData(today: CalendarDate): Promise<void> {
     if (!(failure instanceof ApiError) || failure.status !== 429) throw failure;
     throw new ApiError('rateLimited', t('settings.export.tooOften'), failure.status);
   }
-}
-
-async function leaveNothingBehind(): Promise<void> {
-  await leaveAccount();
-  forgetSavedDownloads();
 }
 
 /** What signing out would lose, in words; empty if nothing. */
@@ -48,7 +43,7 @@ export async function signOutWithCare(): Promise<void> {
     confirmLabel: t('settings.signOut.confirm'),
     destructive: true,
   };
-  if (!message || (await askToConfirm(question))) await leaveNothingBehind();
+  if (!message || (await askToConfirm(question))) await leaveAccount();
 }
 
 export async function deleteMyAccount(): Promise<void> {
@@ -60,6 +55,6 @@ export async function deleteMyAccount(): Promise<void> {
   });
   if (!isSure) return;
   await eraseAccount();
-  await leaveNothingBehind();
+  await leaveAccount();
   showToast(t('settings.delete.done'));
 }
