@@ -12,7 +12,6 @@ import {
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { useIsCramped } from '@/components/useIsCramped';
@@ -20,8 +19,8 @@ import { space } from '@/constants/theme';
 import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { t } from '@/i18n';
 import { showWeight } from '@/i18n/format';
-import { pictureUrl } from '@/services/api/mediaUrl';
 import type { TypedSet } from '@/stores/activeWorkout';
+import { ExerciseThumbnail } from '../train/ExerciseThumbnail';
 import { isTimed, readSet, typedSet } from './logForm';
 import { SetRow } from './SetRow';
 
@@ -94,11 +93,7 @@ export function ExerciseSets(props: Props): ReactElement {
       <ListRow
         title={name}
         detail={own.length === 0 ? t('player.log.noSets') : showCounting(exercise, template)}
-        leading={
-          !isCramped && (
-            <Picture source={pictureUrl(exercise?.posterKey ?? null, 'small')} size={44} />
-          )
-        }
+        leading={<ExerciseThumbnail exercise={exercise} size={44} />}
         trailing={!isCramped && addButton}
       />
       {!isCramped && refusal}

@@ -2,21 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { standingBest } from '#domain';
 import { ListRow } from '@/components/ListRow';
-import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
-import { useIsCramped } from '@/components/useIsCramped';
 import { useProfile } from '@/hooks/useProfile';
 import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { showDate } from '@/i18n/format';
-import { pictureUrl } from '@/services/api/mediaUrl';
 import { showSet } from '../player/setWording';
+import { ExerciseThumbnail } from '../train/ExerciseThumbnail';
 import { openExercise } from '../train/links';
 
 export function BestRow({ exerciseId }: { exerciseId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { units } = useProfile();
   const exercise = useExerciseLibrary().byId.get(exerciseId);
-  const isCramped = useIsCramped();
   const standing = standingBest(useTrainingHistory(), exerciseId);
   if (!standing) return null;
   const { best, first } = standing;
@@ -24,11 +21,7 @@ export function BestRow({ exerciseId }: { exerciseId: string }): ReactElement | 
   return (
     <ListRow
       title={exercise?.name ?? t('player.log.unknownExercise')}
-      leading={
-        !isCramped && (
-          <Picture size={56} source={pictureUrl(exercise?.posterKey ?? null, 'small')} />
-        )
-      }
+      leading={<ExerciseThumbnail exercise={exercise} size={56} />}
       onPress={exercise && (() => openExercise(exercise))}
     >
       <Text variant="section" tone="action">

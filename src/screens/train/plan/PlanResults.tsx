@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ExerciseGain, type PlanProgress, type PlanSummary, summarisePlan } from '#domain';
 import { ListRow } from '@/components/ListRow';
-import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
-import { useIsCramped } from '@/components/useIsCramped';
 import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { showNumber } from '@/i18n/format';
-import { pictureUrl } from '@/services/api/mediaUrl';
 import { showSet } from '../../player/setWording';
+import { ExerciseThumbnail } from '../ExerciseThumbnail';
 import { openExercise } from '../links';
 import { StatRow } from '../StatRow';
 
@@ -32,14 +30,13 @@ export function GainRow({
   const { t } = useTranslation();
   const { units } = useProfile();
   const exercise = useExerciseLibrary().byId.get(exerciseId);
-  const isCramped = useIsCramped();
   if (!exercise) return null;
   return (
     <ListRow
       overline={overline}
       title={exercise.name}
       detail={t('train.results.gain', { first: showSet(first, units), best: showSet(best, units) })}
-      leading={!isCramped && <Picture size={48} source={pictureUrl(exercise.posterKey, 'small')} />}
+      leading={<ExerciseThumbnail exercise={exercise} size={48} />}
       trailing={<Tag status tone="done" label={t('train.results.percent', { percent })} />}
       onPress={() => openExercise(exercise)}
     />
