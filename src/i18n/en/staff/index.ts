@@ -1,0 +1,7 @@
+import { editing } from './editing';
+import { mealForms } from './mealForms';
+import { members } from './members';
+import { trainingForms } from './trainingForms';
+
+/** Not among the other strings: `staffStrings.ts` adds these when the console opens. */
+export const staff = { ...members, ...editing, ...mealForms, ...trainingForms };

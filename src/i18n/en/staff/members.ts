@@ -1,0 +1,56 @@
+export const members = {
+  home: {
+    title: 'Staff console',
+    members: 'Members',
+    meals: 'Meals',
+    training: 'Training',
+    toReview_zero: 'Nothing to review',
+    toReview_one: '1 post to review',
+    toReview_other: '{{count}} posts to review',
+    unread_zero: 'Nothing unread',
+    unread_one: '1 unread thread',
+    unread_other: '{{count}} unread threads',
+    published: '{{count}} published',
+    next: 'Next week: {{title}}',
+    nextInRotation: 'Next week: {{title}}, from the rotation',
+  },
+
+  reports: {
+    title: 'Reported posts',
+    emptyTitle: 'Nothing to review',
+    emptyMessage: 'Posts that members report appear here. Three reports hide one at once.',
+    inFeed: 'Still in the feed',
+    awaiting: 'Hidden until reviewed',
+    hidden: 'Hidden by staff',
+    tally: '{{reason}} × {{count}}',
+    hide: 'Hide',
+    keepHidden: 'Keep hidden',
+    restore: 'Restore',
+    dismiss: 'Dismiss',
+    didHide: 'The post is hidden.',
+    didRestore: 'The post is in the feed, and its reports are cleared.',
+  },
+
+  inbox: {
+    title: 'Support inbox',
+    emptyTitle: 'No messages yet',
+    emptyMessage: 'When a member writes to the coach team, their thread appears here.',
+    member: 'Member',
+    photo: 'Photo',
+    noReply: 'No reply',
+    answered: 'Coach team: {{text}}',
+  },
+
+  grant: {
+    title: 'Give access',
+    detail: 'Open everything to a member for a time',
+    intro:
+      'The member gets everything for that many days from now. It never shortens access that they already have.',
+    email: 'Member’s email',
+    days: 'Days',
+    presets: 'Usual lengths',
+    preset: '{{count}} days',
+    unknownMember: 'No member has that address. They need to sign in once first.',
+    granted: '{{email}} has access until {{date}}.',
+  },
+};
