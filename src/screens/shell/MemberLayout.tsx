@@ -1,20 +1,17 @@
-import { Redirect, Stack } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { useHasProfile } from '@/hooks/useProfile';
-import { FirstLoad } from './FirstLoad';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ForMembers } from './ForMembers';
 import { STACK_OPTIONS } from './navigationTheme';
 
-function ForMembers({ children }: { children: ReactNode }): ReactElement {
-  const hasProfile = useHasProfile();
-  return <FirstLoad>{hasProfile ? children : <Redirect href="/onboarding" />}</FirstLoad>;
-}
+const NAVIGATORS = ['(tabs)', 'staff'];
 
-/** Each screen waits inside the stack. With no stack, the router takes its first file's address. */
 export function MemberLayout(): ReactElement {
   return (
     <Stack
       screenOptions={STACK_OPTIONS}
-      screenLayout={({ children }) => <ForMembers>{children}</ForMembers>}
+      screenLayout={({ route, children }) =>
+        NAVIGATORS.includes(route.name) ? children : <ForMembers>{children}</ForMembers>
+      }
     >
       <Stack.Screen name="(tabs)" />
     </Stack>

@@ -12,7 +12,9 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UnreadDot } from '@/components/UnreadDot';
 import { COLUMN_WIDTH, palette, space } from '@/constants/theme';
+import { useHasProfile } from '@/hooks/useProfile';
 import { useSupportUnread } from '@/hooks/useSupportUnread';
+import { ForMembers } from './ForMembers';
 import { STACK_OPTIONS } from './navigationTheme';
 import { WaitingTab } from './WaitingTab';
 
@@ -49,8 +51,10 @@ function Tab({ route, name, glyph, selected, hasUnread, navigation }: TabProps):
   );
 }
 
-function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
+function TabBar({ state, navigation, insets }: TabBarProps): ReactElement | null {
   const unread = useSupportUnread();
+  const hasProfile = useHasProfile();
+  if (!hasProfile) return null;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -72,7 +76,11 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ ...STACK_OPTIONS, lazy: false }}
-      screenLayout={({ children }) => <WaitingTab>{children}</WaitingTab>}
+      screenLayout={({ children }) => (
+        <WaitingTab>
+          <ForMembers>{children}</ForMembers>
+        </WaitingTab>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ route }) => (
