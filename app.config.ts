@@ -116,7 +116,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     },
     web: { output: 'single', favicon: './assets/icon.png' },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: 'production' } }],
+      'expo-router',
       'expo-apple-authentication',
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
       [

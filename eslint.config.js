@@ -13,23 +13,28 @@ const APP = [
 ];
 const BACKEND = ['**/backend/**', '#content/*'];
 const TOOLS = ['**/tools/**'];
-const WHOLE_ICON_SET = { name: 'lucide-react-native', allowTypeImports: true };
+// Either would add hundreds of kilobytes to the web app.
+const WHOLE_LIBRARIES = ['lucide-react-native', 'zod'].map((name) => ({
+  name,
+  allowTypeImports: true,
+}));
 
 const appLayers = (...names) => names.flatMap((name) => [`@/${name}/*`, `**/../${name}/*`]);
 
 /** Imports run one way: `files` may import nothing that matches `group`. */
-function forbid(files, group) {
+function forbid(files, group, paths = []) {
   const patterns = [{ group: group.map((name) => name.replace(/^#/, '\\#')) }];
   return {
     files,
     ignores: TESTS,
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths: [WHOLE_ICON_SET] }],
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths }],
     },
   };
 }
 
-const inApp = (files, ...layers) => forbid(files, [...BACKEND, ...TOOLS, ...appLayers(...layers)]);
+const inApp = (files, ...layers) =>
+  forbid(files, [...BACKEND, ...TOOLS, ...appLayers(...layers)], WHOLE_LIBRARIES);
 const inBackend = (files, ...group) => forbid(files, [...APP, ...TOOLS, ...group]);
 
 module.exports = defineConfig([

@@ -1,1 +1,3 @@
-export { FirstQuestionsScreen as default } from '@/screens/onboarding/FirstQuestionsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('FirstQuestionsScreen');

@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { deferSharedCode } from './deferSharedCode';
-import { detachStart } from './detachStart';
+import { buildSync } from 'esbuild';
 import { runExpo } from './expo';
 import { filesAt } from './files';
 import { stampServiceWorker } from './stampServiceWorker';
@@ -23,6 +22,16 @@ function hashOfInputs(): string {
   return hash.digest('hex');
 }
 
+/** Metro keeps every export, which for Zod means its messages in every language. esbuild doesn't. */
+function bundleDomain(): void {
+  buildSync({
+    entryPoints: ['domain/src/index.ts'],
+    outfile: 'build/domain.mjs',
+    bundle: true,
+    format: 'esm',
+  });
+}
+
 /** Compressed once here, so that the server only has to send the bytes. */
 function precompress(): void {
   const quality = Number(process.env.BROTLI_QUALITY ?? constants.BROTLI_MAX_QUALITY);
@@ -37,9 +46,8 @@ function precompress(): void {
 const stamp = hashOfInputs();
 if (!existsSync(STAMP_FILE) || readFileSync(STAMP_FILE, 'utf8') !== stamp) {
   console.log('Building the web app…');
+  bundleDomain();
   runExpo(['export', '--platform', 'web', '--output-dir', OUTPUT]);
-  deferSharedCode(OUTPUT);
-  detachStart(OUTPUT);
   stampServiceWorker(OUTPUT, stamp);
   precompress();
   writeFileSync(STAMP_FILE, stamp);

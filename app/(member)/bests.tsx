@@ -1,1 +1,3 @@
-export { PersonalBestsScreen as default } from '@/screens/progress/historyScreens';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PersonalBestsScreen');

@@ -1,1 +1,3 @@
-export { DownloadsScreen as default } from '@/screens/downloads/DownloadsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('DownloadsScreen');

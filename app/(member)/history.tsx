@@ -1,1 +1,3 @@
-export { WorkoutHistoryScreen as default } from '@/screens/progress/historyScreens';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('WorkoutHistoryScreen');

@@ -1,1 +1,3 @@
-export { LogSessionScreen as default } from '@/screens/log/LogSessionScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('LogSessionScreen');

@@ -1,1 +1,3 @@
-export { NutritionScreen as default } from '@/screens/nutrition/NutritionScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('NutritionScreen');

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '@/screens/paywall/PaywallScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PaywallScreen');

@@ -1,1 +1,3 @@
-export { PlannerScreen as default } from '@/screens/planner/PlannerScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PlannerScreen');

@@ -1,1 +1,3 @@
-export { PlayerScreen as default } from '@/screens/player/PlayerScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PlayerScreen');

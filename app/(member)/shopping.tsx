@@ -1,1 +1,3 @@
-export { ShoppingScreen as default } from '@/screens/shopping/ShoppingScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ShoppingScreen');

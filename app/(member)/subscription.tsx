@@ -1,1 +1,3 @@
-export { SubscriptionScreen as default } from '@/screens/paywall/SubscriptionScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('SubscriptionScreen');

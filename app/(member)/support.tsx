@@ -1,1 +1,3 @@
-export { SupportScreen as default } from '@/screens/support/SupportScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('SupportScreen');

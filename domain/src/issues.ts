@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+export { ZodError } from 'zod';
+
 /** The body of every API error. */
 export const errorReplySchema = z.object({
   error: z.object({

@@ -1,4 +1,4 @@
-import { ZodError } from 'zod';
+import { ZodError } from '#domain';
 import { t } from '@/i18n';
 import { fieldErrors } from '@/i18n/validation';
 import { ApiError } from '@/services/api/apiError';

@@ -1,5 +1,5 @@
 import { staff } from './en/staff';
 import { i18n } from './index';
 
-// Imported by each of the console’s routes, so that members don't download its strings.
+// Added with the console's screens, which keeps them out of the first load.
 i18n.addResourceBundle('en', 'translation', { staff });

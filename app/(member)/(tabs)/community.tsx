@@ -1,1 +1,3 @@
-export { CommunityScreen as default } from '@/screens/community/CommunityScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('CommunityScreen');

@@ -1,1 +1,3 @@
-export { EatScreen as default } from '@/screens/eat/EatScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('EatScreen');

@@ -1,1 +1,3 @@
-export { ProgressTab as default } from '@/screens/progress/ProgressTab';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ProgressTab');

@@ -1,1 +1,3 @@
-export { TrainScreen as default } from '@/screens/train/TrainScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('TrainScreen');

@@ -1,1 +1,3 @@
-export { NewEntryScreen as default } from '@/screens/progress/EntryScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('NewEntryScreen');

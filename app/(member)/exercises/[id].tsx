@@ -1,1 +1,3 @@
-export { ExerciseScreen as default } from '@/screens/train/exercise/ExerciseScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ExerciseScreen');

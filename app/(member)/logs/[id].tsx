@@ -1,1 +1,3 @@
-export { SavedLogScreen as default } from '@/screens/log/SavedLogScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('SavedLogScreen');

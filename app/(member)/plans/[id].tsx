@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '@/screens/train/plan/PlanScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PlanScreen');

@@ -1,1 +1,3 @@
-export { PostScreen as default } from '@/screens/community/PostScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('PostScreen');

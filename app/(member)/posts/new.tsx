@@ -1,1 +1,3 @@
-export { NewPostScreen as default } from '@/screens/community/NewPostScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('NewPostScreen');

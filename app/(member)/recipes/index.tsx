@@ -1,1 +1,3 @@
-export { RecipeLibraryScreen as default } from '@/screens/recipes/RecipeLibraryScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('RecipeLibraryScreen');

@@ -1,1 +1,3 @@
-export { BodySettingsScreen as default } from '@/screens/settings/BodySettingsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('BodySettingsScreen');

@@ -1,1 +1,3 @@
-export { FoodSettingsScreen as default } from '@/screens/settings/FoodSettingsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('FoodSettingsScreen');

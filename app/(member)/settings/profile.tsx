@@ -1,1 +1,3 @@
-export { ProfileSettingsScreen as default } from '@/screens/settings/ProfileSettingsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('ProfileSettingsScreen');

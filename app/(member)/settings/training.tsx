@@ -1,1 +1,3 @@
-export { TrainingSettingsScreen as default } from '@/screens/settings/TrainingSettingsScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('TrainingSettingsScreen');

@@ -1,3 +1,3 @@
-import '@/i18n/staffStrings';
+import { laterScreen } from '@/screens/shell/laterScreen';
 
-export { GrantScreen as default } from '@/screens/staff/GrantScreen';
+export default laterScreen('GrantScreen');

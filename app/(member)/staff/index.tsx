@@ -1,3 +1,3 @@
-import '@/i18n/staffStrings';
+import { laterScreen } from '@/screens/shell/laterScreen';
 
-export { StaffHomeScreen as default } from '@/screens/staff/StaffHomeScreen';
+export default laterScreen('StaffHomeScreen');

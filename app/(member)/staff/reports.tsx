@@ -1,3 +1,3 @@
-import '@/i18n/staffStrings';
+import { laterScreen } from '@/screens/shell/laterScreen';
 
-export { ReportsScreen as default } from '@/screens/staff/ReportsScreen';
+export default laterScreen('ReportsScreen');

@@ -1,5 +1,11 @@
-import * as z from 'zod';
-import { mealSlotSchema, PORTION, SERVINGS, servingsEaten, WEEK_PLACES } from '#domain';
+import {
+  boundedNumber,
+  mealSlotSchema,
+  PORTION,
+  SERVINGS,
+  servingsEaten,
+  WEEK_PLACES,
+} from '#domain';
 
 const MOST_LEFTOVERS =
   servingsEaten({ servings: SERVINGS.max, portion: PORTION.max }) * WEEK_PLACES.length;
@@ -15,7 +21,7 @@ export interface Batch {
 
 export type BatchParams = Partial<Record<keyof Batch, string>>;
 
-const leftoversSchema = z.number().min(0).max(MOST_LEFTOVERS).multipleOf(PORTION.step);
+const leftoversSchema = boundedNumber(0, MOST_LEFTOVERS).multipleOf(PORTION.step);
 
 /** Reads a link's batch. Whatever is missing or impossible gives way to a normal household meal. */
 export function readBatch(params: BatchParams, householdSize: number): Batch {

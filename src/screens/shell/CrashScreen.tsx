@@ -4,17 +4,12 @@ import { ErrorState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { t } from '@/i18n';
 import { reportFailure } from '@/services/crash/crashReports';
-import { restartApp, wasScreenMissing } from '@/services/screenCode';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => reportFailure(error), [error]);
   return (
     <Screen>
-      {wasScreenMissing(error) ? (
-        <ErrorState message={t('errors.offline')} onRetry={restartApp} />
-      ) : (
-        <ErrorState message={t('crash.message')} onRetry={() => void retry()} />
-      )}
+      <ErrorState message={t('crash.message')} onRetry={() => void retry()} />
     </Screen>
   );
 }

@@ -9,22 +9,14 @@ import { t } from '@/i18n';
 import { startCrashReports } from '@/services/crash/crashReports';
 import { loadFonts } from '@/services/fonts';
 import { keepAppForOffline } from '@/services/offlineShell';
-import { fetchScreens, needsFetchedScreen } from '@/services/screenCode';
 import { resumeSignIn } from '@/stores/accountLifecycle';
 import { useConfirmationStore } from '@/stores/confirmation';
 import { useSessionStore } from '@/stores/session';
+import { fetchLaterScreens } from './laterScreen';
 import { NAVIGATION_THEME, STACK_OPTIONS } from './navigationTheme';
 
 startCrashReports();
 void SplashScreen.preventAutoHideAsync();
-
-async function prepareFirstScreen(): Promise<void> {
-  // A font that fails to load leaves the system's in its place.
-  await Promise.allSettled([loadFonts(), resumeSignIn()]);
-  const { account } = useSessionStore.getState();
-  // React would hold a screen back for 300 ms once it had been seen to be missing.
-  if (account && needsFetchedScreen()) await fetchScreens({ staff: account.user.role === 'staff' });
-}
 
 function afterPaint(work: () => void): void {
   requestAnimationFrame(() => setTimeout(work));
@@ -37,19 +29,19 @@ function ConfirmationHost(): ReactElement | null {
 
 export function RootLayout(): ReactElement | null {
   const status = useSessionStore((state) => state.status);
-  const staff = useSessionStore((state) => state.account?.user.role === 'staff');
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void prepareFirstScreen().then(() => {
+    // A font that fails to load leaves the system's in its place.
+    void Promise.allSettled([loadFonts(), resumeSignIn()]).then(() => {
       setReady(true);
       SplashScreen.hide();
     });
   }, []);
 
   useEffect(() => {
-    if (ready) afterPaint(() => void fetchScreens({ staff }).then(keepAppForOffline));
-  }, [ready, staff]);
+    if (ready) afterPaint(() => void fetchLaterScreens().then(keepAppForOffline));
+  }, [ready]);
 
   if (!ready) return null;
   if (status === 'storageFailed') {

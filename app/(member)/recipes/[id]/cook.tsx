@@ -1,1 +1,3 @@
-export { CookingScreen as default } from '@/screens/recipes/CookingScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('CookingScreen');

@@ -1,1 +1,3 @@
-export { RecipeDetailScreen as default } from '@/screens/recipes/RecipeDetailScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('RecipeDetailScreen');

@@ -1,3 +1,3 @@
-import '@/i18n/staffStrings';
+import { laterScreen } from '@/screens/shell/laterScreen';
 
-export { EditorScreen as default } from '@/screens/staff/EditorScreen';
+export default laterScreen('EditorScreen');

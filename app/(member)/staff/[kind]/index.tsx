@@ -1,3 +1,3 @@
-import '@/i18n/staffStrings';
+import { laterScreen } from '@/screens/shell/laterScreen';
 
-export { ContentListScreen as default } from '@/screens/staff/ContentListScreen';
+export default laterScreen('ContentListScreen');

@@ -1,3 +1,3 @@
-import '@/i18n/staffStrings';
+import { laterScreen } from '@/screens/shell/laterScreen';
 
-export { MemberThreadScreen as default } from '@/screens/staff/supportScreens';
+export default laterScreen('MemberThreadScreen');

@@ -1,3 +1,3 @@
-import '@/i18n/staffStrings';
+import { laterScreen } from '@/screens/shell/laterScreen';
 
-export { InboxScreen as default } from '@/screens/staff/supportScreens';
+export default laterScreen('InboxScreen');

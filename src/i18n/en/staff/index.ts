@@ -3,5 +3,5 @@ import { mealForms } from './mealForms';
 import { members } from './members';
 import { trainingForms } from './trainingForms';
 
-/** Not among the other strings: `staffStrings.ts` adds these when the console opens. */
+/** Not among the other strings: `staffStrings.ts` adds these with the console's screens. */
 export const staff = { ...members, ...editing, ...mealForms, ...trainingForms };
