@@ -20,6 +20,8 @@ interface Props {
   show: (value: number) => string;
   /** Drawn as a dashed line. */
   target?: number | null;
+  /** The scale reaches at least this low, so that a small change looks small. */
+  floor?: number;
 }
 
 const HEIGHT = 140;
@@ -33,19 +35,22 @@ function scaleOver(values: number[], from: number, to: number): (value: number) 
   return (value) => from + (to - from) * (range === 0 ? 0.5 : (value - min) / range);
 }
 
-export function LineChart({ points, label, show, target }: Props): ReactElement | null {
+export function LineChart({ points, label, show, target, floor }: Props): ReactElement | null {
   const [width, setWidth] = useState(0);
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last) return null;
 
-  const values = [...points.map((point) => point.value), ...(target ? [target] : [])];
+  const values = [
+    ...points.map((point) => point.value),
+    ...[target, floor].flatMap((value) => value || []),
+  ];
   const extremes = [...new Set([Math.max(...values), Math.min(...values)])];
   const toX = scaleOver([Date.parse(first.date), Date.parse(last.date)], MARGIN, width - MARGIN);
   const toY = scaleOver(values, HEIGHT - MARGIN, MARGIN);
   const dots = points.map(({ date, value }) => ({ cx: toX(Date.parse(date)), cy: toY(value) }));
   const path = dots.map(({ cx, cy }) => `${cx},${cy}`).join(' ');
-  const floor = [last, first].map(({ date }) => `${toX(Date.parse(date))},${HEIGHT}`).join(' ');
+  const base = [last, first].map(({ date }) => `${toX(Date.parse(date))},${HEIGHT}`).join(' ');
   const across = (value: number): object => ({ x1: 0, x2: width, y1: toY(value), y2: toY(value) });
   const dateStyle = first.date.slice(0, 4) === last.date.slice(0, 4) ? 'dayMonth' : 'withYear';
 
@@ -64,7 +69,7 @@ export function LineChart({ points, label, show, target }: Props): ReactElement 
             <Line key={value} {...across(value)} stroke={palette.line} />
           ))}
           {!!target && <Line {...across(target)} stroke={palette.done} strokeDasharray="4 4" />}
-          <Polygon points={`${path} ${floor}`} fill={tintOf('action')} />
+          <Polygon points={`${path} ${base}`} fill={tintOf('action')} />
           <Polyline
             points={path}
             fill="none"

@@ -21,6 +21,8 @@ export interface WorkoutInProgress {
   title: string;
   /** Such as `w1d1`; null outside a plan. */
   planDay: string | null;
+  /** When it was last touched, in milliseconds. */
+  changedAt: number;
   setsDone: number;
   setsInAll: number;
   /** It only waits for its log to be saved. */
@@ -35,12 +37,13 @@ export function useActiveWorkout(): WorkoutInProgress | null {
     useShallow(({ active }): WorkoutInProgress | null => {
       const view = active && playerView(active.player, active.player.changedAt);
       if (!view) return null;
-      const { workout, planDay } = active.player;
+      const { workout, planDay, changedAt } = active.player;
       const isFinished = view.status === 'finished';
       return {
         workoutId: workout.workoutId,
         title: workout.title,
         planDay: planDay?.planDay ?? null,
+        changedAt,
         setsDone: view.setsDone,
         setsInAll: view.setsInAll,
         isFinished,

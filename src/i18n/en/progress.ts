@@ -9,6 +9,7 @@ export const progress = {
     toGo: '{{remaining}} to your target of {{target}}',
     reached: 'Target of {{target}} reached',
   },
+  raiseTarget: 'Adjust my calorie target',
   guidance: {
     firstWorkout: 'Start with one workout this week. Today has it ready for you.',
     trainMore: 'Aim for at least two workouts a week. A short one counts.',
@@ -16,7 +17,7 @@ export const progress = {
     noWeightLoss: 'Losing weight isn’t advised for you now. Keep active and eat regular meals.',
     weighIn: 'Weigh in once a week. A trend shows after two weeks.',
     losingFast:
-      'You’re losing over 1% of your weight a week. Eat a little more to keep your muscle.',
+      'You’re losing over 1% of your weight a week. Eat about 200 kcal a day more to keep your muscle.',
     losingSteadily: 'Your weight is coming down at a steady pace. Keep going.',
     notLosing: 'Your weight hasn’t come down lately. Check your portions against your meal plan.',
     targetReached: 'You’re at your target. Hold it, or set a new one in Settings.',

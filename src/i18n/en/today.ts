@@ -17,6 +17,7 @@ export const today = {
   restCounts: 'It counts towards your streak.',
 
   inProgress: 'Workout in progress',
+  leftOn: 'Left on {{date}}',
   notSaved: 'Finished, not saved yet',
   setsDone_one: '{{done}} of 1 set done',
   setsDone_other: '{{done}} of {{count}} sets done',
@@ -24,7 +25,8 @@ export const today = {
   saveLog: 'Log this workout',
 
   paused: 'Plan paused',
-  pausedHint: '{{title}} waits here. Any workout from Train still adds to your streak.',
+  pausedHint:
+    '{{title}} waits here. To keep your streak meanwhile, do any workout from Train each day.',
   resumePlan: 'Resume plan',
   lockedHint: 'Week 1 is free. Carry on from here with a {{days}}-day free trial.',
   lapsedHint: 'Your access has ended. Your place and your logs are kept.',

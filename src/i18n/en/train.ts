@@ -49,7 +49,7 @@ export const train = {
     start: 'Start plan',
     again: 'Repeat this plan',
     pause: 'Pause',
-    paused: 'Paused. Your place is kept.',
+    paused: 'Paused. Your place is kept, but a day off ends your streak.',
     resume: 'Resume',
     restart: 'Restart',
     restartTitle: 'Restart {{current}}?',

@@ -104,6 +104,7 @@ export function ExerciseSets(props: Props): ReactElement {
           number={index + 1}
           set={set}
           units={units}
+          isBodyweight={!!exercise && !loadKindOf(exercise)}
           isChecked={isChecked}
           onChange={(changed) =>
             onEdit((all) => all.map((other) => (other === set ? changed : other)))

@@ -20,6 +20,8 @@ interface Props {
   number: number;
   set: TypedSet;
   units: UnitSystem;
+  /** Any weight is then an added one, not the member's own. */
+  isBodyweight: boolean;
   /** Until a save is tried, an empty field is only being retyped. */
   isChecked: boolean;
   onChange: (set: TypedSet) => void;
@@ -31,6 +33,7 @@ export function SetRow({
   number,
   set,
   units,
+  isBodyweight,
   isChecked,
   onChange,
   onRemove,
@@ -47,7 +50,7 @@ export function SetRow({
       label={labelOf('weight')}
       unit={t(`units.weight.${units}`)}
       inputMode="decimal"
-      placeholder="–"
+      placeholder={isBodyweight ? t('player.log.noAddedWeight') : '–'}
       value={set.weight}
       error={errors.weight}
       onChangeText={(weight) => onChange({ ...set, weight })}

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goalStatus } from '#domain';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -39,6 +41,14 @@ export function GoalCard(): ReactElement {
       </Column>
       {target && <ProgressBar share={target.share} />}
       <Text tone="soft">{t(`progress.guidance.${guidance}`)}</Text>
+      {guidance === 'losingFast' && kcalReason && (
+        <Button
+          kind="secondary"
+          compact
+          label={t('progress.raiseTarget')}
+          onPress={() => router.push('/nutrition')}
+        />
+      )}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { exercisesByUse } from '#domain';
+import { exercisesByGain } from '#domain';
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -49,7 +49,7 @@ function Recent({
 
 function TopBests(): ReactElement | null {
   const { t } = useTranslation();
-  const exerciseIds = exercisesByUse(useTrainingHistory()).slice(0, RECENT_ROWS);
+  const exerciseIds = exercisesByGain(useTrainingHistory()).slice(0, RECENT_ROWS);
   return exerciseIds.length === 0 ? null : (
     <Recent title={t('progress.bests.title')} allAt="/bests">
       {exerciseIds.map((id) => (

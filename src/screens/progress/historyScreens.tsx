@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { exercisesByUse } from '#domain';
+import { exercisesByGain } from '#domain';
 import { Card } from '@/components/Card';
 import { listPadding, Screen } from '@/components/Screen';
 import { space } from '@/constants/theme';
@@ -56,7 +56,7 @@ export function PersonalBestsScreen(): ReactElement {
   return (
     <Timeline
       title={t('progress.bests.title')}
-      items={exercisesByUse(useTrainingHistory()).map((id) => ({ id }))}
+      items={exercisesByGain(useTrainingHistory()).map((id) => ({ id }))}
       rowOf={({ id }) => <BestRow exerciseId={id} />}
       empty={<NoWorkouts />}
     />

@@ -2,6 +2,7 @@ import type { Exercise } from '../exercise';
 import type { ExerciseLibrary } from '../library';
 import type { PlanWeek } from '../plan';
 import { expectedMinutes } from '../player/timeline';
+import { exerciseSessions } from '../progression/history';
 import { EQUIPMENT, type EquipmentKind } from '../vocabulary';
 import type { Workout, WorkoutBlock } from '../workout';
 import {
@@ -25,6 +26,7 @@ function fitBlock(block: WorkoutBlock, choice: ExerciseChoice, options: FitOptio
   const { exercise, baseExerciseId, change } = choice;
   const written = options.library.byId.get(block.exerciseId);
   const dose = doseForExercise(writtenDose(block), written, exercise);
+  const lastTime = options.history && exerciseSessions(options.history, exercise.id).at(-1);
   return {
     kind: block.kind,
     circuit: block.circuit,
@@ -34,7 +36,7 @@ function fitBlock(block: WorkoutBlock, choice: ExerciseChoice, options: FitOptio
     baseExerciseId,
     change,
     ...(block.kind === 'main'
-      ? doseForWeek(doseForLevel(dose, options.setup.level), options.week)
+      ? doseForWeek(doseForLevel(dose, options.setup.level), options.week, lastTime)
       : dose),
   };
 }

@@ -2,6 +2,8 @@ import { clamp } from '../../numbers';
 import type { Exercise } from '../exercise';
 import { loadKindOf } from '../library';
 import type { PlanWeek } from '../plan';
+import { HARD_RPE } from '../progression/attempts';
+import type { ExerciseSession } from '../progression/history';
 import type { Level } from '../vocabulary';
 import { MAX_REPS, type WorkoutBlock } from '../workout';
 import type { FittedBlock } from './fittedWorkout';
@@ -77,11 +79,22 @@ export function doseForLevel(dose: Dose, level: Level): Dose {
   return { ...dose, ...LIGHT_RANGE, sets: Math.min(fewerSets, BEGINNER_MAX_SETS), restSec };
 }
 
-export function doseForWeek(dose: Dose, week: PlanWeek | undefined): Dose {
+/** The week's extra seconds wait while the last session's length was very hard already. */
+function workSecIn(week: PlanWeek, written: number, lastTime?: ExerciseSession): number {
+  const planned = written + week.extraWorkSec;
+  if (!lastTime || lastTime.rpe < HARD_RPE) return planned;
+  return clamp(Math.max(...lastTime.sets.map(({ workSec = 0 }) => workSec)), written, planned);
+}
+
+export function doseForWeek(
+  dose: Dose,
+  week: PlanWeek | undefined,
+  lastTime?: ExerciseSession,
+): Dose {
   if (!week) return dose;
   return {
     ...dose,
     sets: week.lighter ? Math.max(1, Math.round(dose.sets * LIGHTER_SET_SHARE)) : dose.sets,
-    workSec: dose.workSec === null ? null : dose.workSec + week.extraWorkSec,
+    workSec: dose.workSec === null ? null : workSecIn(week, dose.workSec, lastTime),
   };
 }

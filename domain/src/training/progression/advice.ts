@@ -8,7 +8,7 @@ export type SuggestionReason =
   | 'firstTime'
   /** You mastered the easier version, so this is the next one up. */
   | 'harderVariation'
-  /** Two hard sessions in a row, so build back up with this version. */
+  /** The harder version fell short, so build back up with this one. */
   | 'easierVariation'
   /** Aim for a little more than last time. */
   | 'addReps'
@@ -28,7 +28,7 @@ export type SuggestionReason =
   | 'repeatAfterHardEffort'
   /** Two misses in a row, so step back and build up again. */
   | 'lowerAfterMisses'
-  /** No set came near the range, so the weight drops without waiting for a second miss. */
+  /** No set came near the range, so step back without waiting for a second miss. */
   | 'tooHeavy'
   /** Two weeks or more away, so ease back in. */
   | 'lowerAfterBreak'

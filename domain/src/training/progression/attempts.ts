@@ -2,7 +2,10 @@ import type { CalendarDate } from '../../primitives';
 import type { LogEntry } from '../records';
 import { exerciseSessions, type ExerciseSession, type TrainingHistory } from './history';
 
+export const HARD_RPE = 9;
 const RECENT_ATTEMPTS = 6;
+/** A best set of this share of the reps asked for, or less, is more than a bad day. */
+const FAR_OFF_SHARE = 0.5;
 
 /** The working sets of one session of a counted exercise. */
 export interface Attempt {
@@ -15,6 +18,8 @@ export interface Attempt {
   targetReps: number | undefined;
   targetRepsMax: number | undefined;
   missed: boolean;
+  /** The exercise has had a lighter week since. */
+  recovered?: boolean;
 }
 
 const weightOf = (set: LogEntry): number => set.weightKg ?? 0;
@@ -53,18 +58,29 @@ export function recentAttempts(history: TrainingHistory, exerciseId: string): At
   const sessions = exerciseSessions(history, exerciseId);
   const telling: Attempt[] = [];
   let excused: Attempt | null = null;
+  let recovered = false;
   for (let index = sessions.length - 1; index >= 0 && telling.length < RECENT_ATTEMPTS; index--) {
     const session = sessions[index];
     const attempt = session && attemptOf(session);
     if (!attempt) continue;
     if (session.lighter || (session.shortened && attempt.missed)) excused ??= attempt;
-    else telling.push(attempt);
+    else telling.push({ ...attempt, recovered });
+    recovered ||= session.lighter;
   }
   return telling.length === 0 && excused ? [{ ...excused, missed: false }] : telling;
 }
 
+export function wasFarOff({ missed, reps, targetReps = 0 }: Attempt): boolean {
+  return missed && Math.max(...reps) <= targetReps * FAR_OFF_SHARE;
+}
+
 /** A miss at a weight that was already lowered starts a new count. */
-export function missedTwice([latest, previous]: readonly Attempt[]): boolean {
+function missedTwice([latest, previous]: readonly Attempt[]): boolean {
   if (!latest || !previous) return false;
   return latest.missed && previous.missed && latest.weightKg >= previous.weightKg;
+}
+
+/** After two misses in a row, or one that was far off. */
+export function needsStepBack(attempts: readonly Attempt[]): boolean {
+  return missedTwice(attempts) || (attempts[0] !== undefined && wasFarOff(attempts[0]));
 }

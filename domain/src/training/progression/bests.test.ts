@@ -2,8 +2,8 @@ import { expect, it } from 'vitest';
 import { weightToKg } from '../../units';
 import type { Exercise } from '../exercise';
 import { LIBRARY, aLog, required, setsOf } from '../testing/fixtures';
-import { exerciseBests, exerciseTrend, newBestsIn, standingBest } from './bests';
-import { buildTrainingHistory, exercisesByUse } from './history';
+import { exerciseBests, exercisesByGain, exerciseTrend, newBestsIn, standingBest } from './bests';
+import { buildTrainingHistory } from './history';
 
 const exercise = (id: string): Exercise => required(LIBRARY.byId.get(id));
 const inKilograms = aLog('2027-01-04', setsOf('back-squat', 40, [8]));
@@ -65,17 +65,24 @@ it('charts time for a hold', () => {
   });
 });
 
-it('lists the most trained lifts first, each with its best and where it began', () => {
+it('lists gains and lifts first, each with its best and where it began', () => {
   const pushUps = setsOf('push-up', null, [10]);
   const trained = buildTrainingHistory([
     aLog('2027-01-04', [...pushUps, ...setsOf('goblet-squat', 20, [8])]),
     aLog('2027-01-06', [...pushUps, ...setsOf('back-squat', 60, [8])]),
     aLog('2027-01-08', [...pushUps, ...setsOf('back-squat', 65, [8])]),
   ]);
-  expect(exercisesByUse(trained)).toEqual(['back-squat', 'goblet-squat', 'push-up']);
+  expect(exercisesByGain(trained)).toEqual(['back-squat', 'goblet-squat', 'push-up']);
   expect(standingBest(trained, 'back-squat')).toMatchObject({
     best: { weightKg: 65, date: '2027-01-08' },
     first: { weightKg: 60 },
   });
   expect(standingBest(trained, 'push-up')?.first).toBeNull();
+});
+
+it('takes no set with its weight left blank as the one to beat', () => {
+  const blank = aLog('2027-01-01', setsOf('back-squat', null, [10]));
+  const trained = buildTrainingHistory([blank, inKilograms]);
+  expect(newBestsIn(inKilograms, trained)).toEqual([]);
+  expect(standingBest(trained, 'back-squat')?.first).toBeNull();
 });

@@ -79,6 +79,11 @@ export function bestSetOf<Entry extends LogEntry>(sets: readonly Entry[]): Entry
   );
 }
 
+/** Counted sets don't compare with timed ones, nor sets with a weight with those that have none. */
+function isLike(set: LogEntry, other: LogEntry): boolean {
+  return !set.reps === !other.reps && !set.weightKg === !other.weightKg;
+}
+
 function datedSets(sessions: readonly ExerciseSession[]): DatedSet[] {
   return sessions.flatMap(({ date, sets }) => sets.map((set) => ({ ...set, date })));
 }
@@ -136,8 +141,26 @@ export function standingBest(
 ): { best: DatedSet; first: LogEntry | null } | null {
   const sessions = exerciseSessions(history, exerciseId);
   const best = bestSetOf(datedSets(sessions));
-  const first = bestSetOf(sessions[0]?.sets ?? []);
-  return best && first && { best, first: winningMeasure(best, first) ? first : null };
+  if (!best) return null;
+  const firstLike = sessions.find(({ sets }) => sets.some((set) => isLike(set, best)));
+  const first = bestSetOf(firstLike?.sets ?? []);
+  return { best, first: first && winningMeasure(best, first) ? first : null };
+}
+
+/** The id of every exercise logged: those that have improved first, then lifts, then the most trained. */
+export function exercisesByGain({ byExercise }: TrainingHistory): string[] {
+  return [...byExercise]
+    .map(([id, sessions]) => {
+      const first = bestSetOf(sessions[0]?.sets ?? []);
+      const latest = bestSetOf(sessions.findLast(({ lighter }) => !lighter)?.sets ?? []);
+      const improved = Number(!!first && !!latest && winningMeasure(latest, first) !== null);
+      return { id, improved, loaded: Number(!!latest?.weightKg), times: sessions.length };
+    })
+    .sort(
+      (one, other) =>
+        other.improved - one.improved || other.loaded - one.loaded || other.times - one.times,
+    )
+    .map(({ id }) => id);
 }
 
 /** What a log, saved or not, does better than every earlier one. A first attempt is no best. */
@@ -151,9 +174,9 @@ export function newBestsIn(
     const earlierSets = exerciseSessions(history, exerciseId)
       .filter((session) => compareByCompletion(session, log) < 0)
       .flatMap((session) => session.sets);
-    // Counted and timed sets of one exercise can't be compared.
     const previous = bestSetOf(earlierSets.filter((other) => !other.reps === !set?.reps));
-    const measure = set && previous && winningMeasure(set, previous);
+    if (!set || !previous || !isLike(set, previous)) return [];
+    const measure = winningMeasure(set, previous);
     return measure ? [{ exerciseId, measure, set, previous }] : [];
   });
 }

@@ -56,14 +56,3 @@ export function exerciseSessions(
 ): readonly ExerciseSession[] {
   return history.byExercise.get(exerciseId) ?? [];
 }
-
-/** The id of every exercise logged: lifts with a weight first, then the most trained first. */
-export function exercisesByUse({ byExercise }: TrainingHistory): string[] {
-  return [...byExercise]
-    .map(([id, sessions]) => {
-      const isLoaded = sessions.at(-1)?.sets.some((set) => !!set.weightKg);
-      return { id, loaded: Number(isLoaded), times: sessions.length };
-    })
-    .sort((first, second) => second.loaded - first.loaded || second.times - first.times)
-    .map(({ id }) => id);
-}

@@ -1,7 +1,7 @@
 import type { Listed } from '../../catalogue';
 import type { Exercise } from '../exercise';
 import { isBodyweight, type ExerciseLibrary } from '../library';
-import { missedTwice, recentAttempts, type Attempt } from './attempts';
+import { needsStepBack, recentAttempts, type Attempt } from './attempts';
 import { compareByCompletion, type TrainingHistory } from './history';
 
 const MASTERY = { reps: 12, sets: 2, highestRpe: 8 } as const;
@@ -22,13 +22,13 @@ function prefersHarder(
 ): boolean | null {
   const mastery = recentAttempts(history, easier.id).find(showsMastery);
   const onHarder = recentAttempts(history, harder.id);
-  if (!onHarder[0] || !missedTwice(onHarder)) return mastery ? true : null;
+  if (!onHarder[0] || !needsStepBack(onHarder)) return mastery ? true : null;
   return mastery !== undefined && compareByCompletion(mastery, onHarder[0]) > 0;
 }
 
 /**
  * Moves a bodyweight exercise up to the hardest variation that the member has earned, or down
- * after two misses in a row. Null when it stays.
+ * where they need a step back. Null when it stays.
  */
 export function stepAlongLadder(
   start: Exercise,

@@ -1,17 +1,15 @@
 import { clamp } from '../../numbers';
+import type { UnitSystem } from '../../units';
 import type { Exercise } from '../exercise';
 import type { Advice, RepRange, SuggestionReason } from './advice';
-import { missedTwice, type Attempt } from './attempts';
+import { HARD_RPE, needsStepBack, wasFarOff, type Attempt } from './attempts';
 import { estimatedMaxKg } from './bests';
 import { nearestLoad, nextLoadDown, nextLoadUp, type Rack } from './loadSteps';
 
 const EASY_RPE = 6;
 const COMFORTABLE_RPE = 7;
-const HARD_RPE = 9;
 const RISE = { least: 0.02, whenEasy: 0.05, most: 0.1 } as const;
 const STEP_BACK_SHARE = 0.9;
-/** A best set of this share of the reps asked for, or less, is more than a bad day. */
-const FAR_OFF_SHARE = 0.5;
 /** How far past the top of the range reps may go while the next weight is out of reach. */
 const EXTRA_REPS = 5;
 const MOST_BODYWEIGHT_REPS = 20;
@@ -39,9 +37,10 @@ function moreReps({ reps }: Attempt, step: number, bottom: number, ceiling: numb
   return reps.map((done) => clamp(done + step, bottom, Math.max(done, ceiling)));
 }
 
-/** A 9 is repeated once before moving on. A 10 is repeated until it feels easier. */
+/** A 9 is repeated once, unless a lighter week has followed it. A 10 is repeated until it feels easier. */
 function needsRepeating([latest, previous]: Attempts): boolean {
   if (latest.rpe !== HARD_RPE) return latest.rpe > HARD_RPE;
+  if (latest.recovered) return false;
   return previous?.weightKg !== latest.weightKg || previous.fewestReps < latest.fewestReps;
 }
 
@@ -51,18 +50,21 @@ function repeatAdvice(attempts: Attempts, { bottom }: RepRange): Omit<Advice, 'w
   return needsRepeating(attempts) ? { reason: 'repeatAfterHardEffort', reps: latest.reps } : null;
 }
 
+function stepBackReason(latest: Attempt): SuggestionReason {
+  return wasFarOff(latest) ? 'tooHeavy' : 'lowerAfterMisses';
+}
+
 /** Reps climb through the range, then the weight rises and the reps start again. */
 export function nextLoadedAttempt(attempts: Attempts, range: RepRange, rack: Rack): Advice {
   const [latest] = attempts;
   const { weightKg, fewestReps } = latest;
   const { bottom, top } = range;
-  const wasFarOff = latest.missed && Math.max(...latest.reps) <= bottom * FAR_OFF_SHARE;
-  if (wasFarOff || missedTwice(attempts)) {
+  if (needsStepBack(attempts)) {
     // A weight that is far too heavy needs more than the usual step back.
     const manageable = estimatedMaxKg(1, fewestReps) / estimatedMaxKg(1, bottom);
     const lowered = lighterLoad(weightKg, Math.min(STEP_BACK_SHARE, manageable), rack);
     const reps = lowered < weightKg ? bottom : fewestReps;
-    return { reason: wasFarOff ? 'tooHeavy' : 'lowerAfterMisses', weightKg: lowered, reps: [reps] };
+    return { reason: stepBackReason(latest), weightKg: lowered, reps: [reps] };
   }
   const repeat = repeatAdvice(attempts, range);
   if (repeat) return { ...repeat, weightKg };
@@ -92,25 +94,35 @@ function resistanceChange(exercise: Exercise | undefined): SuggestionReason | nu
   return exercise?.equipment.includes('band') ? 'strongerBand' : null;
 }
 
-/** With no weight to add, reps climb until the band, the help or the variation changes. */
+/** Reps climb until the band, the help, the variation or the member's added weight changes. */
 export function nextUnloadedAttempt(
   attempts: Attempts,
   range: RepRange,
   exercise: Exercise | undefined,
+  units: UnitSystem,
 ): Advice {
   const [latest] = attempts;
   const weightKg = latest.weightKg || null;
-  if (missedTwice(attempts)) {
-    return { reason: 'lowerAfterMisses', weightKg, reps: [latest.fewestReps] };
+  // Added weight goes on in the smallest plates, as a cable's stack does.
+  const plates: Rack = { kind: 'cable', units };
+  if (needsStepBack(attempts)) {
+    const reason = stepBackReason(latest);
+    const lowered = weightKg && lighterLoad(weightKg, STEP_BACK_SHARE, plates);
+    return { reason, weightKg: lowered, reps: [Math.min(range.bottom, latest.fewestReps + 1)] };
   }
   const repeat = repeatAdvice(attempts, range);
   if (repeat) return { ...repeat, weightKg };
 
   const change = resistanceChange(exercise);
-  const ceiling = change ? range.top + EXTRA_REPS : Math.max(range.top, MOST_BODYWEIGHT_REPS);
+  const isWeighted = weightKg !== null && !change;
+  const unweightedTop = change ? range.top + EXTRA_REPS : Math.max(range.top, MOST_BODYWEIGHT_REPS);
+  const ceiling = isWeighted ? range.top : unweightedTop;
   if (latest.fewestReps < ceiling) {
     const step = latest.rpe <= EASY_RPE ? 2 : 1;
     return { reason: 'addReps', weightKg, reps: moreReps(latest, step, range.bottom, ceiling) };
+  }
+  if (isWeighted) {
+    return { reason: 'addWeight', weightKg: nextLoadUp(weightKg, plates), reps: [range.bottom] };
   }
   return { reason: change ?? 'outgrown', weightKg, reps: change ? [range.bottom] : latest.reps };
 }

@@ -87,6 +87,7 @@ describe('a lift with a weight', () => {
     const hard: Session = [squats(60, 10, 10, 10), { rpe: 9 }];
     expect(lineAfter([hard])).toBe('repeatAfterHardEffort 60 x 10,10,10');
     expect(lineAfter([hard, hard])).toBe('addWeight 62.5 x 8,8,8');
+    expect(lineAfter([hard, [squats(50, 8, 8), { lighter: true }]])).toBe('addWeight 62.5 x 8,8,8');
   });
 
   it('lowers after two misses in a row, and then starts a new count', () => {
@@ -146,6 +147,11 @@ describe('a lift with a weight', () => {
     expect([reason, sets[0]]).toEqual(['newRepRange', { reps: 4, weightKg: 92.5 }]);
   });
 
+  it('asks for no less in a new range that the last sets already fall in', () => {
+    const block = { reps: 6, repsMax: 10 };
+    expect(lineAfter([[squats(60, 9, 9, 9)]], { block })).toBe('addReps 60 x 10,10,10');
+  });
+
   it('rises by 2 to 10 percent whenever reps weren’t made to rise first', () => {
     const rise = fc.property(
       fc.integer({ min: 10, max: 160 }),
@@ -168,6 +174,15 @@ describe('a move with no weight', () => {
     ['assisted-pull-up', 15, 'lessAssistance 0 x 8,8,8'],
   ])('%s after sets of %i', (exerciseId, reps, line) => {
     expect(lineAfter([[setsOf(exerciseId, null, [reps, reps])]])).toBe(line);
+  });
+
+  it('steps back at once when no set came near the range', () => {
+    expect(lineAfter([[setsOf('squat', null, [4, 4])]])).toBe('tooHeavy 0 x 5,5,5');
+  });
+
+  it('raises added weight at the top of the range', () => {
+    expect(lineAfter([[setsOf('squat', 20, [9, 9])]])).toBe('addReps 20 x 10,10,10');
+    expect(lineAfter([[setsOf('squat', 20, [10, 10])]])).toBe('addWeight 22.5 x 8,8,8');
   });
 });
 

@@ -52,7 +52,11 @@ function attemptsInRange(attempts: Attempts, range: RepRange): Attempts | null {
       targetReps === range.bottom && targetRepsMax === range.top,
   );
   const isRecent = first && daysBetween(first.date, attempts[0].date) <= SAME_RANGE_WITHIN_DAYS;
-  return isRecent ? [first, ...rest] : null;
+  if (isRecent) return [first, ...rest];
+  // Sets that were done for another range, and fall within this one, need no converting.
+  const [latest] = attempts;
+  const isWithin = latest.fewestReps >= range.bottom && latest.fewestReps <= range.top;
+  return isWithin && !latest.missed ? [latest] : null;
 }
 
 function loadForRange({ weightKg, fewestReps }: Attempt, range: RepRange, rack: Rack): number {
@@ -112,7 +116,7 @@ function countedAdvice(
     return { reason: easeOff.reason, weightKg: null, reps: [reps] };
   }
   const exercise = inputs.library.byId.get(block.exerciseId);
-  return nextUnloadedAttempt(attempts, range, exercise);
+  return nextUnloadedAttempt(attempts, range, exercise, inputs.units);
 }
 
 function writtenAdvice(

@@ -5,11 +5,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Plan, type PlanDay, type PlanProgress, TRIAL_DAYS } from '#domain';
+import { localDate, type Plan, type PlanDay, type PlanProgress, TRIAL_DAYS } from '#domain';
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useEntitlement } from '@/hooks/useAccount';
 import type { WorkoutInProgress } from '@/hooks/useActiveWorkout';
+import { useProfile, useToday } from '@/hooks/useProfile';
+import { showDate } from '@/i18n/format';
+import { discardWorkout } from '../../player/discardWorkout';
 import { openPaywall, openPlan } from '../../train/links';
 import { usePlanActions } from '../../train/plan/usePlanActions';
 import { showPlanDay } from '../../train/wording';
@@ -18,12 +21,15 @@ import { Headline } from './MainCard';
 export function InProgress({ workout }: { workout: WorkoutInProgress }): ReactElement {
   const { t } = useTranslation();
   const { title, setsDone, setsInAll, isFinished, href } = workout;
+  const leftOn = localDate(workout.changedAt, useProfile().timeZone);
+  const isOld = leftOn < useToday();
+  const state = t(isFinished ? 'today.notSaved' : 'today.inProgress');
   const carryOn = (): void => router.push(href);
   return (
     <>
       <Headline
         glyph={Activity}
-        overline={t(isFinished ? 'today.notSaved' : 'today.inProgress')}
+        overline={isOld ? t('today.leftOn', { date: showDate(leftOn, 'short') }) : state}
         title={title}
         detail={t('today.setsDone', { done: setsDone, count: setsInAll })}
         onPress={carryOn}
@@ -34,6 +40,14 @@ export function InProgress({ workout }: { workout: WorkoutInProgress }): ReactEl
         label={t(isFinished ? 'today.saveLog' : 'today.resumeWorkout')}
         onPress={carryOn}
       />
+      {isOld && (
+        <Button
+          kind="quiet"
+          compact
+          label={t('player.discard')}
+          onPress={() => void discardWorkout()}
+        />
+      )}
     </>
   );
 }

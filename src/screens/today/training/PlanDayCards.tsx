@@ -2,18 +2,10 @@ import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  addDays,
-  type CalendarDate,
-  isBackFromBreak,
-  type PlanDay,
-  type PlanProgress,
-  type Workout,
-} from '#domain';
+import { addDays, type CalendarDate, type PlanDay, type PlanProgress, type Workout } from '#domain';
 import { Button } from '@/components/Button';
 import { useContent } from '@/hooks/useContent';
 import { useToday } from '@/hooks/useProfile';
-import { useTrainingHistory } from '@/hooks/useTraining';
 import { t as translate } from '@/i18n';
 import { showDate } from '@/i18n/format';
 import { CoachNote } from '../../train/CoachNote';
@@ -21,6 +13,7 @@ import { openPlan, openPlanWorkout } from '../../train/links';
 import { GainRow, usePlanSummary } from '../../train/plan/PlanResults';
 import { usePlanActions } from '../../train/plan/usePlanActions';
 import { PosterStrip } from '../../train/PosterStrip';
+import { useDayNote } from '../../train/useDayNote';
 import { showLengthAndKit, showPlanDay } from '../../train/wording';
 import { useSession } from '../../train/workout/useSession';
 import { Headline } from './MainCard';
@@ -52,7 +45,7 @@ export function TrainingDay({
   const { fitted, start } = useSession(workout, { plan, day });
   const today = useToday();
   const due = showDueDate(progress, today);
-  const isBack = isBackFromBreak(useTrainingHistory().trainedOn, today);
+  const note = useDayNote(day);
   return (
     <>
       <Headline
@@ -62,8 +55,7 @@ export function TrainingDay({
         onPress={() => openPlanWorkout(plan, day)}
       >
         <PosterStrip blocks={fitted.blocks} count={4} />
-        {/* The day's own note may ask for more than last time. */}
-        {!due && <CoachNote note={isBack ? t('today.welcomeBack') : day.note} />}
+        {!due && <CoachNote note={note} />}
       </Headline>
       <Button
         glyph={Play}

@@ -26,6 +26,8 @@ import { showSet, showSets } from '../../player/setWording';
 import { type Stat, StatRow } from '../StatRow';
 import { showSeconds } from '../wording';
 
+const CHART_FLOOR_SHARE = 0.9;
+
 const FIRST_SESSIONS = 5;
 const MORE_SESSIONS = 20;
 
@@ -71,6 +73,7 @@ export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactElem
     measure === 'estimatedMax'
       ? points.map(({ date, value }) => ({ date, value: wholeWeight(value, units) }))
       : points;
+  const highest = Math.max(...points.map(({ value }) => value));
   const chartTitle = t(`train.exercise.trend.${measure}`);
   return (
     <>
@@ -87,6 +90,11 @@ export function ExerciseHistory({ exercise }: { exercise: Exercise }): ReactElem
           </Text>
           <LineChart
             points={charted}
+            floor={
+              measure === 'estimatedMax'
+                ? wholeWeight(highest * CHART_FLOOR_SHARE, units)
+                : undefined
+            }
             label={chartTitle}
             show={(value) => showMeasure(measure, value, units)}
           />

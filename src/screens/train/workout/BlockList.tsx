@@ -1,13 +1,26 @@
 import { type ReactElement, useState } from 'react';
-import { BLOCK_KINDS, type FittedBlock, hasOutgrownSwap, suggestWorkout } from '#domain';
+import {
+  BLOCK_KINDS,
+  type FittedBlock,
+  hasOutgrownSwap,
+  type SuggestionReason,
+  suggestWorkout,
+} from '#domain';
 import { useProfile, useToday } from '@/hooks/useProfile';
 import { useExerciseLibrary, useTrainingHistory } from '@/hooks/useTraining';
 import { showReason } from '../../player/setWording';
 import { SwapSheet } from '../SwapSheet';
-import { BlockRow, GENERAL_REASONS } from './BlockRow';
+import { BlockRow } from './BlockRow';
 import { isSwappedForToday, noteSwap, undoSwap } from './swaps';
 import type { Session } from './useSession';
 import { WorkoutPart } from './WorkoutPart';
+
+/** Where one of these would repeat on half the rows, the screen says it once. */
+const GENERAL_REASONS: readonly SuggestionReason[] = [
+  'firstTimeLoaded',
+  'firstTime',
+  'lighterWeek',
+];
 
 export function BlockList({ session }: { session: Session }): ReactElement {
   const { fitted } = session;
@@ -17,8 +30,10 @@ export function BlockList({ session }: { session: Session }): ReactElement {
   const today = useToday();
   const [swapping, setSwapping] = useState<FittedBlock | null>(null);
   const suggestions = suggestWorkout(fitted, { history, library, units, today });
-  const generalReason = GENERAL_REASONS.find((general) =>
-    suggestions.some(({ reason }) => reason === general),
+  const advised = suggestions.filter(({ reason }) => reason !== 'asWritten');
+  const generalReason = GENERAL_REASONS.find(
+    (general) =>
+      advised.filter(({ reason }) => reason === general).length >= Math.max(1, advised.length / 2),
   );
 
   function rowFor(block: FittedBlock, inCircuit: boolean): ReactElement | undefined {
@@ -28,7 +43,7 @@ export function BlockList({ session }: { session: Session }): ReactElement {
       exercise && (
         <BlockRow
           key={index}
-          {...{ exercise, block, inCircuit }}
+          {...{ exercise, block, inCircuit, generalReason }}
           suggestion={suggestions[index]}
           swappedForToday={isSwappedForToday(block, session)}
           swapOutgrown={hasOutgrownSwap(block, suggestions[index]?.sets ?? [], library)}

@@ -17,17 +17,12 @@ import { showReason, showSets } from '../../player/setWording';
 import { openExercise } from '../links';
 import { showDose, showSeconds } from '../wording';
 
-/** These would repeat on every row, so the screen says them once. */
-export const GENERAL_REASONS: readonly SuggestionReason[] = [
-  'firstTimeLoaded',
-  'firstTime',
-  'lighterWeek',
-];
-
 interface Props {
   exercise: Exercise;
   block: FittedBlock;
   suggestion: BlockSuggestion | undefined;
+  /** What the screen says once for most rows. */
+  generalReason: SuggestionReason | undefined;
   /** Its circuit shows the rounds. */
   inCircuit: boolean;
   swappedForToday: boolean;
@@ -37,20 +32,31 @@ interface Props {
   onUndoSwap: () => void;
 }
 
-function showWhy({ reason, lastTime }: BlockSuggestion, units: UnitSystem): string | null {
-  if (reason !== 'addReps') return GENERAL_REASONS.includes(reason) ? null : showReason(reason);
-  // The aim already says "a little more", so this gives the figures to beat.
-  if (!lastTime || lastTime.lighter) return null;
-  return t('player.lastTime', { sets: showSets(lastTime.sets, units) });
+function showWhy(
+  { reason, lastTime }: BlockSuggestion,
+  generalReason: SuggestionReason | undefined,
+  units: UnitSystem,
+): string {
+  // For `addReps`, the aim already says "a little more".
+  const why = reason !== 'addReps' && reason !== generalReason && showReason(reason);
+  const toBeat =
+    reason !== 'asWritten' &&
+    lastTime &&
+    !lastTime.lighter &&
+    t('player.lastTime', { sets: showSets(lastTime.sets, units) });
+  return [why, toBeat].filter(Boolean).join('\n');
 }
 
-function Suggestion({ suggestion }: { suggestion: BlockSuggestion }): ReactElement {
+function Suggestion({
+  suggestion,
+  generalReason,
+}: { suggestion: BlockSuggestion } & Pick<Props, 'generalReason'>): ReactElement {
   const { units } = useProfile();
   const { sets, lastTime } = suggestion;
   const counted = sets.filter(({ reps }) => reps > 0);
   const isPersonal = counted.length > 0 && (lastTime !== null || counted[0]?.weightKg !== null);
   const isLevel = counted.every(({ reps }) => reps === counted[0]?.reps);
-  const why = showWhy(suggestion, units);
+  const why = showWhy(suggestion, generalReason, units);
   return (
     <>
       {isPersonal && (
@@ -60,7 +66,7 @@ function Suggestion({ suggestion }: { suggestion: BlockSuggestion }): ReactEleme
           })}
         </Text>
       )}
-      {why !== null && (
+      {why !== '' && (
         <Text variant="small" tone="soft">
           {why}
         </Text>
@@ -73,6 +79,7 @@ export function BlockRow({
   exercise,
   block,
   suggestion,
+  generalReason,
   inCircuit,
   swappedForToday,
   swapOutgrown,
@@ -104,7 +111,7 @@ export function BlockRow({
             />
           )}
         </Row>
-        {suggestion && <Suggestion suggestion={suggestion} />}
+        {suggestion && <Suggestion {...{ suggestion, generalReason }} />}
         {swapOutgrown && (
           <Text variant="small" tone="action">
             {t('train.swap.outgrown')}

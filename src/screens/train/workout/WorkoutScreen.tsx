@@ -22,6 +22,7 @@ import { CoachNote } from '../CoachNote';
 import { LockedScreen } from '../LockedScreen';
 import { useIsWeekLocked, usePlanActions } from '../plan/usePlanActions';
 import { PosterStrip } from '../PosterStrip';
+import { useDayNote } from '../useDayNote';
 import { showEquipment, showPlanDay } from '../wording';
 import { WorkoutWords } from '../WorkoutWords';
 import { BlockList } from './BlockList';
@@ -93,6 +94,7 @@ function WorkoutDetail({
   const session = useSession(workout, dayOfPlan);
   const [explaining, setExplaining] = useState(false);
   const { fitted } = session;
+  const dueNote = useDayNote(dayOfPlan?.day);
   const missingKit = workout.equipment.filter((kind) => !fitted.equipment.includes(kind));
 
   return (
@@ -113,7 +115,7 @@ function WorkoutDetail({
       <PosterStrip blocks={fitted.blocks} count={3} />
       <Facts session={session} />
       {workout.summary !== '' && <Text tone="soft">{workout.summary}</Text>}
-      {dayOfPlan && <CoachNote note={dayOfPlan.day.note} />}
+      {dayOfPlan && <CoachNote note={session.dueIn ? dueNote : dayOfPlan.day.note} />}
       {dayOfPlan && <PlanNotice session={session} />}
       {!workout.planOnly && missingKit.length > 0 && (
         <Banner
