@@ -18,12 +18,23 @@ test.each([
   expect(parseDecimal(text)).toBe(value);
 });
 
-test.each(['', ' ', 'abc', '72kg', '1,234', '1.2.3', '1,2,3', '7 2', '1/0', '1e3', '0x10', '5²'])(
-  'parseDecimal finds no one clear number in %j',
-  (text) => {
-    expect(parseDecimal(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  ' ',
+  'abc',
+  '72kg',
+  '1,234',
+  '2.500',
+  '1.2.3',
+  '1,2,3',
+  '7 2',
+  '1/0',
+  '1e3',
+  '0x10',
+  '5²',
+])('parseDecimal finds no one clear number in %j', (text) => {
+  expect(parseDecimal(text)).toBeNull();
+});
 
 test('rounding is half up, in decimal', () => {
   expect([0.145, 1.45, 125, 995, 0].map((value) => roundSignificant(value, 2))).toEqual([

@@ -28,8 +28,8 @@ const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g;
 const FULL_WIDTH = /[，-９]/g;
 const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
-// "1,234" is a thousand to some people and a decimal to others.
-const AMBIGUOUS_COMMA = /^[1-9]\d{0,2},\d{3}$/;
+// "1,234" and "2.500" are thousands to some people and decimals to others. The app itself writes "1.125".
+const MAYBE_THOUSANDS = /^[1-9]\d{0,2}(,\d{3}|\.\d\d0)$/;
 
 /** Reads "72,5", "72.5", "1 1/2" or "1½". Null when the text isn't one clear number. */
 export function parseDecimal(text: string): number | null {
@@ -43,7 +43,7 @@ export function parseDecimal(text: string): number | null {
   const digits = typed.replace(/^[-−+] ?/, '');
 
   const fraction = FRACTION.exec(digits);
-  const isDecimal = DECIMAL.test(digits) && !AMBIGUOUS_COMMA.test(digits);
+  const isDecimal = DECIMAL.test(digits) && !MAYBE_THOUSANDS.test(digits);
   if (!fraction && !isDecimal) return null;
   const value = fraction
     ? Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3])

@@ -29,7 +29,7 @@ export function MacroColumns({ values, targets }: Props): ReactElement {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
   return (
-    <Row gap={isCramped ? space.tight : space.gap} style={styles.columns}>
+    <Row gap={isCramped ? space.tight : space.small} style={styles.columns}>
       {MACROS.map(({ field, name }) => {
         const unit = field === 'kcal' ? 'kcal' : 'grams';
         const value = showNumber(Math.round(values[field]));
@@ -41,6 +41,7 @@ export function MacroColumns({ values, targets }: Props): ReactElement {
             key={field}
             grow
             gap={2}
+            style={field === 'kcal' && styles.widest}
             accessible
             role="group"
             aria-label={t(target ? 'eat.macros.spokenOfTarget' : 'eat.macros.spoken', spoken)}
@@ -68,5 +69,6 @@ export function MacroColumns({ values, targets }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start' },
+  widest: { flexGrow: 1.15 },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -111,6 +111,15 @@ describe('a week that was shopped for', () => {
     expect(slots.some(({ recipeId }) => recipeId === 'porridge')).toBe(false);
   });
 
+  it('names the dish that was shopped for, and not the coach’s that it stood in for', () => {
+    const earlier = { ...at(1, 'breakfast'), fromRecipeId: 'roast', toRecipeId: 'porridge' };
+    const held = { ...fittedWeeks[0], changes: [{ ...earlier, reason: 'protein' as const }] };
+    const week = weekFor({ targets, allergens: ['milk'] }, { fittedWeeks: [held] });
+    expect(week.changes[0]).toMatchObject({ fromRecipeId: 'porridge', reason: 'allergen' });
+    expect(week.ruledOut.map(({ id }) => id)).toEqual(['porridge']);
+    expect(weekFor({ targets, allergens: ['milk'] }).ruledOut).toEqual([]);
+  });
+
   it('follows the household, and drops its portions when fitting is switched off', () => {
     const { slots } = weekFor({ targets, householdSize: 3, fitToGoal: false }, { fittedWeeks });
     expect(slots.every(({ servings, portion }) => servings === 3 && portion === 1)).toBe(true);

@@ -1,12 +1,19 @@
 import { weekdayOf, weekStartOf } from '../dates';
 import type { CalendarDate } from '../primitives';
 import type { WithId } from '../sync/records';
-import { fittingTargets, recipeConflict, type Eater, type RecipeConflict } from './eater';
+import {
+  fittingTargets,
+  isSafeRecipe,
+  recipeConflict,
+  type Eater,
+  type RecipeConflict,
+} from './eater';
 import { fittingDigest, fitWeek, recheckFittedWeek } from './fit/fitWeek';
 import { refitFrom } from './fit/refit';
 import { placeOf, relinkLeftovers } from './leftovers';
 import { coachWeekFor, type MealLibrary } from './library';
 import type { MealSlot, SlotPlace } from './mealPlan';
+import type { Recipe } from './recipe';
 import type { CustomMealPlan, FittedWeek, MealWeekChoice, SlotChange } from './records';
 import { weekShortfalls, type Shortfall } from './shortfalls';
 
@@ -43,6 +50,8 @@ export interface ResolvedWeek {
   changes: SlotChange[];
   /** Slots that don't suit the member. Only their own choices can hold an allergen. */
   conflicts: SlotConflict[];
+  /** Dishes that were shopped for, and have been replaced since for the diet or an allergy. */
+  ruledOut: Recipe[];
   shortfalls: Shortfall[];
   /** The coach's week as fitted, which making a list saves as the `fittedWeek` record. */
   fitted: FittedWeek | null;
@@ -73,6 +82,7 @@ const NO_PLAN: WeekFacts = {
   note: '',
   slots: [],
   changes: [],
+  ruledOut: [],
   fitted: null,
   isHeld: false,
   canRefit: false,
@@ -101,6 +111,7 @@ export function resolveCoachWeek(date: CalendarDate, state: MealState): Resolved
 
   const { coachWeekId, slots, changes, fittedTo } = fit;
   const source = library.coachWeeks.find(({ id }) => id === coachWeekId);
+  const shoppedFor = [...new Set(held?.slots.map(({ recipeId }) => recipeId))];
   const facts: WeekFacts = {
     kind: 'published',
     mealPlanId: coachWeekId,
@@ -108,6 +119,9 @@ export function resolveCoachWeek(date: CalendarDate, state: MealState): Resolved
     note: source?.note ?? '',
     slots,
     changes,
+    ruledOut: shoppedFor
+      .flatMap((id) => library.recipes.get(id) ?? [])
+      .filter((recipe) => !isSafeRecipe(recipe, eater)),
     fitted: { coachWeekId, slots, changes, fittedTo },
     isHeld: held !== undefined,
     canRefit: current !== null && fittedTo !== fittingDigest(current, eater),

@@ -66,13 +66,13 @@ function needsOf({ servings, use }: Cooking, library: MealLibrary): Need[] {
   }));
 }
 
-function amountToBuy(qty: number, unit: FoodUnit, staple: boolean, needs: readonly Need[]): number {
+function amountToBuy(qty: number, unit: FoodUnit, needs: readonly Need[]): number {
   if (COUNTED_UNITS.some((counted) => counted === unit)) {
     return Math.ceil(withoutFloatNoise(sumOf(needs, ({ unroundedQty }) => unroundedQty)));
   }
   if (unit === 'g' || unit === 'ml') return Math.ceil(qty);
-  // Nobody checks a jar for 0.354 tsp.
-  return staple ? Math.ceil(qty * 4) / 4 : qty;
+  // Nobody shops for 0.354 tsp or 0.69 cup.
+  return Math.ceil(qty * 4) / 4;
 }
 
 function distinctUses(needs: readonly Need[]): LineUse[] {
@@ -109,7 +109,7 @@ export function listLines(
         qty,
         unit,
         aisle,
-        buyQty: amountToBuy(qty, unit, staple, lineNeeds),
+        buyQty: amountToBuy(qty, unit, lineNeeds),
         staple,
         freezeOrBuyLater: food?.keeps === 'raw' && isLate,
         uses,

@@ -117,7 +117,7 @@ export const sync = {
 export const validation = {
   invalid: 'Check this value.',
   required: 'Fill this in.',
-  number: 'Enter a number, such as 12 or 72.5.',
+  number: 'Enter a number, such as 72.5 or 1200, with no mark for thousands.',
   wholeNumber: 'Enter a whole number.',
   range: 'Enter a number from {{first}} to {{second}}.',
   rangeWithUnit: 'Enter {{first}} to {{second}} {{unit}}.',

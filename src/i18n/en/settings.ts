@@ -11,6 +11,7 @@ export const settings = {
   },
   training: 'Goal and training',
   food: 'Diet and household',
+  foodSaved: 'Saved. Check your meals, your shopping list and any leftovers.',
   avoids: 'Avoiding: {{avoided}}',
   body: {
     title: 'Body and target weight',

@@ -40,7 +40,11 @@ export function FitSheet({ week, state, shortfalls, onClose }: Props): ReactElem
       <MacroColumns values={dailyAverage(week.slots, library)} targets={targets} />
       {!targets && <Text tone="soft">{t('eat.fit.noTargetDetail')}</Text>}
       {targets && week.kind === 'published' && (
-        <Text tone="soft">{t(eater.fitToGoal ? 'eat.fit.portions' : 'eat.fit.fittingOff')}</Text>
+        <Text tone="soft">
+          {eater.fitToGoal
+            ? t('eat.fit.portions', { count: eater.householdSize })
+            : t('eat.fit.fittingOff')}
+        </Text>
       )}
       <Button kind="secondary" compact label={t('eat.nutrition.title')} onPress={openSettings} />
       {shortfalls.length > 0 && (

@@ -15,6 +15,7 @@ import { Banner } from '@/components/Banner';
 import { saveWeekSlots, saveWithUndo } from '@/hooks/useMealWeekEdits';
 import { useToday } from '@/hooks/useProfile';
 import { openPlanner } from './links';
+import { RuledOutNotice } from './RuledOutNotice';
 import { dateOfDay } from './wording';
 
 interface Props {
@@ -49,6 +50,7 @@ export function WeekNotices({ week, state }: Props): ReactElement {
 
   return (
     <>
+      {!isPast && <RuledOutNotice week={week} />}
       {firstUnsafe && (
         <Banner
           tone="danger"

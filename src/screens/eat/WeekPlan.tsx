@@ -59,7 +59,7 @@ export function WeekPlan({ weekStart, isWide }: Props): ReactElement {
           <WeekGrid week={week} state={state} isWide={isWide} />
           {week.slots.some(({ portion }) => portion !== 1) && (
             <Text variant="small" tone="faint">
-              {t('eat.meal.portionKey')}
+              {t('eat.meal.portionKey', { count: state.eater.householdSize })}
             </Text>
           )}
         </>

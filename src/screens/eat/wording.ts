@@ -1,5 +1,6 @@
 import {
   addDays,
+  type Allergen,
   type CalendarDate,
   type DailyTargets,
   daysBetween,
@@ -67,6 +68,11 @@ export function showProtein(proteinG: number): string {
   return t('eat.macros.proteinAmount', { value: showWhole(proteinG) });
 }
 
+export function showAllergens(allergens: readonly Allergen[]): string {
+  const names = allergens.map((allergen) => t(`words.allergen.${allergen}`).toLowerCase());
+  return t('eat.meal.allergen', { names: showList(names) });
+}
+
 export function showConflict(
   conflict: RecipeConflict,
   { eater, library }: Pick<MealState, 'eater' | 'library'>,
@@ -74,11 +80,9 @@ export function showConflict(
   if (conflict.reason === 'diet') {
     return t('eat.meal.diet', { diet: t(`words.diet.${eater.dietPref}`).toLowerCase() });
   }
-  const names =
-    conflict.reason === 'allergen'
-      ? conflict.allergens.map((allergen) => t(`words.allergen.${allergen}`).toLowerCase())
-      : conflict.foodIds.flatMap((foodId) => library.foods.get(foodId)?.name ?? []);
-  return t(`eat.meal.${conflict.reason}`, { names: showList(names) });
+  if (conflict.reason === 'allergen') return showAllergens(conflict.allergens);
+  const names = conflict.foodIds.flatMap((foodId) => library.foods.get(foodId)?.name ?? []);
+  return t('eat.meal.dislike', { names: showList(names) });
 }
 
 export function showShortfall(shortfall: Shortfall, weekStart: CalendarDate): string {

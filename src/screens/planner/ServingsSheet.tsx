@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { useNutritionTargets } from '@/hooks/useMealWeek';
+import { useToday } from '@/hooks/useProfile';
 import { plannedMealAt } from '../eat/plannedMeal';
 import { showPlace, showWeekday } from '../eat/wording';
 import type { SlotSheetProps } from './usePlanner';
@@ -15,13 +16,17 @@ import type { SlotSheetProps } from './usePlanner';
 export function ServingsSheet({ place, planner, onClose }: SlotSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const targets = useNutritionTargets();
+  const today = useToday();
   const { week, state } = planner;
   const planned = plannedMealAt(place, week, state);
   if (!planned) return null;
 
-  const { slot, title, laterServings } = planned;
+  const { slot, title, laterServings, cookedOn } = planned;
+  const isCooked = cookedOn !== null && cookedOn < today;
   const cookingNote = slot.leftoverOf
-    ? t('eat.planner.cookedEarlier', { place: showPlace(week.weekStart, slot.leftoverOf) })
+    ? t(isCooked ? 'eat.planner.cookedAlready' : 'eat.planner.cookedEarlier', {
+        place: showPlace(week.weekStart, slot.leftoverOf),
+      })
     : t(laterServings > 0 ? 'eat.planner.toCookWithLeftovers' : 'eat.planner.toCook', {
         amount: withFraction(servingsToCook(slot, week.slots)),
       });
@@ -42,7 +47,7 @@ export function ServingsSheet({ place, planner, onClose }: SlotSheetProps): Reac
         show={withFraction}
         onChange={(portion) => planner.setPortion(place, portion)}
       />
-      <Text variant="small" tone="soft">
+      <Text variant="small" tone={isCooked ? 'warning' : 'soft'}>
         {cookingNote}
       </Text>
       {slot.leftoverOf && (

@@ -12,6 +12,7 @@ import { space } from '@/constants/theme';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { showServings, showStep } from './amounts';
 import { servingsIn } from './batch';
+import { ConflictNotice } from './ConflictNotice';
 import { namedIngredients } from './cook/namedIngredients';
 import { Leftovers } from './detail/Leftovers';
 import { IngredientList } from './IngredientList';
@@ -60,6 +61,7 @@ function Cooking({ recipe }: RecipeProps): ReactElement {
         <Text role="status" variant="section" tone="action">
           {step ? t('recipes.cook.step', { number: page, total }) : t('recipes.cook.getReady')}
         </Text>
+        {!step && <ConflictNotice recipe={recipe} />}
         {!!step && <Text style={styles.step}>{showStep(step)}</Text>}
         {needed.length > 0 && (
           <Card style={styles.amounts}>

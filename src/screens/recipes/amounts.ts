@@ -12,6 +12,8 @@ type ShownUnit = FoodUnit | 'bulb' | 'kg' | 'l' | 'oz' | 'lb' | 'flOz';
 
 /** No measuring spoon is smaller than an eighth. */
 const PINCH_BELOW_TSP = 0.1;
+/** Under half an ounce, tenths of one are too coarse to cook by. */
+const GRAMS_BELOW = 14;
 
 function isPinch(qty: number, unit: string): boolean {
   return unit === 'tsp' && qty < PINCH_BELOW_TSP;
@@ -35,6 +37,9 @@ export function showKitchenAmount(
   ingredient: Pick<Ingredient, 'qty' | 'unit' | 'aisle'>,
   units: UnitSystem,
 ): string | undefined {
+  if (units === 'imperial' && ingredient.unit === 'g' && ingredient.qty < GRAMS_BELOW) {
+    return showFoodAmount(ingredient.qty, 'g', 'metric');
+  }
   const near = kitchenAmount(ingredient);
   if (near === null || isPinch(ingredient.qty, ingredient.unit)) return undefined;
   return t('recipes.amount.about', { amount: showFoodAmount(near, ingredient.unit, units) });

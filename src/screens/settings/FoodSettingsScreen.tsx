@@ -27,6 +27,7 @@ export function FoodSettingsScreen(): ReactElement {
       title={t('settings.food')}
       isChanged={food.isChanged || profile.isChanged}
       onSave={save}
+      savedMessage={food.isChanged ? t('settings.foodSaved') : undefined}
     >
       <FoodQuestions answers={food.answers} onChange={food.onChange} />
       <HouseholdQuestion answers={profile.answers} onChange={profile.onChange} />

@@ -16,17 +16,26 @@ interface Props {
   /** Shows the fields' errors, and tells whether there are none. */
   check?: () => boolean;
   onSave: () => Promise<void>;
+  /** In place of "Saved". */
+  savedMessage?: string;
   children: ReactNode;
 }
 
-export function SettingsForm({ title, isChanged, check, onSave, children }: Props): ReactElement {
+export function SettingsForm({
+  title,
+  isChanged,
+  check,
+  onSave,
+  savedMessage,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { busy, run } = useAction();
   const release = useLeaveGuard(isChanged);
 
   async function save(): Promise<void> {
     if (isChanged && (check?.() === false || !(await run(onSave)))) return;
-    showToast(t('common.saved'));
+    showToast(savedMessage ?? t('common.saved'));
     release();
     goBack(SETTINGS);
   }

@@ -29,6 +29,7 @@ import { MakeFirstList } from './setup/MakeFirstList';
 import { NoListYet } from './setup/NoListYet';
 import { SetupSheet } from './setup/SetupSheet';
 import { ShareSheet } from './ShareSheet';
+import { useLineNotes } from './useLineNotes';
 import { useMakeList } from './useMakeList';
 import { listOfWeek } from './weekList';
 import { listAsText, sectionsOf, showRange } from './wording';
@@ -36,6 +37,7 @@ import { listAsText, sectionsOf, showRange } from './wording';
 function WeeksList(): ReactElement {
   const { t } = useTranslation();
   const { units } = useProfile();
+  const notesOf = useLineNotes();
   const week = weekStartOf(useDateParam('week'));
   const makeList = useMakeList(week);
   const list = listOfWeek(useRecords('shoppingList'), week, useToday());
@@ -128,7 +130,7 @@ function WeeksList(): ReactElement {
         <SetupSheet week={week} current={list} onMake={makeList} onClose={closeSheet} />
       )}
       {sheet === 'share' && (
-        <ShareSheet text={listAsText(checklist, list, units)} onClose={closeSheet} />
+        <ShareSheet text={listAsText(checklist, list, units, notesOf)} onClose={closeSheet} />
       )}
       {sheet === 'newItem' && <ItemSheet row={null} onClose={closeSheet} />}
       {openRow?.manual && <ItemSheet row={openRow} onClose={closeRow} />}

@@ -63,8 +63,15 @@ export function isBought({ checked, extraQty }: ChecklistRow): boolean {
   return checked && extraQty === 0;
 }
 
-function rowAsText(row: ChecklistRow, units: UnitSystem): string {
+export interface LineNotes {
+  shelfMeasure?: string;
+  allergenWarning?: string;
+}
+
+function rowAsText(row: ChecklistRow, units: UnitSystem, added: LineNotes): string {
   const notes = [
+    added.allergenWarning?.toLowerCase(),
+    added.shelfMeasure?.toLowerCase(),
     row.extraQty > 0 && t('shopping.share.extra', { extra: showExtra(row, units) }),
     row.freezeOrBuyLater && t('shopping.freeze').toLowerCase(),
   ].flatMap((note) => (note ? `(${note})` : []));
@@ -75,12 +82,13 @@ export function listAsText(
   checklist: Checklist,
   range: ListRange | null,
   units: UnitSystem,
+  notesOf: (row: ChecklistRow) => LineNotes,
 ): string {
   const heading = range
     ? t('shopping.share.heading', { range: showRange(range) })
     : t('shopping.title');
   const sections = sectionsOf(checklist).map(({ title, rows }) =>
-    [title, ...rows.map((row) => rowAsText(row, units))].join('\n'),
+    [title, ...rows.map((row) => rowAsText(row, units, notesOf(row)))].join('\n'),
   );
   return [heading, ...sections].join('\n\n');
 }

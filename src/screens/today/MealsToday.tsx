@@ -13,6 +13,7 @@ import { loadShoppingRecords, recordsOf } from '@/stores/records';
 import { DishRow, PlannedDishRow } from '../eat/DishRow';
 import { openPlanner, openRecipe, openShoppingList } from '../eat/links';
 import { plannedMealAt } from '../eat/plannedMeal';
+import { RuledOutNotice } from '../eat/RuledOutNotice';
 import { weekToShop } from '../shopping/weekList';
 
 async function openListToShop(today: CalendarDate): Promise<void> {
@@ -38,6 +39,7 @@ export function MealsToday(): ReactElement {
       title={t('eat.today.title')}
       action={{ label: t('eat.today.week'), onPress: () => router.navigate('/eat') }}
     >
+      <RuledOutNotice week={week} />
       <Card>
         {MEALS.map((meal) => (
           <PlannedDishRow

@@ -85,16 +85,10 @@ export function fitWeek(
   return { coachWeekId: week.id, slots: started, changes, fittedTo: fittingDigest(week, eater) };
 }
 
-/** A later change at the same place takes over, and still tells what the coach had planned. */
+/** A later change at the same place takes over, since its reason is about the dish that it dropped. */
 function mergeChanges(earlier: readonly SlotChange[], later: readonly SlotChange[]): SlotChange[] {
   const untouched = earlier.filter((change) => !later.some((next) => isSamePlace(next, change)));
-  const replaced = later.map((change) => ({
-    ...change,
-    fromRecipeId: (earlier.find((first) => isSamePlace(first, change)) ?? change).fromRecipeId,
-  }));
-  return inWeekOrder([...untouched, ...replaced]).filter(
-    ({ fromRecipeId, toRecipeId }) => fromRecipeId !== toRecipeId,
-  );
+  return inWeekOrder([...untouched, ...later]);
 }
 
 interface Replacing {

@@ -13,6 +13,7 @@ import { useToday } from '@/hooks/useProfile';
 import { showDate } from '@/i18n/format';
 import { pictureUrl } from '@/services/api/mediaUrl';
 import { showServings } from '../amounts';
+import { ConflictNotice } from '../ConflictNotice';
 import type { RecipeProps } from '../RecipeGate';
 
 const WEEKS_OFFERED = 3;
@@ -63,6 +64,7 @@ export function AddToPlanSheet({ recipe, servings, onClose }: Props): ReactEleme
           .join(' · ')}
         title={planned?.title ?? t('recipes.plan.free')}
       />
+      <ConflictNotice recipe={recipe} />
       <Button label={t('recipes.plan.confirm', { amount: showServings(servings) })} onPress={add} />
     </Sheet>
   );

@@ -37,7 +37,7 @@ export function BatchControls({ baseServings, planned, batch, onChange }: Props)
       {hasOwnPortion && (
         <SwitchRow
           title={t('recipes.detail.ownPortion', { size: withFraction(planned.portion) })}
-          detail={t('recipes.detail.ownPortionDetail')}
+          detail={t('recipes.detail.ownPortionDetail', { count: planned.servings })}
           value={batch.portion !== 1}
           onChange={(on) => onChange({ ...batch, portion: on ? planned.portion : 1 })}
         />

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { dateSchema, DIET_CLASSES, type DietTag, recipeConflict, waitingHours } from '#domain';
+import { dateSchema, DIET_CLASSES, type DietTag, waitingHours } from '#domain';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
@@ -14,10 +13,9 @@ import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/theme';
-import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
 import { showDate, showNumber } from '@/i18n/format';
 import { pictureUrl } from '@/services/api/mediaUrl';
-import { showConflict } from '../../eat/wording';
+import { ConflictNotice } from '../ConflictNotice';
 import type { RecipeProps } from '../RecipeGate';
 
 const PICTURE_SHARE_OF_HEIGHT = 0.32;
@@ -31,10 +29,7 @@ function tellingTags(tags: readonly DietTag[]): DietTag[] {
 
 export function RecipeSummary({ recipe }: RecipeProps): ReactElement {
   const { t } = useTranslation();
-  const eater = useEater();
-  const library = useMealLibrary();
   const height = useWindowDimensions().height * PICTURE_SHARE_OF_HEIGHT;
-  const conflict = recipeConflict(recipe, eater);
   const { data: cookedOn } = dateSchema.safeParse(useLocalSearchParams().cooked);
   const wait = waitingHours(recipe);
   const minor = { fibre: Math.round(recipe.fibreG), sodium: showNumber(recipe.sodiumMg) };
@@ -52,15 +47,7 @@ export function RecipeSummary({ recipe }: RecipeProps): ReactElement {
         </Text>
         {!!recipe.summary && <Text tone="soft">{recipe.summary}</Text>}
       </Column>
-      {conflict && (
-        <Banner
-          glyph={TriangleAlert}
-          tone={conflict.reason === 'allergen' ? 'danger' : 'warning'}
-          message={t(`recipes.conflict.${conflict.reason}`, {
-            fact: showConflict(conflict, { eater, library }),
-          })}
-        />
-      )}
+      <ConflictNotice recipe={recipe} />
       {cookedOn && (
         <Banner
           tone="action"

@@ -14,14 +14,13 @@ import { palette, space } from '@/constants/theme';
 import { attempt } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { saveRecord } from '@/stores/records';
-import { isBought, showExtra, showRowAmount } from '../wording';
+import { isBought, type LineNotes, showExtra, showRowAmount } from '../wording';
 
 const ROW_HEIGHT = 52;
 
-interface Props extends ChecklistRow {
+interface Props extends ChecklistRow, LineNotes {
   listId: string | null;
   units: UnitSystem;
-  shelfMeasure?: string;
   onOpen: (row: ChecklistRow) => void;
 }
 
@@ -30,11 +29,12 @@ export const ListLineRow = memo(function ListLineRow({
   listId,
   units,
   shelfMeasure,
+  allergenWarning,
   onOpen,
   ...row
 }: Props): ReactElement {
   const bought = isBought(row);
-  const amount = showRowAmount(row, units);
+  const amount = showRowAmount(row, units).replace(' ', '\u00a0');
 
   function tick(): void {
     const { id, data } = tickFor(row, listId, !bought);
@@ -57,6 +57,11 @@ export const ListLineRow = memo(function ListLineRow({
               </>
             )}
           </Text>
+          {!!allergenWarning && (
+            <Text variant="smallStrong" tone="danger">
+              {allergenWarning}
+            </Text>
+          )}
           {!!shelfMeasure && (
             <Text variant="small" tone="soft">
               {shelfMeasure}

@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ChecklistRow, Food } from '#domain';
+import type { ChecklistRow } from '#domain';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
-import { shared } from '@/hooks/shared';
-import { useContent } from '@/hooks/useContent';
 import { useProfile } from '@/hooks/useProfile';
-import { isBought, type ListSection, showShelfMeasure } from '../wording';
+import { useLineNotes } from '../useLineNotes';
+import { isBought, type ListSection } from '../wording';
 import { ListLineRow } from './ListLineRow';
-
-const foodsByName = shared(
-  (foods: readonly Food[]) => new Map(foods.map((food) => [food.name, food])),
-);
 
 interface Props extends ListSection {
   listId: string | null;
@@ -25,7 +20,7 @@ interface Props extends ListSection {
 export function SectionCard({ title, hint, rows, listId, isHidden, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { units } = useProfile();
-  const foods = foodsByName(useContent('foods').items);
+  const notesOf = useLineNotes();
   const done = rows.filter(isBought).length;
   const isComplete = done === rows.length;
   return (
@@ -53,7 +48,7 @@ export function SectionCard({ title, hint, rows, listId, isHidden, onOpen }: Pro
             {...row}
             listId={listId}
             units={units}
-            shelfMeasure={showShelfMeasure(row, foods.get(row.name), units)}
+            {...notesOf(row)}
             onOpen={onOpen}
           />
         ))}
