@@ -50,6 +50,20 @@ describe('purchases', () => {
   });
 });
 
+describe('a grant', () => {
+  it('outlasts a trial that is then cancelled', () => {
+    const annualTrial = purchaseEntitlement(NO_ENTITLEMENT, 'annual', NOW);
+    const cancelled = cancelEntitlement(grantEntitlement(annualTrial, 30, NOW), NOW);
+    const statuses = [29, 30].map((days) => entitlementAt(cancelled, after(days)).status);
+    expect(statuses).toEqual(['active', 'expired']);
+  });
+
+  it('puts off a renewal, and does not end it', () => {
+    const granted = grantEntitlement(purchaseEntitlement(trial, 'monthly', NOW), 90, NOW);
+    expect(granted).toMatchObject({ expiresAt: new Date(after(90)).toISOString(), renews: true });
+  });
+});
+
 describe('purchaseTerms', () => {
   const cancelled = cancelEntitlement(annual, NOW);
   const yearEnd = annual.expiresAt;

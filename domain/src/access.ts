@@ -81,13 +81,18 @@ export function lastKnownEntitlement(entitlement: Entitlement, now: number): Ent
 
 /** In the last two days of a trial, or of access that won't renew. */
 export function isNearItsEnd(entitlement: Entitlement, now: number): boolean {
-  const { status, renews, trialEndsAt, expiresAt } = entitlement;
+  const { status, renews } = entitlement;
   if (!opensContent(entitlement) || (status === 'active' && renews)) return false;
-  return toTime(status === 'trial' ? trialEndsAt : expiresAt) - now <= NOTICE_MS;
+  return toTime(periodEnd(entitlement)) - now <= NOTICE_MS;
 }
 
 export function canStartTrial({ status, trialEndsAt }: Entitlement): boolean {
   return status === 'none' && trialEndsAt === null;
+}
+
+/** Null before the member's one trial. */
+export function trialStartedAt({ trialEndsAt }: Entitlement): string | null {
+  return trialEndsAt && toInstant(toTime(trialEndsAt) - TRIAL_DAYS * DAY_MS);
 }
 
 /** The one trial, where nothing can be bought: it simply ends. */
@@ -102,15 +107,15 @@ export function startTrial(product: Product, now: number): Entitlement {
  */
 export function purchaseEntitlement(held: Entitlement, product: Product, now: number): Entitlement {
   const current = entitlementAt(held, now);
-  const periodEnd = addPeriods(now, product, 1);
+  const newEnd = addPeriods(now, product, 1);
   if (canStartTrial(current)) {
-    return { ...startTrial(product, now), expiresAt: toInstant(periodEnd), renews: true };
+    return { ...startTrial(product, now), expiresAt: toInstant(newEnd), renews: true };
   }
   if (current.status === 'active' && current.product === product) {
     return { ...current, renews: true };
   }
   const paidUntil = current.status === 'active' ? accessEnd(current) : 0;
-  const expiresAt = toInstant(Math.max(periodEnd, paidUntil));
+  const expiresAt = toInstant(Math.max(newEnd, paidUntil));
   return { ...current, status: 'active', product, expiresAt, renews: true };
 }
 
@@ -140,10 +145,18 @@ export function expireEntitlement(held: Entitlement, now: number): Entitlement {
   return { ...held, status: 'expired', expiresAt: toInstant(now), renews: false };
 }
 
-/** Access given by staff for `days` from now. It never shortens what the member has. */
+/** When the trial ends, or else the period. */
+export function periodEnd({ status, trialEndsAt, expiresAt }: Entitlement): string | null {
+  return status === 'trial' ? trialEndsAt : expiresAt;
+}
+
+/**
+ * Access given by staff for `days` from now. It never shortens what the member has, and a
+ * subscription that renews does so when the gift ends.
+ */
 export function grantEntitlement(held: Entitlement, days: number, now: number): Entitlement {
   const current = entitlementAt(held, now);
   const end = now + days * DAY_MS;
-  if (opensContent(current) && accessEnd(current) >= end) return current;
-  return { ...current, status: 'active', expiresAt: toInstant(end), renews: false };
+  if (opensContent(current) && toTime(periodEnd(current)) >= end) return current;
+  return { ...current, status: 'active', expiresAt: toInstant(end) };
 }

@@ -1,4 +1,5 @@
 import type { ContentByKind, ContentKind } from './catalogue';
+import { addDays, weekStartOf } from './dates';
 import type { Food } from './meals/food';
 import { buildMealLibrary, coachWeekFor } from './meals/library';
 import type { CoachWeek } from './meals/mealPlan';
@@ -82,6 +83,22 @@ const MOST_LIKELY_KCAL = 1400;
 /** The mark of a slip such as 300 typed for a food that is counted, not weighed. */
 export function isUnlikelyServing({ kcal }: Recipe): boolean {
   return kcal > MOST_LIKELY_KCAL;
+}
+
+/** A food's calories by its protein, carbs and fat, where those are far from the figure typed. */
+export function likelierKcal({ per100g }: Food): number | null {
+  const { kcal, proteinG, carbsG, fatG } = per100g;
+  const fromMacros = Math.round(4 * (proteinG + carbsG) + 9 * fatG);
+  const isFarOff = Math.abs(kcal - fromMacros) > 20 + Math.max(kcal, fromMacros) * 0.3;
+  return isFarOff ? fromMacros : null;
+}
+
+/** The first Monday after this week that no published week is dated to. */
+export function firstFreeWeek(today: CalendarDate, weeks: readonly CoachWeek[]): CalendarDate {
+  const taken = new Set(weeks.map(({ weekStart }) => weekStart));
+  let monday = addDays(weekStartOf(today), 7);
+  while (taken.has(monday)) monday = addDays(monday, 7);
+  return monday;
 }
 
 /** A follower's place and streak are replayed against the plan's rest days and its length. */

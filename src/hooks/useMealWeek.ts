@@ -19,6 +19,7 @@ import {
   type ResolvedWeek,
   resolveWeek,
   SOLE_RECORD_ID,
+  trialStartedAt,
   weekStartOf,
   type WithId,
 } from '#domain';
@@ -92,7 +93,12 @@ export function useMealState(): MealState {
   const choices = useRecords('mealWeekChoice');
   const fittedWeeks = useRecords('fittedWeek');
   const today = useToday();
-  const joinedOn = joiningDateOf(useAccount().user.createdAt, useProfile().timeZone);
+  const { user, entitlement } = useAccount();
+  // The trial opens the whole library, which changes the week under way as joining does.
+  const joinedOn = joiningDateOf(
+    trialStartedAt(entitlement) ?? user.createdAt,
+    useProfile().timeZone,
+  );
   return { library, eater, plans, choices, fittedWeeks, today, joinedOn };
 }
 

@@ -38,14 +38,18 @@ export function showDate(date: CalendarDate, style: DateStyle): string {
 
 const timeFormats: Partial<Record<string, Intl.DateTimeFormat>> = {};
 
+export function showTime(instant: string, timeZone: string): string {
+  timeFormats[timeZone] ??= new Intl.DateTimeFormat(LOCALE, { timeStyle: 'short', timeZone });
+  return timeFormats[timeZone].format(new Date(instant));
+}
+
 /** The time for something that happened today, and the date for anything older. */
 export function showMoment(instant: string, today: CalendarDate, timeZone: string): string {
   const date = localDate(instant, timeZone);
   if (date !== today) {
     return showDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'withYear');
   }
-  timeFormats[timeZone] ??= new Intl.DateTimeFormat(LOCALE, { timeStyle: 'short', timeZone });
-  return timeFormats[timeZone].format(new Date(instant));
+  return showTime(instant, timeZone);
 }
 
 export function showNumber(value: number): string {

@@ -127,7 +127,7 @@ export const validation = {
   invalidId: 'Choose one from the list.',
   invalidDate: 'Enter a date such as 2027-03-28.',
   invalidTime: 'Enter a time such as 07:30.',
-  invalidTimeZone: 'Enter a time zone such as Europe/Berlin.',
+  invalidTimeZone: 'Enter a time zone or its main city, such as Europe/Berlin or New York.',
   invalidText: 'Remove the unusual characters.',
   invalidEmail: 'Enter an email address such as you@example.com.',
   invalidCode: 'Enter the six digits of the code.',

@@ -19,6 +19,7 @@ export const downloads = {
   remove: 'Remove download of {{title}}',
   resume: 'Resume download of {{title}}',
   removed: 'Download removed',
+  inPreview: 'In preview, only week 1 workouts play. The rest are kept for when you subscribe.',
   note: 'Downloads stay on this device until you remove them or sign out.',
   emptyTitle: 'No downloads',
   emptyMessage: 'Download a workout or a plan week to train with no signal.',

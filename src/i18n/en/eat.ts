@@ -207,6 +207,8 @@ export const eat = {
     targets: 'Daily targets',
     suggested: 'Suggested: {{amount}}',
     reset: 'Use the suggested targets',
+    setHigher: 'Your own target is {{difference}} above that.',
+    setLower: 'Your own target is {{difference}} below that.',
     kcalReason: {
       deficit:
         'You burn about {{maintenance}} kcal a day, so eating {{difference}} less loses fat at a steady pace.',

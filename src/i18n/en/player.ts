@@ -1,6 +1,7 @@
 export const player = {
   demoOf: 'Demonstration of {{name}}',
   videoFailed: 'The video didn’t load.',
+  noVideo: 'No video yet. Follow these tips.',
   replaceTitle: 'Replace the workout in progress?',
   replaceMessage: '{{title}} has not been saved, and its sets will be lost.',
   replace: 'Start the new one',

@@ -11,6 +11,7 @@ export const settings = {
   },
   training: 'Goal and training',
   food: 'Diet and household',
+  householdSaved: 'Saved. The coach’s weeks follow, and your own plans keep their servings.',
   foodSaved: 'Saved. Check your meals, your shopping list and any leftovers.',
   avoids: 'Avoiding: {{avoided}}',
   body: {

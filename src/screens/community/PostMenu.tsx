@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
@@ -18,8 +17,8 @@ interface Props {
   onDeleted?: () => void;
 }
 
-/** Delete for the author and for staff; report for everyone else. */
-export function PostMenu({ post, onDeleted }: Props): ReactElement {
+/** Delete for the author and for staff; report for other subscribers. */
+export function PostMenu({ post, onDeleted }: Props): ReactElement | null {
   const { user } = useAccount();
   const fullAccess = useFullAccess();
   const online = useOnline();
@@ -38,6 +37,7 @@ export function PostMenu({ post, onDeleted }: Props): ReactElement {
     );
   }
   if (post.reportedByMe) return <Tag status tone="soft" label={t('community.reported')} />;
+  if (!fullAccess) return null;
   return (
     <>
       <IconButton
@@ -45,7 +45,7 @@ export function PostMenu({ post, onDeleted }: Props): ReactElement {
         tone="faint"
         label={t('community.report')}
         disabled={!online}
-        onPress={() => (fullAccess ? setReportedId(post.id) : router.push('/paywall'))}
+        onPress={() => setReportedId(post.id)}
       />
       {reportedId !== null && (
         <Sheet title={t('community.report')} onClose={() => setReportedId(null)}>

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useFullAccess } from '@/hooks/useAccount';
 import { CAN_DOWNLOAD } from '@/services/media/mediaShelf';
 import { useDownloadsStore } from '@/stores/downloads';
 import { SyncNotice } from '../shell/SyncNotice';
@@ -13,10 +16,14 @@ import { DownloadCard } from './DownloadCard';
 export function DownloadsScreen(): ReactElement {
   const { t } = useTranslation();
   const downloads = useDownloadsStore((state) => state.downloads);
+  const isPreview = !useFullAccess();
   const byTitle = [...downloads].sort((first, second) => first.title.localeCompare(second.title));
   return (
     <Screen title={t('downloads.title')} backTo="/train">
       <SyncNotice />
+      {isPreview && downloads.length > 0 && (
+        <Banner tone="action" glyph={Lock} message={t('downloads.inPreview')} />
+      )}
       {byTitle.map((download) => (
         <DownloadCard key={download.id} download={download} heading={download.title} />
       ))}

@@ -33,7 +33,7 @@ export function DishRow({
   warning,
   ...row
 }: Props): ReactElement {
-  const labels = recipe?.locked ? [t('common.locked')] : tags.flatMap((tag) => tag || []);
+  const labels = [recipe?.locked && t('common.locked'), ...tags].flatMap((tag) => tag || []);
   const figures = recipe && [
     showKcal(recipe.kcal * portion),
     showProtein(recipe.proteinG * portion),

@@ -42,6 +42,8 @@ export function Targets({ targets, weightKg }: Props): ReactElement {
             suggested: showNumber(suggested.kcal),
             difference: showNumber(Math.abs(suggested.kcal - maintenanceKcal)),
           })}
+          {kcal !== suggested.kcal &&
+            ` ${t(kcal > suggested.kcal ? 'eat.nutrition.setHigher' : 'eat.nutrition.setLower', { difference: showNumber(Math.abs(kcal - suggested.kcal)) })}`}
         </Text>
       </Card>
       <Card edge="protein">

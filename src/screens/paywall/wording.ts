@@ -1,10 +1,12 @@
-import { type Entitlement, localDate, type PurchaseTerms } from '#domain';
+import { type Entitlement, localDate, periodEnd, type PurchaseTerms } from '#domain';
 import { t } from '@/i18n';
-import { showDate } from '@/i18n/format';
+import { showDate, showTime } from '@/i18n/format';
 import type { Offer } from '@/services/billing/billing';
 
-function showDay(instant: string, timeZone: string): string {
-  return showDate(localDate(instant, timeZone), 'withYear');
+/** With the time, since access that ends at dawn is gone for the whole of that day. */
+function showDeadline(instant: string, timeZone: string): string {
+  const date = showDate(localDate(instant, timeZone), 'withYear');
+  return t('paywall.deadline', { date, time: showTime(instant, timeZone) });
 }
 
 /** Such as "$14.99 a month". Null where nothing can be bought. */
@@ -13,14 +15,14 @@ export function showPrice({ product, price }: Offer): string | null {
 }
 
 export function describeTerms(terms: PurchaseTerms, price: string, timeZone: string): string {
-  const date = 'chargedAt' in terms ? showDay(terms.chargedAt, timeZone) : '';
+  const date = 'chargedAt' in terms ? showDeadline(terms.chargedAt, timeZone) : '';
   return t(`paywall.terms.${terms.kind}`, { price, date });
 }
 
-/** The day that the trial or the period ends. Null if the member has had neither. */
+/** When the trial or the period ends. Null if the member has had neither. */
 export function showPeriodEnd(entitlement: Entitlement, timeZone: string): string | null {
-  const instant = entitlement.status === 'trial' ? entitlement.trialEndsAt : entitlement.expiresAt;
-  return instant && showDay(instant, timeZone);
+  const instant = periodEnd(entitlement);
+  return instant && showDeadline(instant, timeZone);
 }
 
 export function describeStanding({ status, renews }: Entitlement, date: string | null): string {

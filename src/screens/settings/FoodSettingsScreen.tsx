@@ -12,6 +12,9 @@ export function FoodSettingsScreen(): ReactElement {
   const food = useAnswers(useFoodRestrictions());
   const profile = useAnswers(useProfile());
 
+  const change = food.isChanged ? 'foodSaved' : profile.isChanged && 'householdSaved';
+  const savedMessage = change ? t(`settings.${change}`) : undefined;
+
   // An unchanged record is left alone, or a stale device could erase an allergy.
   function save(): Promise<void> {
     const edits: RecordEdit[] = [];
@@ -27,7 +30,7 @@ export function FoodSettingsScreen(): ReactElement {
       title={t('settings.food')}
       isChanged={food.isChanged || profile.isChanged}
       onSave={save}
-      savedMessage={food.isChanged ? t('settings.foodSaved') : undefined}
+      savedMessage={savedMessage}
     >
       <FoodQuestions answers={food.answers} onChange={food.onChange} />
       <HouseholdQuestion answers={profile.answers} onChange={profile.onChange} />

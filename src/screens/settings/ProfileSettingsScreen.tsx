@@ -11,6 +11,7 @@ import { saveRecord } from '@/stores/records';
 import { updateAccount } from '@/stores/session';
 import { UnitsQuestion } from '../profile/questions';
 import { SettingsForm } from './SettingsForm';
+import { readTimeZone } from './timeZoneText';
 import { useAnswers } from './useAnswers';
 
 export function ProfileSettingsScreen(): ReactElement {
@@ -19,7 +20,7 @@ export function ProfileSettingsScreen(): ReactElement {
   const profile = useAnswers(useProfile());
   const [isChecked, setIsChecked] = useState(false);
   const deviceZone = deviceTimeZone();
-  const changedProfile = { ...profile.answers, timeZone: profile.answers.timeZone.trim() };
+  const changedProfile = { ...profile.answers, timeZone: readTimeZone(profile.answers.timeZone) };
   const errors = {
     ...fieldErrors(accountUpdateSchema.safeParse(name.answers).error),
     ...fieldErrors(profileSchema.safeParse(changedProfile).error),
@@ -62,7 +63,7 @@ export function ProfileSettingsScreen(): ReactElement {
         value={profile.answers.timeZone}
         onChangeText={(timeZone) => profile.onChange({ timeZone })}
       />
-      {profile.answers.timeZone !== deviceZone && (
+      {changedProfile.timeZone !== deviceZone && (
         <Button
           kind="secondary"
           label={t('settings.profile.useDeviceZone', { zone: deviceZone })}

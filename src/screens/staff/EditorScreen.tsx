@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { CONTENT_KINDS, type ContentKind, idSchema } from '#domain';
+import { CONTENT_KINDS, type ContentKind, idSchema, firstFreeWeek } from '#domain';
+import { useContent } from '@/hooks/useContent';
 import { useToday } from '@/hooks/useProfile';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { useDesk } from './editor/desk';
@@ -32,6 +33,7 @@ interface Props<Kind extends ContentKind> {
 
 function ItemEditor<Kind extends ContentKind>({ kind, id, isNew }: Props<Kind>): ReactElement {
   const today = useToday();
+  const weeks = useContent('meal-plans').items;
   const desk = useDesk(kind);
   if (!desk.entries) return <DeskPending kind={kind} failure={desk.failure} />;
   const entry = desk.entries.find((other) => other.id === id);
@@ -39,7 +41,7 @@ function ItemEditor<Kind extends ContentKind>({ kind, id, isNew }: Props<Kind>):
   const unsaved = desk.unsaved[id];
   if (!item && !unsaved && !isNew) return <NotFoundScreen />;
   const { asForm, blank } = FORM_RULES[kind];
-  const stored = item ? asForm(item, today) : blank(id, today);
+  const stored = item ? asForm(item, today) : blank(id, firstFreeWeek(today, weeks));
   const origin = desk.origins[id] ?? stored;
   return <EditorFrame {...{ kind, entry, stored, unsaved, origin }} Fields={FIELDS[kind]} />;
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GrantReply, type GrantRequest, grantRequestSchema, localDate } from '#domain';
+import { type GrantReply, type GrantRequest, grantRequestSchema } from '#domain';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChooseOne } from '@/components/Choose';
@@ -11,10 +11,10 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useProfile } from '@/hooks/useProfile';
-import { showDate } from '@/i18n/format';
 import { type FieldErrors, fieldErrors, readNumber } from '@/i18n/validation';
 import { ApiError } from '@/services/api/apiError';
 import { sendGrant } from '@/services/api/staff';
+import { showPeriodEnd } from '../paywall/wording';
 
 const PRESET_DAYS = [7, 30, 90, 365];
 
@@ -35,7 +35,7 @@ export function GrantScreen(): ReactElement {
   const [days, setDays] = useState('30');
   const [errors, setErrors] = useState<FieldErrors>({});
   const [granted, setGranted] = useState<GrantReply | null>(null);
-  const endsAt = granted?.entitlement.expiresAt;
+  const endsAt = granted && showPeriodEnd(granted.entitlement, timeZone);
 
   async function submit(): Promise<void> {
     const { data, error } = grantRequestSchema.safeParse({ email, days: readNumber(days) });
@@ -61,10 +61,13 @@ export function GrantScreen(): ReactElement {
         <Banner
           tone="done"
           glyph={CircleCheck}
-          message={t('staff.grant.granted', {
-            email: granted.user.email,
-            date: showDate(localDate(endsAt, timeZone), 'withYear'),
-          })}
+          message={t(
+            granted.entitlement.renews ? 'staff.grant.grantedRenewing' : 'staff.grant.granted',
+            {
+              email: granted.user.email,
+              date: endsAt,
+            },
+          )}
         />
       )}
       <TextField

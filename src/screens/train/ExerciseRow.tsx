@@ -3,9 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Exercise, Listed } from '#domain';
 import { ListRow } from '@/components/ListRow';
-import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
-import { pictureUrl } from '@/services/api/mediaUrl';
+import { Poster } from './Poster';
 import { showEquipment, showMuscles } from './wording';
 
 interface Props {
@@ -26,7 +25,7 @@ export function ExerciseRow({ exercise, trailing, ...row }: Props): ReactElement
       {...row}
       title={exercise.name}
       detail={`${showMuscles(exercise.muscles.slice(0, 2))} · ${showEquipment(exercise.equipment)}`}
-      leading={<Picture size={60} source={pictureUrl(exercise.posterKey, 'small')} />}
+      leading={<Poster size={60} exercise={exercise} />}
       trailing={exercise.locked ? <LockedTag /> : trailing}
     />
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Exercise } from '#domain';
-import { Picture } from '@/components/Picture';
 import { useIsCramped } from '@/components/useIsCramped';
-import { pictureUrl } from '@/services/api/mediaUrl';
+import { Poster } from './Poster';
 
 interface Props {
   exercise: Pick<Exercise, 'posterKey'> | undefined;
@@ -12,5 +11,5 @@ interface Props {
 /** Leads a row that is full of figures, and gives way to them when room is short. */
 export function ExerciseThumbnail({ exercise, size }: Props): ReactElement | null {
   if (useIsCramped()) return null;
-  return <Picture size={size} source={pictureUrl(exercise?.posterKey ?? null, 'small')} />;
+  return <Poster size={size} exercise={exercise} />;
 }

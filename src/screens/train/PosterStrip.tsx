@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { WorkoutBlock } from '#domain';
 import { Row } from '@/components/Layout';
-import { Picture } from '@/components/Picture';
 import { useExerciseLibrary } from '@/hooks/useTraining';
-import { pictureUrl } from '@/services/api/mediaUrl';
+import { Poster } from './Poster';
 
 interface Props {
   blocks: readonly Pick<WorkoutBlock, 'kind' | 'exerciseId'>[];
@@ -19,9 +18,9 @@ export function PosterStrip({ blocks, count }: Props): ReactElement {
   return (
     <Row aria-hidden gap={6}>
       {ids.slice(0, count).map((id) => (
-        <Picture
+        <Poster
           key={id}
-          source={pictureUrl(library.byId.get(id)?.posterKey ?? null, 'full')}
+          exercise={library.byId.get(id)}
           style={[styles.poster, { maxWidth: `${100 / count}%` }]}
         />
       ))}

@@ -53,7 +53,7 @@ export interface RestOfWeek {
   /** What the other days come to. */
   settled: DaysSum & { timeCost: number };
   foodIds: Set<string>;
-  recipeIds: Set<string>;
+  recipeCounts: Map<string, number>;
   mainFoodCounts: Map<string | null, number>;
 }
 
@@ -124,16 +124,16 @@ export function restOfWeek(missing: Dish, choices: readonly Choice[], brief: Bri
   }
 
   const foodIds = new Set(brief.pinned.foodIds);
-  const recipeIds = new Set(brief.pinned.recipeIds);
+  const recipeCounts = new Map(brief.pinned.recipeIds.map((id) => [id, 1]));
   const mainFoodCounts = new Map<string | null, number>();
   for (const { option } of others) {
     const { recipe, foodsToBuy, mainFood } = option;
     for (const foodId of foodsToBuy) foodIds.add(foodId);
-    recipeIds.add(recipe.id);
+    recipeCounts.set(recipe.id, (recipeCounts.get(recipe.id) ?? 0) + 1);
     if (mainFood) mainFoodCounts.set(mainFood, (mainFoodCounts.get(mainFood) ?? 0) + 1);
   }
   const openDays = days.filter(({ plates }) => plates > 0);
-  return { brief, openDays, settled, foodIds, recipeIds, mainFoodCounts };
+  return { brief, openDays, settled, foodIds, recipeCounts, mainFoodCounts };
 }
 
 /** No option for the missing dish can bring the week's cost below this. */
@@ -151,7 +151,7 @@ function practicalCost(rest: RestOfWeek, option: DishOption): number {
     const minutes = option.recipe.prepMin * (option.schedule.cookings[index] ?? 0);
     cost += overLimitCost(minutes - spareMinutes, COST.minuteOver);
   }
-  if (rest.recipeIds.has(option.recipe.id)) cost += COST.repeatedRecipe;
+  cost += COST.repeatedRecipe * (rest.recipeCounts.get(option.recipe.id) ?? 0);
   return cost + COST.sameMainFood * excess(rest.mainFoodCounts.get(option.mainFood) ?? 0, 1);
 }
 

@@ -77,6 +77,9 @@ export const editing = {
     gainedDiets: 'It is now {{names}}, so members who eat that way can be given it.',
     unlikely:
       'One serving comes to {{kcal}}. Check the servings, and each amount against its unit.',
+    unlikelyFood:
+      'It has {{typed}} per 100 g, but its protein, carbs and fat come to about {{likelier}}. Check the figures.',
+    weekOver: 'That week is already over, so no member will cook it.',
     shopping: 'Members who have shopped for it are asked to update their list. Their ticks stay.',
     thisWeek:
       'This changes this week’s meals. Members who have made their list keep what they had.',

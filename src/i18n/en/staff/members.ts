@@ -51,6 +51,7 @@ export const members = {
     presets: 'Usual lengths',
     preset: '{{count}} days',
     unknownMember: 'No member has that address. They need to sign in once first.',
+    grantedRenewing: '{{email}} has access until {{date}}. Their subscription renews then.',
     granted: '{{email}} has access until {{date}}.',
   },
 };

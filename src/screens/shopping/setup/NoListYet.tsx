@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type CalendarDate, cookingsInRange, weekStartOf } from '#domain';
@@ -14,6 +14,8 @@ import { useFullAccess } from '@/hooks/useAccount';
 import { useMealLibrary, useMealWeek } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
 import { DishPicture } from '../../eat/DishPicture';
+import { openPlanner } from '../../eat/links';
+import { NewPlanSheet } from '../../eat/NewPlanSheet';
 import { showWeekRange } from '../../eat/wording';
 import { showRange } from '../wording';
 import { firstRangeOf } from './presets';
@@ -28,6 +30,7 @@ interface Props {
 
 export function NoListYet({ week, onSetUp }: Props): ReactElement {
   const { t } = useTranslation();
+  const [isPlanning, setPlanning] = useState(false);
   const today = useToday();
   const { recipes } = useMealLibrary();
   const planned = useMealWeek(week);
@@ -69,9 +72,21 @@ export function NoListYet({ week, onSetUp }: Props): ReactElement {
         />
       </Card>
       {isLocked ? (
-        <Banner tone="action" glyph={Lock} message={t('shopping.empty.locked')} />
+        <Banner
+          tone="action"
+          glyph={Lock}
+          message={t('shopping.empty.locked')}
+          action={{ label: t('eat.plans.create'), onPress: () => setPlanning(true) }}
+        />
       ) : (
         <UnboughtLeftovers range={range} week={planned} />
+      )}
+      {isPlanning && (
+        <NewPlanSheet
+          weekStart={week}
+          onCreated={() => openPlanner(range.from)}
+          onClose={() => setPlanning(false)}
+        />
       )}
     </>
   );

@@ -52,10 +52,29 @@ describe('what the coach is told beforehand', () => {
       return effectsOfPublishing('meal-plans', { published: null, draft }, situation).join();
     };
     expect(effectsFor('2027-01-11')).toBe('');
+    expect(effectsFor('2026-12-28')).toMatch(/already over/);
     expect(effectsFor('2027-01-04')).toMatch(/^This changes this week’s meals/);
     expect(effectsOfWithdrawing('meal-plans', current.id, situation).join()).toMatch(
       /This week’s meals become/,
     );
+  });
+
+  it('names the weekdays that take too long once their leftovers are cooked afresh', () => {
+    const [week] = offered['meal-plans'];
+    const slots = week.slots.map((slot) => ({ ...slot, leftoverOf: null }));
+    const draft = { ...week, id: 'new', weekStart: '2027-01-11', rotation: null, slots };
+    expect(effectsOfPublishing('meal-plans', { published: null, draft }, situation).join()).toMatch(
+      /^Cooking takes over 45 minutes on/,
+    );
+  });
+
+  it('doubts a food whose calories are ten times what its macros give', () => {
+    const published = find(offered.foods, 'tomato');
+    const draft = { ...published, per100g: { ...published.per100g, kcal: 180 } };
+    expect(effectsOfPublishing('foods', { published, draft }, situation).join()).toMatch(
+      /^It has 180/,
+    );
+    expect(effectsOfPublishing('foods', { published, draft: null }, situation)).toEqual([]);
   });
 
   it('names what uses a withdrawn workout', () => {

@@ -1,4 +1,5 @@
 import {
+  buildMealLibrary,
   type CalendarDate,
   changesShopping,
   type CoachWeek,
@@ -7,13 +8,16 @@ import {
   contentUsing,
   type Food,
   isUnlikelyServing,
+  likelierKcal,
   type OfferedContent,
   type Recipe,
   suitabilityChange,
   weekPutInPlace,
+  weekShortfalls,
+  weekStartOf,
 } from '#domain';
 import { t } from '@/i18n';
-import { showKcal } from '../../eat/wording';
+import { showKcal, showShortfall } from '../../eat/wording';
 import { nameOf } from './forms';
 
 const USERS_NAMED = 2;
@@ -53,6 +57,31 @@ function thisWeek(id: string, edited: CoachWeek | null, { offered, today }: Situ
   return [t(`staff.effects.${effect}`, { title: week.title })];
 }
 
+function doubtsAboutWeek({ weekStart, slots }: CoachWeek, { offered, today }: Situation): string[] {
+  const thisMonday = weekStartOf(today);
+  const library = buildMealLibrary({ ...offered, coachWeeks: [] });
+  const longDays = weekShortfalls(slots, null, library).filter(
+    ({ code }) => code === 'cookingTime',
+  );
+  return [
+    ...(weekStart && weekStart < thisMonday ? [t('staff.effects.weekOver')] : []),
+    ...longDays.map((shortfall) => showShortfall(shortfall, thisMonday)),
+  ];
+}
+
+function doubtsAboutFood(before: Food | null, after: Food): string[] {
+  const likelier = likelierKcal(after);
+  const isNew =
+    !before || likelierKcal(before) !== likelier || before.per100g.kcal !== after.per100g.kcal;
+  if (likelier === null || !isNew) return [];
+  return [
+    t('staff.effects.unlikelyFood', {
+      typed: showKcal(after.per100g.kcal),
+      likelier: showKcal(likelier),
+    }),
+  ];
+}
+
 const ON_PUBLISHING: {
   [Kind in ContentKind]?: (
     before: ContentByKind[Kind] | null,
@@ -62,7 +91,8 @@ const ON_PUBLISHING: {
 } = {
   foods(before, after, situation) {
     const effects = before ? whoMayEat(before, after) : [];
-    return effects.length > 0 ? [...effects, ...usedIn('foods', after.id, situation)] : [];
+    const uses = effects.length > 0 ? usedIn('foods', after.id, situation) : [];
+    return [...doubtsAboutFood(before, after), ...effects, ...uses];
   },
   recipes(before, after) {
     if (before && !changesShopping(before, after)) return [];
@@ -73,7 +103,10 @@ const ON_PUBLISHING: {
       ...(before ? [...whoMayEat(before, after), t('staff.effects.shopping')] : []),
     ];
   },
-  'meal-plans': (_before, after, situation) => thisWeek(after.id, after, situation),
+  'meal-plans': (_before, after, situation) => [
+    ...thisWeek(after.id, after, situation),
+    ...doubtsAboutWeek(after, situation),
+  ],
 };
 
 /** What publishing would do to things that members already have. Empty if it upsets nothing. */

@@ -51,7 +51,11 @@ function expectSavedUnchanged<Kind extends ContentKind>(kind: Kind): void {
 }
 
 function blankNamed<Kind extends ContentKind>(kind: Kind): FormByKind[Kind] {
-  return copyOfForm(kind, FORM_RULES[kind].blank('old', TODAY), { id: 'new', name: 'Idea' });
+  return copyOfForm(kind, FORM_RULES[kind].blank('old', '2027-01-04'), {
+    id: 'new',
+    name: 'Idea',
+    freeWeek: '2027-01-11',
+  });
 }
 
 describe('staff forms', () => {

@@ -15,7 +15,7 @@ export interface FormByKind {
 }
 
 interface FormRules<Item, Form> {
-  blank: (id: string, today: CalendarDate) => Form;
+  blank: (id: string, freeWeek: CalendarDate) => Form;
   asForm: (item: Item, today: CalendarDate) => Form;
   /** The draft that the server takes, or what is wrong with each field. */
   read: (form: Form, library: ExerciseLibrary) => ZodSafeParseResult<{ id: string }>;
@@ -60,8 +60,9 @@ export function nameOf(item: { name: string } | { title: string }): string {
 export function copyOfForm<Kind extends ContentKind>(
   kind: Kind,
   form: FormByKind[Kind],
-  { id, name }: { id: string; name: string },
+  { id, name, freeWeek }: { id: string; name: string; freeWeek: CalendarDate },
 ): FormByKind[Kind] {
   const naming = 'name' in form ? { name } : { title: name };
-  return { ...form, ...FORM_RULES[kind].notCopied, ...naming, id };
+  const dating = 'weekStart' in form && { weekStart: freeWeek };
+  return { ...form, ...FORM_RULES[kind].notCopied, ...naming, ...dating, id };
 }

@@ -1,6 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { type ContentKind, PUBLISHED_PLAN_COUNT } from '#domain';
+import { type ContentKind, firstFreeWeek, PUBLISHED_PLAN_COUNT } from '#domain';
 import { goBack } from '@/components/Screen';
 import { showToast } from '@/components/toast';
 import { useAction } from '@/hooks/useAction';
@@ -123,7 +123,11 @@ export function useEditor<Kind extends ContentKind>(
   }
 
   function duplicate(): void {
-    const copy = { id: newId(), name: t('staff.editor.copyName', { name: nameOf(form) }) };
+    const copy = {
+      id: newId(),
+      name: t('staff.editor.copyName', { name: nameOf(form) }),
+      freeWeek: firstFreeWeek(situation.today, situation.offered['meal-plans']),
+    };
     showSheet(null);
     keepUnsaved(kind, copyOfForm(kind, form, copy));
     // An original with unsaved changes stays open behind its copy.

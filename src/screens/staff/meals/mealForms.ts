@@ -145,14 +145,14 @@ export type WeekForm = Pick<CoachWeek, 'id' | 'title' | 'note' | 'slots'> & {
   rotation: string;
 };
 
-export function blankWeek(id: string, today: CalendarDate): WeekForm {
-  const weekStart = addDays(weekStartOf(today), 7);
+export function blankWeek(id: string, weekStart: CalendarDate): WeekForm {
   return { id, title: '', note: '', slots: [], schedule: 'dated', weekStart, rotation: '' };
 }
 
 export function weekAsForm(week: CoachWeek, today: CalendarDate): WeekForm {
   const { id, title, note, slots, weekStart, rotation } = week;
-  const form = { ...blankWeek(id, today), title, note, slots, rotation: numberAsText(rotation) };
+  const blank = blankWeek(id, addDays(weekStartOf(today), 7));
+  const form = { ...blank, title, note, slots, rotation: numberAsText(rotation) };
   return weekStart ? { ...form, weekStart } : { ...form, schedule: 'rotation' };
 }
 

@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { Listed, Workout } from '#domain';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
-import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useExerciseLibrary } from '@/hooks/useTraining';
 import { t } from '@/i18n';
-import { pictureUrl } from '@/services/api/mediaUrl';
+import { Poster } from '../Poster';
 import { openUnlessLocked } from '../../paywall/links';
 import { LockedTag } from '../ExerciseRow';
 import { showEquipment } from '../wording';
@@ -29,7 +28,7 @@ export function LibraryWorkout({ workout, minutes }: Props): ReactElement {
       style={styles.card}
       onPress={() => openUnlessLocked(`/workouts/${workout.id}`, workout.locked)}
     >
-      <Picture size={96} source={pictureUrl(cover?.posterKey ?? null, 'full')} />
+      <Poster size={96} exercise={cover} />
       <Column grow gap={3}>
         <Text variant="label" tone="soft">
           {t(`words.workoutType.${workout.type}`)} · {t(`words.location.${workout.location}`)}

@@ -6,13 +6,12 @@ import type { BlockSuggestion, Exercise, FittedBlock, SuggestionReason, UnitSyst
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
-import { Picture } from '@/components/Picture';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useProfile } from '@/hooks/useProfile';
 import { t } from '@/i18n';
-import { pictureUrl } from '@/services/api/mediaUrl';
+import { Poster } from '../Poster';
 import { showReason, showSets } from '../../player/setWording';
 import { openExercise } from '../links';
 import { showDose, showSeconds } from '../wording';
@@ -95,9 +94,7 @@ export function BlockRow({
       <ListRow
         title={name}
         overline={isSwapped ? swapNote : undefined}
-        leading={
-          <Picture size={isMain ? 68 : 48} source={pictureUrl(exercise.posterKey, 'small')} />
-        }
+        leading={<Poster size={isMain ? 68 : 48} exercise={exercise} />}
         trailing={null}
         onPress={() => openExercise(exercise)}
         style={styles.exercise}

@@ -7,11 +7,10 @@ import { type BlockKind, expectedMinutes, type FittedBlock, groupIntoCircuits } 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
-import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useExerciseLibrary } from '@/hooks/useTraining';
-import { pictureUrl } from '@/services/api/mediaUrl';
+import { Poster } from '../Poster';
 
 interface BlockCard {
   isCircuit: boolean;
@@ -47,7 +46,7 @@ function Folded({ blocks, onOpen }: { blocks: FittedBlock[]; onOpen: () => void 
   const exercises = blocks.flatMap(({ exerciseId }) => library.byId.get(exerciseId) ?? []);
   return (
     <Card aria-expanded={false} onPress={onOpen} style={styles.folded}>
-      <Picture size={48} source={pictureUrl(exercises[0]?.posterKey ?? null, 'small')} />
+      <Poster size={48} exercise={exercises[0]} />
       <Text variant="small" tone="soft" style={styles.names}>
         {exercises.map(({ name }) => name).join(', ')}
       </Text>
