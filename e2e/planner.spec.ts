@@ -146,12 +146,12 @@ test('leftovers follow a swap, and are cooked afresh when moved too early', asyn
   await turnTo(page, 'Wednesday');
   await button(screen, 'Swap dinner').click();
   await searchAndChoose(page, 'tikka masala', /^Chicken tikka masala/);
-  await expect(button(screen, /^Dinner /)).toContainText(/tikka.*Cook extra for Thursday/);
+  await expect(button(screen, /^Dinner /)).toContainText(/tikka.*some for Thursday/);
 
   await button(screen, 'Move dinner').click();
   await button(sheet, 'Friday dinner: Nothing planned').click();
   await turnTo(page, 'Thursday');
-  await expect(button(screen, /^Lunch /)).toContainText(/tikka.*Cook extra for Friday/);
+  await expect(button(screen, /^Lunch /)).toContainText(/tikka.*some for Friday/);
 });
 
 test.describe('in Denver', () => {

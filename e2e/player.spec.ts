@@ -121,6 +121,42 @@ test('killed after four sets, it resumes at the fifth with the entered weights',
   await expect(page.getByLabel(`${SQUAT}, set 4: weight`)).toHaveValue('24');
 });
 
+test('a workout left days ago shows its date, and can be discarded from Today', async ({
+  page,
+  join,
+}) => {
+  await join(LIFTING);
+  await startAtMainWork(page);
+  await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+  await page.goto('/');
+  await expect(screenOf(page)).toContainText('Left on');
+  await button(page, 'Discard workout').click();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Start plan')).toBeVisible();
+});
+
+test.describe('with no service worker', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('an exercise with no video or poster shows its form tips', async ({ page, join }) => {
+    await page.route('**/api/exercises', async (route) => {
+      const response = await route.fetch({
+        headers: { ...route.request().headers(), 'if-none-match': '' },
+      });
+      const items = (await response.json()).items.map((item: object) => ({
+        ...item,
+        videoKey: null,
+        posterKey: null,
+      }));
+      await route.fulfill({ headers: { etag: response.headers().etag }, json: { items } });
+    });
+    await join(LIFTING);
+    await startAtMainWork(page);
+    await expect(screenOf(page)).toContainText('No video yet');
+    await expect(button(page, 'Try again')).toHaveCount(0);
+  });
+});
+
 test('locked 10 s into 40 s of work and unlocked at 50 s, it is in the rest with no old cues', async ({
   page,
   join,

@@ -183,6 +183,7 @@ test('a new allergy flags the list, and its meals are replaced in one tap', asyn
   await member.save('foodRestrictions', SOLE_RECORD_ID, { dietPref: 'none', allergens: ['milk'] });
   await page.reload();
   await expect(screenOf(page)).toContainText('This list buys for meals that don’t suit');
+  await expect(line(page, /^milk/)).toContainText('Contains milk');
   await button(screenOf(page), 'Fix').click();
   await button(screenOf(page), 'Replace all').click();
   await expect(screenOf(page)).not.toContainText('Contains milk');
@@ -190,6 +191,34 @@ test('a new allergy flags the list, and its meals are replaced in one tap', asyn
   await button(page, 'Update list').click();
   await expect(line(page, /^milk/)).toHaveCount(0);
   await expect(screenOf(page)).not.toContainText('don’t suit');
+});
+
+test('a new diet names the coach’s leftovers that may be in the fridge', async ({
+  page,
+  joinToEat,
+}) => {
+  const member = await joinToEat({ path, hasTargets: true });
+  await makeList(page);
+  await member.save('foodRestrictions', SOLE_RECORD_ID, { dietPref: 'vegan', allergens: [] });
+  await page.goto('/');
+  await expect(screenOf(page)).toContainText(/”.+Don’t serve (its|their) leftovers/);
+  await button(screenOf(page), 'Shopping list').click();
+  await button(page, 'Update list').click();
+  await button(page, 'Back').click();
+  await expect(screenOf(page)).toContainText('Today’s meals');
+  await expect(screenOf(page)).not.toContainText('Don’t serve');
+});
+
+test('in preview, the locked list leads to a plan of the member’s own', async ({
+  page,
+  joinToEat,
+}) => {
+  await joinToEat({ path, access: 'none' });
+  await button(page, 'Create a plan').click();
+  await button(page, /^Start empty/).click();
+  await button(page, 'Fill the gaps for me').click();
+  await button(page, 'Back').click();
+  await makeList(page);
 });
 
 test.describe('in New York', () => {

@@ -116,8 +116,6 @@ describe('a week that was shopped for', () => {
     const held = { ...fittedWeeks[0], changes: [{ ...earlier, reason: 'protein' as const }] };
     const week = weekFor({ targets, allergens: ['milk'] }, { fittedWeeks: [held] });
     expect(week.changes[0]).toMatchObject({ fromRecipeId: 'porridge', reason: 'allergen' });
-    expect(week.ruledOut.map(({ id }) => id)).toEqual(['porridge']);
-    expect(weekFor({ targets, allergens: ['milk'] }).ruledOut).toEqual([]);
   });
 
   it('follows the household, and drops its portions when fitting is switched off', () => {
@@ -150,6 +148,15 @@ describe('leftovers of a dish that was never cooked', () => {
     const state = { library, fittedWeeks, today: thursday };
     expect(weekFor({}, state).slots).toEqual(slots);
     expect(linksOf(weekFor({ dietPref: 'vegan' }, state))).toEqual(cookedOnThursday);
+  });
+
+  it('are named while a new diet rules them out and they may be in the fridge', () => {
+    const fittedWeeks = [
+      { id: MONDAY, ...fittedWeekSchema.parse(weekFor({}, { library }).fitted) },
+    ];
+    const namedOn = (today: string) =>
+      weekFor({ dietPref: 'vegan' }, { library, fittedWeeks, today }).ruledOut.map(({ id }) => id);
+    expect(['2027-11-02', thursday, '2027-11-06'].map(namedOn)).toEqual([[], ['roast'], []]);
   });
 });
 

@@ -50,7 +50,7 @@ export interface ResolvedWeek {
   changes: SlotChange[];
   /** Slots that don't suit the member. Only their own choices can hold an allergen. */
   conflicts: SlotConflict[];
-  /** Dishes that were shopped for, and have been replaced since for the diet or an allergy. */
+  /** Dishes that may be in the fridge as leftovers, and have been replaced for the diet or an allergy. */
   ruledOut: Recipe[];
   shortfalls: Shortfall[];
   /** The coach's week as fitted, which making a list saves as the `fittedWeek` record. */
@@ -98,6 +98,17 @@ function judged(weekStart: CalendarDate, facts: WeekFacts, state: MealState): Re
   };
 }
 
+function unsafeLeftovers(held: WithId<FittedWeek>, { today, eater, library }: MealState): Recipe[] {
+  if (today === undefined || weekStartOf(today) !== held.id) return [];
+  const day = weekdayOf(today);
+  const inFridge = held.slots.filter(
+    (slot) => slot.leftoverOf && slot.leftoverOf.day <= day && slot.day >= day,
+  );
+  return [...new Set(inFridge.map(({ recipeId }) => recipeId))]
+    .flatMap((id) => library.recipes.get(id) ?? [])
+    .filter((recipe) => !isSafeRecipe(recipe, eater));
+}
+
 /** The coach's week that holds `date`, fitted to the member, whichever plan they have chosen. */
 export function resolveCoachWeek(date: CalendarDate, state: MealState): ResolvedWeek {
   const { eater, library } = state;
@@ -111,7 +122,6 @@ export function resolveCoachWeek(date: CalendarDate, state: MealState): Resolved
 
   const { coachWeekId, slots, changes, fittedTo } = fit;
   const source = library.coachWeeks.find(({ id }) => id === coachWeekId);
-  const shoppedFor = [...new Set(held?.slots.map(({ recipeId }) => recipeId))];
   const facts: WeekFacts = {
     kind: 'published',
     mealPlanId: coachWeekId,
@@ -119,9 +129,7 @@ export function resolveCoachWeek(date: CalendarDate, state: MealState): Resolved
     note: source?.note ?? '',
     slots,
     changes,
-    ruledOut: shoppedFor
-      .flatMap((id) => library.recipes.get(id) ?? [])
-      .filter((recipe) => !isSafeRecipe(recipe, eater)),
+    ruledOut: held ? unsafeLeftovers(held, state) : [],
     fitted: { coachWeekId, slots, changes, fittedTo },
     isHeld: held !== undefined,
     canRefit: current !== null && fittedTo !== fittingDigest(current, eater),

@@ -6,14 +6,14 @@ const ML_PER = { cup: 240, tbsp: 15, tsp: 5 } as const;
 /** The spooned foods that shops sell by volume. */
 const BOTTLED = /\b(oil|vinegar|soy sauce|fish sauce|tamari)$/;
 /** Under these, the recipes' own measure is clear enough. */
-const LEAST = { cloves: CLOVES_PER_BULB, spoonedGrams: 50 } as const;
+const LEAST = { cloves: CLOVES_PER_BULB, cups: 4, spoonedGrams: 50 } as const;
 
 export interface ShelfMeasure {
   qty: number;
   unit: 'bulb' | 'g' | 'ml';
 }
 
-/** Roughly what cups, or many cloves or spoons, come to, as a shop sells it. */
+/** Roughly what a part of a cup, or many cloves, cups or spoons, come to, as a shop sells it. */
 export function shelfMeasure(
   qty: number,
   { name, unit, gramsPerUnit }: Pick<Food, 'name' | 'unit' | 'gramsPerUnit'>,
@@ -21,7 +21,7 @@ export function shelfMeasure(
   if (unit === 'clove' && qty >= LEAST.cloves) {
     return { qty: Math.ceil(qty / CLOVES_PER_BULB), unit: 'bulb' };
   }
-  if (unit === 'cup') {
+  if (unit === 'cup' && (qty > LEAST.cups || !Number.isInteger(qty))) {
     return { qty: roundSignificant(qty * ML_PER.cup, 2), unit: 'ml' };
   }
   if ((unit === 'tbsp' || unit === 'tsp') && qty * gramsPerUnit >= LEAST.spoonedGrams) {

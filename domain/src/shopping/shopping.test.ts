@@ -232,6 +232,7 @@ describe('shelfMeasure', () => {
     [89, 'clove', 3, { qty: 9, unit: 'bulb' }],
     [55.25, 'tbsp', 5, { qty: 280, unit: 'g' }],
     [10, 'cup', 245, { qty: 2400, unit: 'ml' }],
+    [2, 'cup', 245, null],
     [0.75, 'cup', 245, { qty: 180, unit: 'ml' }],
     [14, 'tsp', 2, null],
     [900, 'g', 1, null],

@@ -28,7 +28,7 @@ export const eat = {
     leftovers: 'Leftovers',
     leftoversFrom: 'Leftovers from {{day}}',
     cookExtra: 'Cook extra',
-    cookExtraFor: 'Cook extra for {{days}}: {{servings}} servings in all',
+    cookExtraFor: 'Cook {{servings}} servings, some for {{days}}',
     ahead: 'Make the night before',
     aheadMark: 'Make ahead',
     portion: 'Your plate ×{{size}}',
@@ -57,9 +57,9 @@ export const eat = {
     unsafe_other: '{{count}} meals don’t suit your diet or allergies.',
     quoted: '“{{title}}”',
     ruledOut_one:
-      'You shopped for {{titles}}, which no longer suits your diet or allergies. It has been replaced, so don’t serve its leftovers.',
+      '{{titles}} no longer suits your diet or allergies, and has been replaced. Don’t serve its leftovers.',
     ruledOut_other:
-      'You shopped for {{titles}}, which no longer suit your diet or allergies. They have been replaced, so don’t serve their leftovers.',
+      '{{titles}} no longer suit your diet or allergies, and have been replaced. Don’t serve their leftovers.',
     fix: 'Fix',
     replaceAll: 'Replace all',
     replaced: 'Meals replaced',

@@ -50,7 +50,7 @@ export function WeekNotices({ week, state }: Props): ReactElement {
 
   return (
     <>
-      {!isPast && <RuledOutNotice week={week} />}
+      <RuledOutNotice week={week} />
       {firstUnsafe && (
         <Banner
           tone="danger"

@@ -11,7 +11,7 @@ it('names the meal, and not the day, for leftovers eaten on the day they are coo
   const state = following({ [MONDAY]: slots });
   const week = resolveWeek(MONDAY, state);
   expect(slots.map((slot) => plannedMealAt(slot, week, state)?.batchNote)).toEqual([
-    'Cook extra for dinner: 2 servings in all',
+    'Cook 2 servings, some for dinner',
     'Leftovers from lunch',
   ]);
 });
