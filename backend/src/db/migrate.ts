@@ -4,11 +4,13 @@ import type { Database } from './database';
 import * as initial from './migrations/001-initial';
 import * as staffListIndexes from './migrations/002-staff-list-indexes';
 import * as deletedAccounts from './migrations/003-deleted-accounts';
+import * as contentTimes from './migrations/004-content-times';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-initial': initial,
   '002-staff-list-indexes': staffListIndexes,
   '003-deleted-accounts': deletedAccounts,
+  '004-content-times': contentTimes,
 };
 
 // Left to itself, Kysely takes a migration table in any schema for its own.

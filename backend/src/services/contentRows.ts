@@ -11,7 +11,6 @@ import {
 import { rowLimit } from '../db/paging';
 import { prepared } from '../db/prepared';
 import type { Queries } from '../db/schema';
-import { sha256 } from './hash';
 
 export type ContentLists = { [Kind in ContentKind]: Listed<ContentByKind[Kind]>[] };
 
@@ -73,14 +72,18 @@ export function sourcesOf(kind: ContentKind): ContentKind[] {
   return kind === 'recipes' ? ['recipes', 'foods'] : [kind];
 }
 
-/** Every change to a row moves its `updatedAt`, whichever server or command made it. */
-export async function fingerprintOf(db: Queries, kinds: readonly ContentKind[]): Promise<string> {
-  const rows = await db
+const selectTotals = prepared((db, { kind }: { kind: ContentKind }) =>
+  db
     .selectFrom('content')
-    .select(['id', 'updatedAt'])
-    .where('kind', 'in', kinds)
-    .orderBy('kind')
-    .orderBy('id')
-    .execute();
-  return sha256(JSON.stringify(rows));
+    // As text, since the sum outgrows a JavaScript number.
+    .select(({ cast, fn }) => [
+      fn.countAll().as('rows'),
+      cast(fn.sum('updatedAt'), 'text').as('times'),
+    ])
+    .where('kind', '=', kind),
+);
+
+/** Every change to a row moves its `updatedAt` on, whichever server or command made it. */
+export async function fingerprintOf(db: Queries, kinds: readonly ContentKind[]): Promise<string> {
+  return JSON.stringify(await Promise.all(kinds.map((kind) => selectTotals(db, { kind }))));
 }

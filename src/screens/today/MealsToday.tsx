@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, type CalendarDate, dayTotals, MEALS, weekdayOf } from '#domain';
+import { type CalendarDate, dayTotals, MEALS, weekdayOf } from '#domain';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { MacroColumns } from '@/components/MacroColumns';
@@ -10,11 +10,12 @@ import { Section } from '@/components/Section';
 import { mealWeekOf, useMealState, useNutritionTargets } from '@/hooks/useMealWeek';
 import { useToday } from '@/hooks/useProfile';
 import { loadShoppingRecords, recordsOf } from '@/stores/records';
-import { DishRow, PlannedDishRow } from '../eat/DishRow';
-import { openPlanner, openRecipe, openShoppingList } from '../eat/links';
+import { PlannedDishRow } from '../eat/DishRow';
+import { openPlanner, openShoppingList } from '../eat/links';
 import { plannedMealAt } from '../eat/plannedMeal';
 import { RuledOutNotice } from '../eat/RuledOutNotice';
 import { weekToShop } from '../shopping/weekList';
+import { ForTonight } from './ForTonight';
 
 async function openListToShop(today: CalendarDate): Promise<void> {
   await loadShoppingRecords();
@@ -29,11 +30,6 @@ export function MealsToday(): ReactElement {
   const targets = useNutritionTargets();
   const week = mealWeekOf(today, state);
   const day = weekdayOf(today);
-  const tomorrow = addDays(today, 1);
-  const tomorrowsWeek = mealWeekOf(tomorrow, state);
-  const forTonight = MEALS.flatMap(
-    (meal) => plannedMealAt({ day: weekdayOf(tomorrow), meal }, tomorrowsWeek, state) ?? [],
-  ).filter(({ isAhead }) => isAhead);
   return (
     <Section
       title={t('eat.today.title')}
@@ -52,18 +48,7 @@ export function MealsToday(): ReactElement {
         <Card inset>
           <MacroColumns values={dayTotals(week.slots, day, state.library)} targets={targets} />
         </Card>
-        {forTonight.map((planned) => (
-          <DishRow
-            key={planned.slot.meal}
-            overline={t('eat.today.tonight')}
-            recipe={planned.recipe}
-            title={planned.title}
-            portion={planned.slot.portion}
-            tags={[planned.batchNote]}
-            warning={planned.warning}
-            onPress={() => openRecipe(planned)}
-          />
-        ))}
+        <ForTonight today={today} state={state} />
         <Button
           kind="secondary"
           compact
