@@ -35,7 +35,9 @@ export function RecipeTile({ recipe, eater, library }: Props): ReactElement {
     >
       <Picture source={pictureUrl(recipe.imageKey, 'full')} style={styles.picture} />
       <Column gap={space.tight} style={styles.words}>
-        <Text variant="row">{recipe.title}</Text>
+        <Text variant="row" style={styles.title}>
+          {recipe.title}
+        </Text>
         <Text variant="tag" tone="soft">
           {t('recipes.facts', facts)}
         </Text>
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
   picture: { width: '100%', aspectRatio: 1.1, borderRadius: 0 },
   words: { padding: 10 },
+  // Room for three lines. The grid is laid out again whenever a reused tile changes height.
+  title: { minHeight: 60 },
   warning: { flexShrink: 1 },
   marks: { position: 'absolute', top: space.small, left: space.small, right: space.small },
   disc: { padding: 5, borderRadius: radii.pill, backgroundColor: palette.page },
