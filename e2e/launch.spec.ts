@@ -43,6 +43,15 @@ test('Welcome needs only the page’s own script', async ({ page }) => {
   expect(paths.filter((path) => path.endsWith('.js'))).toHaveLength(1);
 });
 
+test('the first tap loads the cues’ speaker, as Safari requires', async ({ page }) => {
+  await page.addInitScript(() => {
+    HTMLAudioElement.prototype.load = () => void (document.body.dataset.speaker = 'loaded');
+  });
+  await page.goto('/');
+  await page.getByLabel('Email').click();
+  await expect(page.locator('body')).toHaveAttribute('data-speaker', 'loaded');
+});
+
 test('a link to a tab keeps its address on a new device', async ({ page, join }) => {
   await join({ path: '/community' });
   await expect(screenOf(page).getByRole('heading', { name: 'Community' })).toBeVisible();
