@@ -34,6 +34,7 @@ describe('purchases', () => {
       trialEndsAt: '2027-02-07T12:00:00.000Z',
       expiresAt: '2027-02-28T12:00:00.000Z',
       renews: true,
+      openedAt: '2027-01-31T12:00:00.000Z',
     });
   });
 
@@ -55,7 +56,14 @@ describe('a grant', () => {
     const annualTrial = purchaseEntitlement(NO_ENTITLEMENT, 'annual', NOW);
     const cancelled = cancelEntitlement(grantEntitlement(annualTrial, 30, NOW), NOW);
     const statuses = [29, 30].map((days) => entitlementAt(cancelled, after(days)).status);
-    expect(statuses).toEqual(['active', 'expired']);
+    expect(statuses).toEqual(['trial', 'expired']);
+  });
+
+  it('dates the opening of the library only for a member who had no access', () => {
+    const openings = [NO_ENTITLEMENT, trial].map(
+      (held) => grantEntitlement(held, 30, after(2)).openedAt,
+    );
+    expect(openings).toEqual([new Date(after(2)).toISOString(), trial.openedAt]);
   });
 
   it('puts off a renewal, and does not end it', () => {
@@ -139,6 +147,10 @@ describe('notice of an ending', () => {
   it.each([
     ['a trial that will be charged', trial],
     ['a cancelled trial', cancelEntitlement(trial, NOW)],
+    [
+      'a trial that staff lengthened',
+      grantEntitlement(purchaseEntitlement(NO_ENTITLEMENT, 'annual', after(-3)), 7, NOW),
+    ],
     ['access given by staff', grantEntitlement(NO_ENTITLEMENT, 7, NOW)],
   ])('covers the last two days of %s', (_, held) => {
     expect([4.9, 5, 6.9, 7].map((day) => isGivenOn(held, day))).toEqual([false, true, true, false]);

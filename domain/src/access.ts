@@ -90,15 +90,22 @@ export function canStartTrial({ status, trialEndsAt }: Entitlement): boolean {
   return status === 'none' && trialEndsAt === null;
 }
 
-/** Null before the member's one trial. */
-export function trialStartedAt({ trialEndsAt }: Entitlement): string | null {
-  return trialEndsAt && toInstant(toTime(trialEndsAt) - TRIAL_DAYS * DAY_MS);
+function activeUntil(current: Entitlement, end: number, now: number): Entitlement {
+  const opening = !opensContent(current) && { openedAt: toInstant(now) };
+  return { ...current, ...opening, status: 'active', expiresAt: toInstant(end) };
 }
 
 /** The one trial, where nothing can be bought: it simply ends. */
 export function startTrial(product: Product, now: number): Entitlement {
   const end = toInstant(now + TRIAL_DAYS * DAY_MS);
-  return { status: 'trial', product, expiresAt: end, trialEndsAt: end, renews: false };
+  return {
+    status: 'trial',
+    product,
+    expiresAt: end,
+    trialEndsAt: end,
+    renews: false,
+    openedAt: toInstant(now),
+  };
 }
 
 /**
@@ -115,8 +122,7 @@ export function purchaseEntitlement(held: Entitlement, product: Product, now: nu
     return { ...current, renews: true };
   }
   const paidUntil = current.status === 'active' ? accessEnd(current) : 0;
-  const expiresAt = toInstant(Math.max(newEnd, paidUntil));
-  return { ...current, status: 'active', product, expiresAt, renews: true };
+  return { ...activeUntil(current, Math.max(newEnd, paidUntil), now), product, renews: true };
 }
 
 export type PurchaseTerms =
@@ -158,5 +164,9 @@ export function grantEntitlement(held: Entitlement, days: number, now: number): 
   const current = entitlementAt(held, now);
   const end = now + days * DAY_MS;
   if (opensContent(current) && toTime(periodEnd(current)) >= end) return current;
-  return { ...current, status: 'active', expiresAt: toInstant(end) };
+  if (current.status !== 'trial' || !current.renews || !current.product)
+    return activeUntil(current, end, now);
+  // Still a trial, so that the first payment comes with its notice.
+  const expiresAt = toInstant(addPeriods(end, current.product, 1));
+  return { ...current, trialEndsAt: toInstant(end), expiresAt };
 }

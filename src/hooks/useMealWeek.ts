@@ -19,7 +19,6 @@ import {
   type ResolvedWeek,
   resolveWeek,
   SOLE_RECORD_ID,
-  trialStartedAt,
   weekStartOf,
   type WithId,
 } from '#domain';
@@ -94,11 +93,8 @@ export function useMealState(): MealState {
   const fittedWeeks = useRecords('fittedWeek');
   const today = useToday();
   const { user, entitlement } = useAccount();
-  // The trial opens the whole library, which changes the week under way as joining does.
-  const joinedOn = joiningDateOf(
-    trialStartedAt(entitlement) ?? user.createdAt,
-    useProfile().timeZone,
-  );
+  // Opening the whole library changes the week under way as joining does.
+  const joinedOn = joiningDateOf(entitlement.openedAt ?? user.createdAt, useProfile().timeZone);
   return { library, eater, plans, choices, fittedWeeks, today, joinedOn };
 }
 

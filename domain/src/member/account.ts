@@ -45,8 +45,10 @@ export const entitlementSchema = z.object({
   expiresAt: instantSchema.nullable(),
   /** Set once the member's one trial has started. */
   trialEndsAt: instantSchema.nullable(),
-  /** False once cancelled, and for access that staff granted. */
+  /** False once cancelled, and where nothing was bought. */
   renews: z.boolean(),
+  /** When full access last began. */
+  openedAt: instantSchema.optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

@@ -132,6 +132,7 @@ export const player = {
     repeatAfterHardEffort: 'Last time was very hard, so repeat it first.',
     lowerAfterMisses: 'Two misses in a row: step back and build again.',
     tooHeavy: 'Last time was too much, so step back and build up.',
+    buildUp: 'Short of the range is fine. Work up a rep at a time.',
     lowerAfterBreak: 'You have been away, so ease back in.',
     lighterWeek: 'A lighter week. It should feel easy.',
     newRepRange: 'New rep range, worked out from your last sets.',

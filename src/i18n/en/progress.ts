@@ -9,6 +9,8 @@ export const progress = {
     toGo: '{{remaining}} to your target of {{target}}',
     reached: 'Target of {{target}} reached',
   },
+  raisedTarget:
+    'You were losing over 1% of your weight a week. Give your higher calorie target two weeks to show.',
   raiseTarget: 'Adjust my calorie target',
   guidance: {
     firstWorkout: 'Start with one workout this week. Today has it ready for you.',

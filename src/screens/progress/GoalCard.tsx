@@ -17,11 +17,14 @@ export function GoalCard(): ReactElement {
   const profile = useProfile();
   const entries = useRecords('progressEntry');
   const logs = useRecords('sessionLog');
-  const kcalReason = useNutritionTargets()?.kcalReason ?? null;
+  const targets = useNutritionTargets();
+  const kcalReason = targets?.kcalReason ?? null;
   const { recentWorkouts, target, guidance } = goalStatus(
     { profile, entries, logs, kcalReason },
     useToday(),
   );
+  const hasRaisedTarget =
+    guidance === 'losingFast' && !!targets && targets.kcal > targets.suggested.kcal;
   const standing = target
     ? t(target.remainingKg > 0 ? 'progress.goal.toGo' : 'progress.goal.reached', {
         remaining: showWeight(target.remainingKg, profile.units),
@@ -40,7 +43,9 @@ export function GoalCard(): ReactElement {
         </Text>
       </Column>
       {target && <ProgressBar share={target.share} />}
-      <Text tone="soft">{t(`progress.guidance.${guidance}`)}</Text>
+      <Text tone="soft">
+        {t(hasRaisedTarget ? 'progress.raisedTarget' : `progress.guidance.${guidance}`)}
+      </Text>
       {guidance === 'losingFast' && kcalReason && (
         <Button
           kind="secondary"

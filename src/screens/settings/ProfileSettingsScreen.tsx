@@ -17,10 +17,16 @@ import { useAnswers } from './useAnswers';
 export function ProfileSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const name = useAnswers({ displayName: useAccount().user.displayName });
-  const profile = useAnswers(useProfile());
+  const saved = useProfile();
+  const profile = useAnswers(saved);
   const [isChecked, setIsChecked] = useState(false);
   const deviceZone = deviceTimeZone();
-  const changedProfile = { ...profile.answers, timeZone: readTimeZone(profile.answers.timeZone) };
+  const typedZone = profile.answers.timeZone;
+  const isKnownZone = typedZone === saved.timeZone || typedZone === deviceZone;
+  const changedProfile = {
+    ...profile.answers,
+    timeZone: isKnownZone ? typedZone : readTimeZone(typedZone),
+  };
   const errors = {
     ...fieldErrors(accountUpdateSchema.safeParse(name.answers).error),
     ...fieldErrors(profileSchema.safeParse(changedProfile).error),

@@ -11,12 +11,13 @@ const REGIONS = [
   'Indian',
 ];
 
-/**
- * The zone for "Asia/Kolkata", "kolkata" or "New York", as this device names it. Text that is none
- * comes back as it was, for the schema to refuse.
- */
+/** The zone for "Asia/Kolkata", "kolkata" or "New York", as this device names it. Empty for none. */
 export function readTimeZone(text: string): string {
   const name = text.trim().replace(/\s+/g, '_');
-  const timeZone = [name, ...REGIONS.map((region) => `${region}/${name}`)].find(isTimeZone);
-  return timeZone ? new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone : text;
+  // Abbreviations are ambiguous: `Intl` takes BST for Bangladesh.
+  const isWhole = /\/|^(utc|gmt)$/i.test(name);
+  const timeZone = (isWhole ? [name] : REGIONS.map((region) => `${region}/${name}`)).find(
+    isTimeZone,
+  );
+  return timeZone ? new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone : '';
 }

@@ -132,5 +132,5 @@ it('lengthens a timed set with the week, unless the last one was very hard', () 
     const history = buildTrainingHistory([aLog('2027-01-04', entries, { rpe })]);
     return fit(planks, { history, week: { lighter: false, extraWorkSec: 10 } })[0]?.workSec;
   };
-  expect([8, 9].map(lengthAfter)).toEqual([40, 35]);
+  expect([9, 10].map(lengthAfter)).toEqual([40, 35]);
 });

@@ -2,8 +2,7 @@ import { clamp } from '../../numbers';
 import type { Exercise } from '../exercise';
 import { loadKindOf } from '../library';
 import type { PlanWeek } from '../plan';
-import { HARD_RPE } from '../progression/attempts';
-import type { ExerciseSession } from '../progression/history';
+import { wasAllOut, type ExerciseSession } from '../progression/history';
 import type { Level } from '../vocabulary';
 import { MAX_REPS, type WorkoutBlock } from '../workout';
 import type { FittedBlock } from './fittedWorkout';
@@ -79,10 +78,10 @@ export function doseForLevel(dose: Dose, level: Level): Dose {
   return { ...dose, ...LIGHT_RANGE, sets: Math.min(fewerSets, BEGINNER_MAX_SETS), restSec };
 }
 
-/** The week's extra seconds wait while the last session's length was very hard already. */
+/** The week's extra seconds wait while the last session's length took all that the member had. */
 function workSecIn(week: PlanWeek, written: number, lastTime?: ExerciseSession): number {
   const planned = written + week.extraWorkSec;
-  if (!lastTime || lastTime.rpe < HARD_RPE) return planned;
+  if (!wasAllOut(lastTime)) return planned;
   return clamp(Math.max(...lastTime.sets.map(({ workSec = 0 }) => workSec)), written, planned);
 }
 

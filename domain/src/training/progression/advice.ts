@@ -30,6 +30,8 @@ export type SuggestionReason =
   | 'lowerAfterMisses'
   /** No set came near the range, so step back without waiting for a second miss. */
   | 'tooHeavy'
+  /** Short of the range with no weight to take off, so work up from what was done. */
+  | 'buildUp'
   /** Two weeks or more away, so ease back in. */
   | 'lowerAfterBreak'
   /** A lighter week. */

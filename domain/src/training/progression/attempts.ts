@@ -2,7 +2,6 @@ import type { CalendarDate } from '../../primitives';
 import type { LogEntry } from '../records';
 import { exerciseSessions, type ExerciseSession, type TrainingHistory } from './history';
 
-export const HARD_RPE = 9;
 const RECENT_ATTEMPTS = 6;
 /** A best set of this share of the reps asked for, or less, is more than a bad day. */
 const FAR_OFF_SHARE = 0.5;

@@ -28,6 +28,11 @@ export function compareByCompletion(
   return Date.parse(first.completedAt) - Date.parse(second.completedAt);
 }
 
+/** Rated 10: nothing was left. */
+export function wasAllOut(session: ExerciseSession | null | undefined): session is ExerciseSession {
+  return session?.rpe === 10;
+}
+
 /** A set of no reps and no time was skipped. */
 export function wasPerformed(entry: LogEntry): boolean {
   return entry.reps > 0 || (entry.workSec ?? 0) > 0;

@@ -2,12 +2,13 @@ import { clamp } from '../../numbers';
 import type { UnitSystem } from '../../units';
 import type { Exercise } from '../exercise';
 import type { Advice, RepRange, SuggestionReason } from './advice';
-import { HARD_RPE, needsStepBack, wasFarOff, type Attempt } from './attempts';
+import { needsStepBack, wasFarOff, type Attempt } from './attempts';
 import { estimatedMaxKg } from './bests';
 import { nearestLoad, nextLoadDown, nextLoadUp, type Rack } from './loadSteps';
 
 const EASY_RPE = 6;
 const COMFORTABLE_RPE = 7;
+const HARD_RPE = 9;
 const RISE = { least: 0.02, whenEasy: 0.05, most: 0.1 } as const;
 const STEP_BACK_SHARE = 0.9;
 /** How far past the top of the range reps may go while the next weight is out of reach. */
@@ -105,16 +106,19 @@ export function nextUnloadedAttempt(
   const weightKg = latest.weightKg || null;
   // Added weight goes on in the smallest plates, as a cable's stack does.
   const plates: Rack = { kind: 'cable', units };
+  const change = resistanceChange(exercise);
+  const isWeighted = weightKg !== null && !change;
   if (needsStepBack(attempts)) {
-    const reason = stepBackReason(latest);
-    const lowered = weightKg && lighterLoad(weightKg, STEP_BACK_SHARE, plates);
-    return { reason, weightKg: lowered, reps: [Math.min(range.bottom, latest.fewestReps + 1)] };
+    if (isWeighted) {
+      const lowered = lighterLoad(weightKg, STEP_BACK_SHARE, plates);
+      return { reason: stepBackReason(latest), weightKg: lowered, reps: [range.bottom] };
+    }
+    const step = latest.rpe < HARD_RPE ? 1 : 0;
+    return { reason: 'buildUp', weightKg, reps: [latest.fewestReps + step] };
   }
   const repeat = repeatAdvice(attempts, range);
   if (repeat) return { ...repeat, weightKg };
 
-  const change = resistanceChange(exercise);
-  const isWeighted = weightKg !== null && !change;
   const unweightedTop = change ? range.top + EXTRA_REPS : Math.max(range.top, MOST_BODYWEIGHT_REPS);
   const ceiling = isWeighted ? range.top : unweightedTop;
   if (latest.fewestReps < ceiling) {

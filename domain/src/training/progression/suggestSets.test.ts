@@ -176,8 +176,10 @@ describe('a move with no weight', () => {
     expect(lineAfter([[setsOf(exerciseId, null, [reps, reps])]])).toBe(line);
   });
 
-  it('steps back at once when no set came near the range', () => {
-    expect(lineAfter([[setsOf('squat', null, [4, 4])]])).toBe('tooHeavy 0 x 5,5,5');
+  it('works up from the reps that were done, when no set came near the range', () => {
+    expect(lineAfter([[setsOf('squat', null, [4, 4])]])).toBe('buildUp 0 x 5,5,5');
+    expect(lineAfter([[setsOf('squat', null, [4, 4]), { rpe: 10 }]])).toBe('buildUp 0 x 4,4,4');
+    expect(lineAfter([[setsOf('assisted-pull-up', 30, [4, 4])]])).toBe('buildUp 30 x 5,5,5');
   });
 
   it('raises added weight at the top of the range', () => {

@@ -7,7 +7,7 @@ import { MAX_REPS } from '../workout';
 import type { Advice, RepRange, SetTarget, SuggestionReason } from './advice';
 import { recentAttempts, type Attempt } from './attempts';
 import { bestSetOf, estimatedMaxKg } from './bests';
-import { exerciseSessions, type ExerciseSession, type TrainingHistory } from './history';
+import { exerciseSessions, wasAllOut, type ExerciseSession, type TrainingHistory } from './history';
 import { inOwnUnits, nearestLoad, type Rack } from './loadSteps';
 import { lighterLoad, nextLoadedAttempt, nextUnloadedAttempt, type Attempts } from './nextAttempt';
 
@@ -123,10 +123,15 @@ function writtenAdvice(
   block: FittedBlock,
   rack: Rack | null,
   last: ExerciseSession | null,
+  isHeld: boolean,
 ): Advice {
   const lastTimed = bestSetOf(last?.sets.filter((set) => set.reps === 0) ?? []);
   const weightKg = rack && lastTimed?.weightKg ? inOwnUnits(lastTimed.weightKg, rack) : null;
-  return { reason: 'asWritten', weightKg, reps: [block.reps ?? 0] };
+  return {
+    reason: isHeld ? 'repeatAfterHardEffort' : 'asWritten',
+    weightKg,
+    reps: [block.reps ?? 0],
+  };
 }
 
 /** The weight and reps for each set of a block, from the member's own logs. */
@@ -143,7 +148,7 @@ export function suggestSets(
   const { reason, weightKg, reps } =
     isMain && block.reps !== null
       ? countedAdvice(block, { bottom: block.reps, top: block.repsMax ?? block.reps }, rack, inputs)
-      : writtenAdvice(block, rack, lastTime);
+      : writtenAdvice(block, rack, lastTime, !inputs.lighter && wasAllOut(sessions.at(-1)));
   const sets = Array.from({ length: block.sets }, (_, index) => ({
     reps: Math.min(MAX_REPS, reps[index] ?? reps.at(-1) ?? 0),
     weightKg,
