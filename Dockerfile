@@ -15,6 +15,8 @@ ENV PATH=/app/node_modules/.bin:$PATH NODE_ENV=production
 ENV APP_MODE=production DATA_DIR=/data PORT=3000
 # Lets glibc give back the memory that re-encoding a photo took.
 ENV MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=262144
+# Otherwise Node sizes its heap by the host's memory, and lets garbage pile up.
+ENV NODE_OPTIONS=--max-old-space-size=512
 RUN install -d -o node -g node -m 700 /data /backups
 USER node
 WORKDIR /backups
