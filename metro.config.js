@@ -1,7 +1,11 @@
+const os = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+// The default leaves a core idle, which on two cores is half of them.
+config.maxWorkers = Math.min(os.availableParallelism(), 6);
 
 config.resolver.assetExts.push('woff2');
 
