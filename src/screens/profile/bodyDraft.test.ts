@@ -27,7 +27,7 @@ test('a decimal comma reads as a point', () => {
 
 test('each wrong field gets its own message', () => {
   expect(read('metric', { weight: 'abc', birthYear: '85', height: '1.8' }).errors).toEqual({
-    weightKg: expect.stringMatching(/^Enter a number, such as/),
+    weightKg: 'Enter a number, such as 72.5 or 1200, with no mark for thousands.',
     birthYear: 'Enter a number from 1917 to 2014.',
     heightCm: 'Enter 100 to 250 cm.',
   });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { recipeConflict } from '#domain';
 import { Banner } from '@/components/Banner';
 import { useEater, useMealLibrary } from '@/hooks/useMealWeek';
-import { showConflict } from '../eat/wording';
+import { warningOf } from '../eat/plannedMeal';
 import type { RecipeProps } from './RecipeGate';
 
 /** Says why a recipe doesn't suit the household, if it doesn't. */
@@ -13,14 +13,8 @@ export function ConflictNotice({ recipe }: RecipeProps): ReactElement | null {
   const eater = useEater();
   const library = useMealLibrary();
   const conflict = recipeConflict(recipe, eater);
-  if (!conflict) return null;
-  return (
-    <Banner
-      glyph={TriangleAlert}
-      tone={conflict.reason === 'allergen' ? 'danger' : 'warning'}
-      message={t(`recipes.conflict.${conflict.reason}`, {
-        fact: showConflict(conflict, { eater, library }),
-      })}
-    />
-  );
+  const warning = warningOf(conflict, { eater, library });
+  if (!conflict || !warning) return null;
+  const message = t(`recipes.conflict.${conflict.reason}`, { fact: warning.label });
+  return <Banner glyph={TriangleAlert} tone={warning.tone} message={message} />;
 }

@@ -11,11 +11,12 @@ import { plannedMealAt } from '../eat/plannedMeal';
 export function ForTonight({ today, state }: { today: CalendarDate; state: MealState }): ReactNode {
   const { t } = useTranslation();
   const [hasBeenIdle, setHasBeenIdle] = useState(false);
-  useEffect(() => whenIdle(() => setHasBeenIdle(true)), []);
   const tomorrow = addDays(today, 1);
   const day = weekdayOf(tomorrow);
   // Monday's meals need next week fitted, which would hold up the launch.
-  if (day === 1 && !hasBeenIdle) return null;
+  const isWaiting = day === 1 && !hasBeenIdle;
+  useEffect(() => (isWaiting ? whenIdle(() => setHasBeenIdle(true)) : undefined), [isWaiting]);
+  if (isWaiting) return null;
 
   const week = mealWeekOf(tomorrow, state);
   return MEALS.flatMap((meal) => plannedMealAt({ day, meal }, week, state) ?? [])
